@@ -1,0 +1,1 @@
+DROP TABLE menu_items, menu_categories, restaurants;

@@ -1,0 +1,1 @@
+DROP TABLE fleet_invites, vehicles, fleets;
