@@ -1,0 +1,4 @@
+import type { job as source } from '../en/job';
+import type { Translation } from '../types';
+
+export const job: Translation<typeof source> = {};

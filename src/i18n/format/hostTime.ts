@@ -1,0 +1,37 @@
+import { getHostSettings } from '../hostSettings';
+
+const formattersByTimeZone: Record<string, Intl.DateTimeFormat> = {};
+
+type DateTimeParts = Partial<Record<Intl.DateTimeFormatPartTypes, string>>;
+
+function getHostDateTimeParts(timestamp: string): DateTimeParts {
+  const { timeZone } = getHostSettings();
+  const formatter = (formattersByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-GB', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+    hour: '2-digit',
+    minute: '2-digit',
+    hourCycle: 'h23',
+  }));
+  const parts = formatter.formatToParts(new Date(timestamp));
+  return Object.fromEntries(parts.map((part) => [part.type, part.value]));
+}
+
+/** Returns the calendar date (YYYY-MM-DD) of an ISO 8601 `timestamp` in the host's time zone. */
+export function toCalendarDate(timestamp: string): string {
+  const { year, month, day } = getHostDateTimeParts(timestamp);
+  return `${year}-${month}-${day}`;
+}
+
+/** Returns the current calendar date in the host's time zone. */
+export function getToday(): string {
+  return toCalendarDate(new Date().toISOString());
+}
+
+/** Formats an ISO 8601 `timestamp` as "8:12" in the host's time zone. */
+export function formatTimeOfDay(timestamp: string): string {
+  const { hour, minute } = getHostDateTimeParts(timestamp);
+  return `${Number(hour)}:${minute}`;
+}
