@@ -1,0 +1,49 @@
+package pricing
+
+import (
+	"fmt"
+	"math"
+	"strings"
+
+	"github.com/bojanz/currency"
+)
+
+// Currency is an ISO 4217 currency. Create one with ParseCurrency.
+type Currency struct {
+	Code string
+	// Decimals is the number of digits of the minor unit: 0 for JPY, 2 for UYU, 3 for KWD.
+	Decimals int
+}
+
+// ParseCurrency returns the currency with the ISO 4217 code, in either case.
+func ParseCurrency(code string) (Currency, error) {
+	normalizedCode := strings.ToUpper(strings.TrimSpace(code))
+	decimals, isKnown := currency.GetDigits(normalizedCode)
+	if !isKnown {
+		return Currency{}, fmt.Errorf("currency %q is not an ISO 4217 code such as UYU", code)
+	}
+	return Currency{Code: normalizedCode, Decimals: int(decimals)}, nil
+}
+
+// UnmarshalText implements encoding.TextUnmarshaler for the CURRENCY setting.
+func (c *Currency) UnmarshalText(text []byte) (err error) {
+	*c, err = ParseCurrency(string(text))
+	return err
+}
+
+// ToMinorUnits converts whole currency units to minor units.
+func (c Currency) ToMinorUnits(wholeUnits int64) int64 {
+	return wholeUnits * int64(math.Pow10(c.Decimals))
+}
+
+// FormatMinorUnits formats an amount for a BCP 47 locale such as "es-UY".
+// A whole amount has no decimals.
+func (c Currency) FormatMinorUnits(minorUnits int64, locale string) string {
+	// NewAmountFromInt64 fails only for a code that ParseCurrency rejects.
+	amount, _ := currency.NewAmountFromInt64(minorUnits, c.Code)
+	formatter := currency.NewFormatter(currency.NewLocale(locale))
+	if minorUnits%c.ToMinorUnits(1) == 0 {
+		formatter.MinDigits = 0
+	}
+	return formatter.Format(amount)
+}
