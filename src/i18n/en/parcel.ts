@@ -1,1 +1,25 @@
-export const parcel = {} as const;
+export const parcel = {
+  title: 'Send an item',
+  subtitle: 'A courier takes it door to door',
+  pickup: 'Pickup',
+  pickupPlaceholder: 'Where do we pick it up?',
+  drop: 'Drop-off',
+  dropPlaceholder: 'Where is it going?',
+  itemTypeLabel: 'What are you sending?',
+  sizeLabel: 'Size',
+  size: {
+    S: 'Small · fits in one hand',
+    M: 'Medium · like a shoebox',
+    L: 'Large · fills a backpack',
+  },
+  recipient: 'Who receives it?',
+  recipientName: 'Recipient’s name',
+  recipientNamePlaceholder: 'First and last name',
+  recipientPhone: 'Recipient’s phone',
+  note: 'Note for the courier',
+  notePlaceholder: 'Apartment, doorbell, fragile…',
+  recipientPays: 'The recipient pays in cash',
+  noRoute: 'Set both addresses to see the price',
+  request: 'Request',
+  requestWithPrice: 'Request · {{price}}',
+} as const;

@@ -1,4 +1,28 @@
 import type { parcel as source } from '../en/parcel';
 import type { Translation } from '../types';
 
-export const parcel: Translation<typeof source> = {};
+export const parcel: Translation<typeof source> = {
+  title: 'Hacer un envío',
+  subtitle: 'De puerta a puerta',
+  pickup: 'Retiro',
+  pickupPlaceholder: '¿Dónde lo retiramos?',
+  drop: 'Entrega',
+  dropPlaceholder: '¿A dónde va?',
+  itemTypeLabel: '¿Qué vas a enviar?',
+  sizeLabel: 'Tamaño',
+  size: {
+    S: 'Chico · entra en una mano',
+    M: 'Mediano · caja de zapatos',
+    L: 'Grande · llena una mochila',
+  },
+  recipient: '¿Quién lo recibe?',
+  recipientName: 'Nombre de quien recibe',
+  recipientNamePlaceholder: 'Nombre y apellido',
+  recipientPhone: 'Teléfono de quien recibe',
+  note: 'Nota para el repartidor',
+  notePlaceholder: 'Apartamento, timbre, frágil…',
+  recipientPays: 'Quien recibe paga en efectivo',
+  noRoute: 'Indicá las dos direcciones para ver el precio',
+  request: 'Solicitar',
+  requestWithPrice: 'Solicitar · {{price}}',
+};
