@@ -1,0 +1,2 @@
+DROP VIEW driver_states;
+DROP TABLE driver_positions, driver_profiles;

@@ -1,0 +1,1 @@
+DROP TABLE drop_code_attempts, offers, job_events, order_lines, food_orders, parcel_details, jobs;
