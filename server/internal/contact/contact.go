@@ -1,0 +1,43 @@
+// Package contact normalizes phone numbers and e-mail addresses.
+package contact
+
+import (
+	"net/mail"
+	"strings"
+	"unicode"
+
+	"github.com/nyaruka/phonenumbers"
+
+	"vaiven/internal/apperror"
+)
+
+// Errors of normalization. Use WithField when the request field has another name.
+var (
+	ErrInvalidPhone = apperror.New(apperror.Invalid, "invalid_phone").WithField("phone")
+	ErrInvalidEmail = apperror.New(apperror.Invalid, "invalid_email").WithField("email")
+)
+
+// NormalizePhone returns text in E.164 format. Text without a country code is read as a number of region.
+func NormalizePhone(text, region string) (string, error) {
+	number, err := phonenumbers.Parse(text, region)
+	// Parse converts letters to keypad digits, which would turn a typo into another number.
+	if err != nil || strings.ContainsFunc(text, unicode.IsLetter) {
+		return "", ErrInvalidPhone
+	}
+	// Only the length is checked, because carriers open ranges before the library lists them.
+	if phonenumbers.IsPossibleNumberWithReason(number) != phonenumbers.IS_POSSIBLE {
+		return "", ErrInvalidPhone
+	}
+	return phonenumbers.Format(number, phonenumbers.E164), nil
+}
+
+// NormalizeEmail returns text trimmed and in lower case. It accepts one bare address.
+func NormalizeEmail(text string) (string, error) {
+	normalized := strings.ToLower(strings.TrimSpace(text))
+	parsed, err := mail.ParseAddress(normalized)
+	_, domain, _ := strings.Cut(normalized, "@")
+	if err != nil || parsed.Address != normalized || !strings.Contains(domain, ".") {
+		return "", ErrInvalidEmail
+	}
+	return normalized, nil
+}
