@@ -18,6 +18,8 @@ type SemanticColor = 'accent' | 'success' | 'warning' | 'danger';
 
 export type Theme = {
   isDark: boolean;
+  /** The color family of the accent, for choosing among pre-rendered images. */
+  hue: (typeof accentHues)[Accent];
   colors: Neutrals & Record<SemanticColor | `${SemanticColor}Soft`, string>;
   gradient: GradientColors;
   map: MapColors;
@@ -34,6 +36,7 @@ function createTheme(scheme: ColorScheme, accent: Accent): Theme {
   const shadowColor = isDark ? 'rgba(0, 0, 0, 0.45)' : 'rgba(18, 20, 43, 0.16)';
   return {
     isDark,
+    hue,
     colors: {
       ...neutrals[scheme],
       accent: accentColor.solid,

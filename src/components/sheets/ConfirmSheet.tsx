@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { Button } from '../controls/Button';
+import { AppText } from '../display/AppText';
+import type { IllustrationName } from '../display/illustrationSources';
+import { IllustrationTile } from '../display/IllustrationTile';
+import { ModalSheet } from './ModalSheet';
+
+type Props = {
+  visible: boolean;
+  title: string;
+  /** States the consequence of confirming. */
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  illustration?: IllustrationName;
+  destructive?: boolean;
+  busy?: boolean;
+  confirmDisabled?: boolean;
+  requiresConnection?: boolean;
+  onConfirm: () => unknown;
+  onClose: () => void;
+  children?: ReactNode;
+};
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = t('common.cancel'),
+  illustration,
+  destructive = false,
+  busy,
+  confirmDisabled,
+  requiresConnection,
+  onConfirm,
+  children,
+  ...sheetProps
+}: Props): ReactElement {
+  return (
+    <ModalSheet
+      {...sheetProps}
+      leading={
+        illustration && (
+          <IllustrationTile name={illustration} tone={destructive ? 'danger' : 'accent'} />
+        )
+      }
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'danger' : 'primary'}
+            busy={busy}
+            disabled={confirmDisabled}
+            requiresConnection={requiresConnection}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="neutral" onPress={sheetProps.onClose} />
+        </>
+      }
+    >
+      <AppText color="textMuted" style={styles.message}>
+        {message}
+      </AppText>
+      {children}
+    </ModalSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { marginBottom: spacing.xs, fontSize: 15, lineHeight: 22 },
+});
