@@ -6,10 +6,9 @@ CREATE TABLE profiles (
     email text,
     verified_phone text UNIQUE,
     verified_email text UNIQUE,
-    roles text[] NOT NULL DEFAULT '{customer}',
     language text NOT NULL DEFAULT 'en',
     notifications_enabled boolean NOT NULL DEFAULT true,
-    suspended boolean NOT NULL DEFAULT false,
+    suspended_at timestamptz,
     -- Ratings received as a customer.
     rating_sum integer NOT NULL DEFAULT 0,
     rating_count integer NOT NULL DEFAULT 0,

@@ -24,8 +24,9 @@ func NormalizePhone(text, region string) (string, error) {
 	if err != nil || strings.ContainsFunc(text, unicode.IsLetter) {
 		return "", ErrInvalidPhone
 	}
-	// Only the length is checked, because carriers open ranges before the library lists them.
-	if phonenumbers.IsPossibleNumberWithReason(number) != phonenumbers.IS_POSSIBLE {
+	// With a country code a possible length is enough: carriers open ranges before the library lists them.
+	isPossible := strings.Contains(text, "+") && phonenumbers.IsPossibleNumberWithReason(number) == phonenumbers.IS_POSSIBLE
+	if !isPossible && !phonenumbers.IsValidNumber(number) {
 		return "", ErrInvalidPhone
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), nil

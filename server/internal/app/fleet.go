@@ -1,0 +1,8 @@
+package app
+
+import "vaiven/internal/fleet"
+
+func (a *App) wireFleet() error {
+	a.Fleets = &fleet.Service{}
+	return nil
+}

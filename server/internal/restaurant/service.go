@@ -1,0 +1,4 @@
+package restaurant
+
+// Service is the entry point of the package.
+type Service struct{}

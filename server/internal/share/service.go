@@ -1,0 +1,4 @@
+package share
+
+// Service is the entry point of the package.
+type Service struct{}

@@ -1,0 +1,12 @@
+CREATE TABLE idempotency_records (
+    profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
+    key text NOT NULL,
+    request_hash bytea NOT NULL,
+    claimed_at timestamptz NOT NULL,
+    -- NULL while the request is running.
+    response_status integer,
+    -- NULL while the request is running, and after an account deletion erased the response.
+    response_body text,
+    PRIMARY KEY (profile_id, key)
+);
+CREATE INDEX idempotency_records_claimed_at ON idempotency_records (claimed_at);
