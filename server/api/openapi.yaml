@@ -18,7 +18,7 @@ paths:
       security: []
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     head:
       operationId: probeHealth
       tags: [system]
@@ -26,7 +26,7 @@ paths:
       security: []
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /readyz:
     get:
       operationId: getReadiness
@@ -35,7 +35,7 @@ paths:
       security: []
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /config:
     get:
       operationId: getConfig
@@ -45,8 +45,8 @@ paths:
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Config' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Config' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /ws:
     get:
       operationId: openSocket
@@ -56,8 +56,8 @@ paths:
       responses:
         '101':
           description: Each text frame is one event.
-          content: { application/json: { schema: { '$ref': '#/components/schemas/SocketEvent' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/SocketEvent' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /auth/request-code:
     post:
       operationId: requestSignInCode
@@ -67,10 +67,10 @@ paths:
       x-idempotency: false
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/CodeRequest' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /auth/verify:
     post:
       operationId: verifySignInCode
@@ -81,12 +81,12 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/CodeVerification' } }
+          application/json: { schema: { $ref: '#/components/schemas/CodeVerification' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Session' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /auth/refresh:
     post:
       operationId: refreshSession
@@ -96,8 +96,8 @@ paths:
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Session' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /auth/sign-out:
     post:
       operationId: signOut
@@ -106,7 +106,7 @@ paths:
       x-idempotency: false
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me:
     get:
       operationId: getProfile
@@ -115,20 +115,20 @@ paths:
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Profile' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     patch:
       operationId: updateProfile
       tags: [profile]
       summary: Change the caller's profile
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/ProfileUpdate' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/ProfileUpdate' } } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Profile' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: deleteAccount
       tags: [profile]
@@ -136,7 +136,7 @@ paths:
       x-idempotency: false
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/identifiers/request-code:
     post:
       operationId: requestIdentifierCode
@@ -145,10 +145,10 @@ paths:
       x-idempotency: false
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/CodeRequest' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/CodeRequest' } } }
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/identifiers/verify:
     post:
       operationId: verifyIdentifier
@@ -158,12 +158,12 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/CodeVerification' } }
+          application/json: { schema: { $ref: '#/components/schemas/CodeVerification' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Profile' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Profile' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/addresses:
     get:
       operationId: listSavedAddresses
@@ -173,8 +173,8 @@ paths:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/SavedAddressList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/SavedAddressList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: createSavedAddress
       tags: [address]
@@ -182,37 +182,37 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/SavedAddressInput' } }
+          application/json: { schema: { $ref: '#/components/schemas/SavedAddressInput' } }
       responses:
         '201':
           description: Created
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/SavedAddress' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/SavedAddress' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/addresses/{id}:
     put:
       operationId: updateSavedAddress
       tags: [address]
       summary: Replace a saved address
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/SavedAddressInput' } }
+          application/json: { schema: { $ref: '#/components/schemas/SavedAddressInput' } }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/SavedAddress' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/SavedAddress' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: deleteSavedAddress
       tags: [address]
       summary: Delete a saved address
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/recent-addresses:
     get:
       operationId: listRecentAddresses
@@ -221,22 +221,22 @@ paths:
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/AddressList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/AddressList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/notifications:
     get:
       operationId: listNotifications
       tags: [notification]
       summary: List the inbox, newest first
       parameters:
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/NotificationList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/NotificationList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/notifications/read:
     post:
       operationId: markInboxRead
@@ -244,16 +244,16 @@ paths:
       summary: Mark every notification as read
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/notifications/{id}/read:
     post:
       operationId: markNotificationRead
       tags: [notification]
       summary: Mark one notification as read
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/driver:
     get:
       operationId: getDriverProfile
@@ -263,8 +263,8 @@ paths:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/DriverProfile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/DriverProfile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: registerDriver
       tags: [driver]
@@ -272,13 +272,13 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/DriverRegistration' } }
+          application/json: { schema: { $ref: '#/components/schemas/DriverRegistration' } }
       responses:
         '201':
           description: Created
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/DriverProfile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/DriverProfile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/driver/online:
     put:
       operationId: setDriverOnline
@@ -286,13 +286,13 @@ paths:
       summary: Go online or offline
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/OnlineUpdate' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/OnlineUpdate' } } }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/DriverProfile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/DriverProfile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/driver/vehicle:
     put:
       operationId: saveOwnVehicle
@@ -300,41 +300,41 @@ paths:
       summary: Create or replace the driver's own vehicle
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/VehicleInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/VehicleInput' } } }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/DriverProfile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/DriverProfile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/driver/earnings:
     get:
       operationId: getOwnEarnings
       tags: [driver]
       summary: Total the caller's final fares by day
       parameters:
-        - { '$ref': '#/components/parameters/FromParam' }
-        - { '$ref': '#/components/parameters/ToParam' }
+        - { $ref: '#/components/parameters/FromParam' }
+        - { $ref: '#/components/parameters/ToParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Earnings' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Earnings' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/driver/trips:
     get:
       operationId: listOwnTrips
       tags: [driver]
       summary: List the jobs that the caller completed, newest first
       parameters:
-        - { '$ref': '#/components/parameters/FromParam' }
-        - { '$ref': '#/components/parameters/ToParam' }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/FromParam' }
+        - { $ref: '#/components/parameters/ToParam' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/JobList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/JobList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/location:
     post:
       operationId: reportLocation
@@ -343,24 +343,24 @@ paths:
       x-idempotency: false
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/Position' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/Position' } } }
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /drivers/nearby:
     get:
       operationId: listNearbyDrivers
       tags: [driver]
       summary: List coarse positions of available cars, without identity
       parameters:
-        - { '$ref': '#/components/parameters/LatParam' }
-        - { '$ref': '#/components/parameters/LngParam' }
+        - { $ref: '#/components/parameters/LatParam' }
+        - { $ref: '#/components/parameters/LngParam' }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/PositionList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/PositionList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/invites:
     get:
       operationId: listOwnInvites
@@ -370,20 +370,20 @@ paths:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/FleetInviteList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/FleetInviteList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/invites/{id}/accept:
     post:
       operationId: joinFleet
       tags: [membership]
       summary: Join the inviting fleet, leaving the current one
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/DriverProfile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/DriverProfile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /me/driver/fleet:
     delete:
       operationId: leaveFleet
@@ -393,8 +393,8 @@ paths:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/DriverProfile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/DriverProfile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /geo/search:
     get:
       operationId: searchAddresses
@@ -402,26 +402,26 @@ paths:
       summary: Search addresses and landmarks
       parameters:
         - { name: q, in: query, required: true, schema: { type: string, maxLength: 200 } }
-        - { '$ref': '#/components/parameters/OptionalLatParam' }
-        - { '$ref': '#/components/parameters/OptionalLngParam' }
+        - { $ref: '#/components/parameters/OptionalLatParam' }
+        - { $ref: '#/components/parameters/OptionalLngParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/AddressList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/AddressList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /geo/reverse:
     get:
       operationId: getPinAddress
       tags: [geo]
       summary: Describe a position
       parameters:
-        - { '$ref': '#/components/parameters/LatParam' }
-        - { '$ref': '#/components/parameters/LngParam' }
+        - { $ref: '#/components/parameters/LatParam' }
+        - { $ref: '#/components/parameters/LngParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/PinAddress' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/PinAddress' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /geo/route:
     get:
       operationId: getRoute
@@ -431,24 +431,24 @@ paths:
         - name: fromLat
           in: query
           required: true
-          schema: { '$ref': '#/components/schemas/Latitude' }
+          schema: { $ref: '#/components/schemas/Latitude' }
         - name: fromLng
           in: query
           required: true
-          schema: { '$ref': '#/components/schemas/Longitude' }
+          schema: { $ref: '#/components/schemas/Longitude' }
         - name: toLat
           in: query
           required: true
-          schema: { '$ref': '#/components/schemas/Latitude' }
+          schema: { $ref: '#/components/schemas/Latitude' }
         - name: toLng
           in: query
           required: true
-          schema: { '$ref': '#/components/schemas/Longitude' }
+          schema: { $ref: '#/components/schemas/Longitude' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Route' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Route' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /quotes:
     post:
       operationId: getQuote
@@ -457,12 +457,12 @@ paths:
       x-idempotency: false
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/QuoteRequest' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/QuoteRequest' } } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Quote' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Quote' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs:
     get:
       operationId: listJobs
@@ -472,183 +472,183 @@ paths:
         - name: status
           in: query
           description: All jobs when absent.
-          schema: { '$ref': '#/components/schemas/JobFilter' }
+          schema: { $ref: '#/components/schemas/JobFilter' }
         - name: role
           in: query
           description: customer by default.
-          schema: { '$ref': '#/components/schemas/Role' }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+          schema: { $ref: '#/components/schemas/Role' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/JobList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/JobList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: createJob
       tags: [job]
       summary: Request a ride or a parcel delivery, or place a food order
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/JobRequest' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/JobRequest' } } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}:
     get:
       operationId: getJob
       tags: [job]
       summary: Get a job
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/arrive:
     post:
       operationId: markArrived
       tags: [job]
       summary: Report arrival at the pickup of a ride
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/start:
     post:
       operationId: startRide
       tags: [job]
       summary: Start a ride
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/pick-up:
     post:
       operationId: pickUpDelivery
       tags: [job]
       summary: Report the pickup of a delivery
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/PickupRequest' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/PickupRequest' } } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/complete:
     post:
       operationId: completeJob
       tags: [job]
       summary: Complete a job and record its final fare
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/CompletionRequest' } }
+          application/json: { schema: { $ref: '#/components/schemas/CompletionRequest' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/cancel:
     post:
       operationId: cancelJob
       tags: [job]
       summary: Cancel a job as its customer or restaurant
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/CancellationRequest' } }
+          application/json: { schema: { $ref: '#/components/schemas/CancellationRequest' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/withdraw:
     post:
       operationId: withdrawFromJob
       tags: [job]
       summary: Report that the driver cannot complete the job
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/WithdrawalRequest' } }
+          application/json: { schema: { $ref: '#/components/schemas/WithdrawalRequest' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/messages:
     get:
       operationId: listMessages
       tags: [chat]
       summary: List the conversation with the current driver, newest first
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/MessageList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/MessageList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: createMessage
       tags: [chat]
       summary: Send a chat message
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/MessageInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/MessageInput' } } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Message' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Message' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/messages/read:
     post:
       operationId: markMessagesRead
       tags: [chat]
       summary: Mark the other party's messages as read
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/ratings:
     post:
       operationId: createRating
       tags: [rating]
       summary: Rate a party of a completed job
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/Rating' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/Rating' } } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Rating' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Rating' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /jobs/{id}/share:
     post:
       operationId: createShareLink
       tags: [share]
       summary: Get the job's public tracking link
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/ShareLink' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/ShareLink' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /share/{token}:
     get:
       operationId: getSharePage
@@ -670,7 +670,7 @@ paths:
             Cache-Control: { required: true, schema: { type: string } }
             Content-Security-Policy: { required: true, schema: { type: string } }
           content: { text/html: { schema: { type: string } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /offers:
     get:
       operationId: listOffers
@@ -679,93 +679,93 @@ paths:
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/OfferList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/OfferList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /offers/{id}/accept:
     post:
       operationId: acceptOffer
       tags: [offer]
       summary: Accept an offer
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /offers/{id}/decline:
     post:
       operationId: declineOffer
       tags: [offer]
       summary: Decline an offer
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /orders/{jobId}/accept:
     post:
       operationId: acceptOrder
       tags: [order]
       summary: Accept an order and start dispatch
-      parameters: [{ '$ref': '#/components/parameters/JobIdParam' }]
+      parameters: [{ $ref: '#/components/parameters/JobIdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /orders/{jobId}/reject:
     post:
       operationId: rejectOrder
       tags: [order]
       summary: Reject an order
-      parameters: [{ '$ref': '#/components/parameters/JobIdParam' }]
+      parameters: [{ $ref: '#/components/parameters/JobIdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/RejectionRequest' } }
+          application/json: { schema: { $ref: '#/components/schemas/RejectionRequest' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /orders/{jobId}/ready:
     post:
       operationId: markOrderReady
       tags: [order]
       summary: Mark an order as ready
-      parameters: [{ '$ref': '#/components/parameters/JobIdParam' }]
+      parameters: [{ $ref: '#/components/parameters/JobIdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /orders/{jobId}/dismiss-alert:
     post:
       operationId: dismissOrderAlert
       tags: [order]
       summary: Dismiss the alert of a cancelled order
-      parameters: [{ '$ref': '#/components/parameters/JobIdParam' }]
+      parameters: [{ $ref: '#/components/parameters/JobIdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Job' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Job' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /restaurants:
     get:
       operationId: listRestaurants
       tags: [restaurant]
       summary: List restaurants within 10 km, open ones first, by distance
       parameters:
-        - { '$ref': '#/components/parameters/LatParam' }
-        - { '$ref': '#/components/parameters/LngParam' }
-        - { '$ref': '#/components/parameters/SearchParam' }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/LatParam' }
+        - { $ref: '#/components/parameters/LngParam' }
+        - { $ref: '#/components/parameters/SearchParam' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/RestaurantList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/RestaurantList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: createRestaurant
       tags: [restaurant]
@@ -773,140 +773,140 @@ paths:
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/RestaurantInput' } }
+          application/json: { schema: { $ref: '#/components/schemas/RestaurantInput' } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Restaurant' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Restaurant' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /restaurants/{id}:
     get:
       operationId: getRestaurant
       tags: [restaurant]
       summary: Get a restaurant
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/OptionalLatParam' }
-        - { '$ref': '#/components/parameters/OptionalLngParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/OptionalLatParam' }
+        - { $ref: '#/components/parameters/OptionalLngParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Restaurant' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Restaurant' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     patch:
       operationId: updateRestaurant
       tags: [restaurant]
       summary: Change, open or close a restaurant
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/RestaurantUpdate' } }
+          application/json: { schema: { $ref: '#/components/schemas/RestaurantUpdate' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Restaurant' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Restaurant' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /restaurants/{id}/summary:
     get:
       operationId: getRestaurantSummary
       tags: [order]
       summary: Get today's sales and the cancelled-order alerts
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/RestaurantSummary' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/RestaurantSummary' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /restaurants/{id}/menu:
     get:
       operationId: getMenu
       tags: [menu]
       summary: Get the whole menu
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Menu' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Menu' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /restaurants/{id}/categories:
     post:
       operationId: createMenuCategory
       tags: [menu]
       summary: Append a category
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/MenuCategoryInput' } }
+          application/json: { schema: { $ref: '#/components/schemas/MenuCategoryInput' } }
       responses:
         '201':
           description: Created
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/MenuCategory' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/MenuCategory' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /categories/{id}:
     patch:
       operationId: updateMenuCategory
       tags: [menu]
       summary: Rename or move a category
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/MenuCategoryUpdate' } }
+          application/json: { schema: { $ref: '#/components/schemas/MenuCategoryUpdate' } }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/MenuCategory' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/MenuCategory' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: deleteMenuCategory
       tags: [menu]
       summary: Delete a category and its items
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /categories/{id}/items:
     post:
       operationId: createMenuItem
       tags: [menu]
       summary: Append an item
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/MenuItemInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/MenuItemInput' } } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/MenuItem' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/MenuItem' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /menu-items/{id}:
     patch:
       operationId: updateMenuItem
       tags: [menu]
       summary: Change or move an item
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/MenuItemUpdate' } }
+          application/json: { schema: { $ref: '#/components/schemas/MenuItemUpdate' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/MenuItem' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/MenuItem' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: deleteMenuItem
       tags: [menu]
       summary: Delete an item
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets:
     post:
       operationId: createFleet
@@ -914,237 +914,237 @@ paths:
       summary: Register a fleet and add the role
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/FleetInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/FleetInput' } } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Fleet' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Fleet' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}:
     get:
       operationId: getFleet
       tags: [fleet]
       summary: Get a fleet
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Fleet' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Fleet' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     patch:
       operationId: updateFleet
       tags: [fleet]
       summary: Rename a fleet
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/FleetInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/FleetInput' } } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Fleet' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Fleet' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/vehicles:
     get:
       operationId: listVehicles
       tags: [vehicle]
       summary: List vehicles by plate; q matches plate, make, model and driver
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/SearchParam' }
-        - { name: filter, in: query, schema: { '$ref': '#/components/schemas/VehicleFilter' } }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/SearchParam' }
+        - { name: filter, in: query, schema: { $ref: '#/components/schemas/VehicleFilter' } }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/VehicleList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/VehicleList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: createVehicle
       tags: [vehicle]
       summary: Add a vehicle
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/VehicleInput' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/VehicleInput' } } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Vehicle' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vehicle' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /vehicles/{id}:
     get:
       operationId: getVehicle
       tags: [vehicle]
       summary: Get a vehicle that the caller owns
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Vehicle' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vehicle' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     patch:
       operationId: updateVehicle
       tags: [vehicle]
       summary: Change a vehicle that the caller owns
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
-        content: { application/json: { schema: { '$ref': '#/components/schemas/VehicleUpdate' } } }
+        content: { application/json: { schema: { $ref: '#/components/schemas/VehicleUpdate' } } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/Vehicle' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/Vehicle' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: deleteVehicle
       tags: [vehicle]
       summary: Delete a vehicle that has no active job
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/drivers:
     get:
       operationId: listFleetDrivers
       tags: [fleetDriver]
       summary: List invited and member drivers; q matches name and phone
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/SearchParam' }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/SearchParam' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/FleetInviteList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/FleetInviteList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     post:
       operationId: inviteFleetDriver
       tags: [fleetDriver]
       summary: Invite a driver by phone
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/FleetInviteInput' } }
+          application/json: { schema: { $ref: '#/components/schemas/FleetInviteInput' } }
       responses:
         '201':
           description: Created
-          content: { application/json: { schema: { '$ref': '#/components/schemas/FleetInvite' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/FleetInvite' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/drivers/{inviteId}:
     get:
       operationId: getFleetDriver
       tags: [fleetDriver]
       summary: Get a fleet driver
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/InviteIdParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/InviteIdParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/FleetInvite' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/FleetInvite' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     patch:
       operationId: updateFleetDriver
       tags: [fleetDriver]
       summary: Suspend, reinstate, assign or unassign
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/InviteIdParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/InviteIdParam' }
       requestBody:
         required: true
         content:
-          application/json: { schema: { '$ref': '#/components/schemas/FleetInviteUpdate' } }
+          application/json: { schema: { $ref: '#/components/schemas/FleetInviteUpdate' } }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/FleetInvite' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/FleetInvite' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
     delete:
       operationId: removeFleetDriver
       tags: [fleetDriver]
       summary: Remove a member or withdraw an invite
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/InviteIdParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/InviteIdParam' }
       responses:
         '204': { description: No content }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/positions:
     get:
       operationId: listFleetPositions
       tags: [fleetDriver]
       summary: List the positions of all online members
-      parameters: [{ '$ref': '#/components/parameters/IdParam' }]
+      parameters: [{ $ref: '#/components/parameters/IdParam' }]
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/FleetPositionList' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/FleetPositionList' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/trips:
     get:
       operationId: listFleetTrips
       tags: [report]
       summary: List completed jobs, newest first
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/FromParam' }
-        - { '$ref': '#/components/parameters/ToParam' }
-        - { '$ref': '#/components/parameters/DriverIdParam' }
-        - { '$ref': '#/components/parameters/CursorParam' }
-        - { '$ref': '#/components/parameters/LimitParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/FromParam' }
+        - { $ref: '#/components/parameters/ToParam' }
+        - { $ref: '#/components/parameters/DriverIdParam' }
+        - { $ref: '#/components/parameters/CursorParam' }
+        - { $ref: '#/components/parameters/LimitParam' }
       responses:
         '200':
           description: OK
-          content: { application/json: { schema: { '$ref': '#/components/schemas/JobList' } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+          content: { application/json: { schema: { $ref: '#/components/schemas/JobList' } } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/trips.csv:
     get:
       operationId: exportFleetTrips
       tags: [report]
       summary: Export completed jobs
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/FromParam' }
-        - { '$ref': '#/components/parameters/ToParam' }
-        - { '$ref': '#/components/parameters/DriverIdParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/FromParam' }
+        - { $ref: '#/components/parameters/ToParam' }
+        - { $ref: '#/components/parameters/DriverIdParam' }
       responses:
         '200': { description: OK, content: { text/csv: { schema: { type: string } } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/earnings:
     get:
       operationId: getFleetEarnings
       tags: [report]
       summary: Total final fares by day and by driver
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/FromParam' }
-        - { '$ref': '#/components/parameters/ToParam' }
-        - { '$ref': '#/components/parameters/DriverIdParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/FromParam' }
+        - { $ref: '#/components/parameters/ToParam' }
+        - { $ref: '#/components/parameters/DriverIdParam' }
       responses:
         '200':
           description: OK
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/FleetEarnings' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/FleetEarnings' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /fleets/{id}/earnings.csv:
     get:
       operationId: exportFleetEarnings
       tags: [report]
       summary: Export totals, one row per day and driver
       parameters:
-        - { '$ref': '#/components/parameters/IdParam' }
-        - { '$ref': '#/components/parameters/FromParam' }
-        - { '$ref': '#/components/parameters/ToParam' }
-        - { '$ref': '#/components/parameters/DriverIdParam' }
+        - { $ref: '#/components/parameters/IdParam' }
+        - { $ref: '#/components/parameters/FromParam' }
+        - { $ref: '#/components/parameters/ToParam' }
+        - { $ref: '#/components/parameters/DriverIdParam' }
       responses:
         '200': { description: OK, content: { text/csv: { schema: { type: string } } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /files:
     post:
       operationId: uploadFile
@@ -1164,8 +1164,8 @@ paths:
         '201':
           description: Created
           content:
-            application/json: { schema: { '$ref': '#/components/schemas/UploadedFile' } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+            application/json: { schema: { $ref: '#/components/schemas/UploadedFile' } }
+        default: { $ref: '#/components/responses/ErrorResponse' }
   /files/{name}:
     get:
       operationId: getFile
@@ -1179,7 +1179,7 @@ paths:
           description: OK
           headers: { Cache-Control: { required: true, schema: { type: string } } }
           content: { image/*: { schema: { type: string, format: binary } } }
-        default: { '$ref': '#/components/responses/ErrorResponse' }
+        default: { $ref: '#/components/responses/ErrorResponse' }
 components:
   securitySchemes: { bearerAuth: { type: http, scheme: bearer, bearerFormat: JWT } }
   parameters:
@@ -1219,24 +1219,24 @@ components:
       name: lat
       in: query
       required: true
-      schema: { '$ref': '#/components/schemas/Latitude' }
+      schema: { $ref: '#/components/schemas/Latitude' }
     LngParam:
       name: lng
       in: query
       required: true
-      schema: { '$ref': '#/components/schemas/Longitude' }
-    OptionalLatParam: { name: lat, in: query, schema: { '$ref': '#/components/schemas/Latitude' } }
+      schema: { $ref: '#/components/schemas/Longitude' }
+    OptionalLatParam: { name: lat, in: query, schema: { $ref: '#/components/schemas/Latitude' } }
     OptionalLngParam:
       name: lng
       in: query
-      schema: { '$ref': '#/components/schemas/Longitude' }
+      schema: { $ref: '#/components/schemas/Longitude' }
     SearchParam: { name: q, in: query, schema: { type: string, maxLength: 200 } }
   responses:
     ErrorResponse:
       description: |
         400 invalid input; 401 no valid token; 403 missing role or suspended; 404 unknown or someone else's record;
         409 conflict with the current state; 413 body too large; 415 unsupported content; 429 with `Retry-After`.
-      content: { application/json: { schema: { '$ref': '#/components/schemas/Error' } } }
+      content: { application/json: { schema: { $ref: '#/components/schemas/Error' } } }
   schemas:
     Amount:
       type: integer
@@ -1273,15 +1273,15 @@ components:
       type: object
       required: [lat, lng]
       properties:
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
     Error:
       type: object
       required: [code, message]
       properties:
         code: { type: string, description: Stable snake_case identifier. }
         message: { type: string, description: User text in the language of Accept-Language. }
-        details: { '$ref': '#/components/schemas/ErrorDetails' }
+        details: { $ref: '#/components/schemas/ErrorDetails' }
     ErrorDetails:
       type: object
       properties:
@@ -1292,14 +1292,15 @@ components:
           type: array
           items: { type: string, format: uuid }
           description: Unavailable or deleted items.
-        total: { '$ref': '#/components/schemas/Amount' }
-        fee: { '$ref': '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
+        fee: { $ref: '#/components/schemas/Amount' }
         remainingAttemptCount: { type: integer }
         retryAfterS: { type: integer }
     Config:
       type: object
       required:
         - currency
+        - currencySymbol
         - currencyDecimals
         - timeZone
         - phoneRegion
@@ -1308,33 +1309,34 @@ components:
         - signInMethods
       properties:
         currency: { type: string, description: ISO 4217 code. }
+        currencySymbol: { type: string }
         currencyDecimals: { type: integer }
         timeZone: { type: string }
         phoneRegion: { type: string }
-        mapCenter: { '$ref': '#/components/schemas/Point' }
+        mapCenter: { $ref: '#/components/schemas/Point' }
         supportContact: { type: string }
-        signInMethods: { type: array, items: { '$ref': '#/components/schemas/SignInMethod' } }
+        signInMethods: { type: array, items: { $ref: '#/components/schemas/SignInMethod' } }
     SignInMethod: { type: string, enum: [phone, email] }
     CodeRequest:
       type: object
       description: Exactly one of phone and email.
       properties:
-        phone: { '$ref': '#/components/schemas/Phone' }
-        email: { '$ref': '#/components/schemas/Email' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        email: { $ref: '#/components/schemas/Email' }
     CodeVerification:
       type: object
       description: Exactly one of phone and email, and the code sent to it.
       required: [code]
       properties:
-        phone: { '$ref': '#/components/schemas/Phone' }
-        email: { '$ref': '#/components/schemas/Email' }
+        phone: { $ref: '#/components/schemas/Phone' }
+        email: { $ref: '#/components/schemas/Email' }
         code: { type: string, minLength: 1, maxLength: 16 }
     Session:
       type: object
       required: [token, profile]
       properties:
         token: { type: string }
-        profile: { '$ref': '#/components/schemas/Profile' }
+        profile: { $ref: '#/components/schemas/Profile' }
     Profile:
       type: object
       required:
@@ -1355,8 +1357,8 @@ components:
         emailVerified:
           type: boolean
           description: Whether email equals the verified e-mail address.
-        roles: { type: array, items: { '$ref': '#/components/schemas/Role' } }
-        language: { '$ref': '#/components/schemas/Language' }
+        roles: { type: array, items: { $ref: '#/components/schemas/Role' } }
+        language: { $ref: '#/components/schemas/Language' }
         notificationsEnabled: { type: boolean }
         restaurantId:
           type: string
@@ -1368,12 +1370,12 @@ components:
       type: object
       properties:
         name: { type: string, minLength: 1, maxLength: 100 }
-        phone: { '$ref': '#/components/schemas/Phone' }
+        phone: { $ref: '#/components/schemas/Phone' }
         email:
           type: string
           maxLength: 254
           description: An empty string removes the contact address.
-        language: { '$ref': '#/components/schemas/Language' }
+        language: { $ref: '#/components/schemas/Language' }
         notificationsEnabled: { type: boolean }
     Address:
       type: object
@@ -1383,22 +1385,22 @@ components:
         detail:
           type: string
           description: A second line, such as a landmark's street address.
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
         distanceM: { type: integer, description: Distance from the position sent with a search. }
     AddressList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Address' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Address' } }
         nextCursor: { type: string, nullable: true }
     PinAddress:
       type: object
       required: [text, lat, lng, matched]
       properties:
         text: { type: string }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
         matched:
           type: boolean
           description: False when no known address is within 200 m; text is then "Pinned location".
@@ -1408,7 +1410,7 @@ components:
       properties:
         distanceM: { type: integer }
         durationS: { type: integer }
-        points: { type: array, items: { '$ref': '#/components/schemas/Point' } }
+        points: { type: array, items: { $ref: '#/components/schemas/Point' } }
     SavedAddress:
       type: object
       required: [id, label, text, lat, lng]
@@ -1416,21 +1418,21 @@ components:
         id: { type: string, format: uuid }
         label: { type: string }
         text: { type: string }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
     SavedAddressInput:
       type: object
       required: [label, text, lat, lng]
       properties:
         label: { type: string, minLength: 1, maxLength: 40 }
         text: { type: string, minLength: 1, maxLength: 200 }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
     SavedAddressList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/SavedAddress' } }
+        items: { type: array, items: { $ref: '#/components/schemas/SavedAddress' } }
         nextCursor: { type: string, nullable: true }
     NotificationCategory:
       type: string
@@ -1440,7 +1442,7 @@ components:
       required: [id, category, title, body, read, createdAt]
       properties:
         id: { type: string, format: uuid }
-        category: { '$ref': '#/components/schemas/NotificationCategory' }
+        category: { $ref: '#/components/schemas/NotificationCategory' }
         title: { type: string }
         body: { type: string }
         jobId: { type: string, format: uuid }
@@ -1452,7 +1454,7 @@ components:
       type: object
       required: [items, nextCursor, unreadCount]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Notification' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Notification' } }
         nextCursor: { type: string, nullable: true }
         unreadCount: { type: integer }
     RatingSummary:
@@ -1473,52 +1475,52 @@ components:
       type: object
       required: [kind]
       properties:
-        kind: { '$ref': '#/components/schemas/DriverKind' }
-        vehicle: { '$ref': '#/components/schemas/VehicleInput' }
+        kind: { $ref: '#/components/schemas/DriverKind' }
+        vehicle: { $ref: '#/components/schemas/VehicleInput' }
     DriverProfile:
       type: object
       description: One record serves both driver roles. kind is the role last used online; vehicle is the assigned fleet vehicle, or else ownVehicle.
       required: [profileId, kind, status, online, reportingDevice, rating]
       properties:
         profileId: { type: string, format: uuid }
-        kind: { '$ref': '#/components/schemas/DriverKind' }
-        status: { '$ref': '#/components/schemas/DriverStatus' }
+        kind: { $ref: '#/components/schemas/DriverKind' }
+        status: { $ref: '#/components/schemas/DriverStatus' }
         online: { type: boolean }
         reportingDevice:
           type: boolean
           description: Whether the caller's device is the one that last went online.
-        restriction: { '$ref': '#/components/schemas/DriverRestriction' }
+        restriction: { $ref: '#/components/schemas/DriverRestriction' }
         fleetId: { type: string, format: uuid }
         fleetName: { type: string }
         vehicleId: { type: string, format: uuid }
-        vehicle: { '$ref': '#/components/schemas/Vehicle' }
-        ownVehicle: { '$ref': '#/components/schemas/Vehicle' }
+        vehicle: { $ref: '#/components/schemas/Vehicle' }
+        ownVehicle: { $ref: '#/components/schemas/Vehicle' }
         activeJobId: { type: string, format: uuid }
-        lastLat: { '$ref': '#/components/schemas/Latitude' }
-        lastLng: { '$ref': '#/components/schemas/Longitude' }
+        lastLat: { $ref: '#/components/schemas/Latitude' }
+        lastLng: { $ref: '#/components/schemas/Longitude' }
         lastSeenAt: { type: string, format: date-time }
-        rating: { '$ref': '#/components/schemas/RatingSummary' }
+        rating: { $ref: '#/components/schemas/RatingSummary' }
     OnlineUpdate:
       type: object
       description: kind, lat and lng are required when online is true.
       required: [online]
       properties:
         online: { type: boolean }
-        kind: { '$ref': '#/components/schemas/DriverKind' }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        kind: { $ref: '#/components/schemas/DriverKind' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
     Position:
       type: object
       required: [lat, lng]
       properties:
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
-        heading: { '$ref': '#/components/schemas/Heading' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        heading: { $ref: '#/components/schemas/Heading' }
     PositionList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Position' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Position' } }
         nextCursor: { type: string, nullable: true }
     DocumentStatus:
       type: string
@@ -1536,7 +1538,7 @@ components:
         make: { type: string, minLength: 1, maxLength: 60 }
         model: { type: string, minLength: 1, maxLength: 60 }
         seats: { type: integer, minimum: 1, maximum: 8 }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
         docExpiry: { type: string, format: date }
     VehicleUpdate:
       type: object
@@ -1549,7 +1551,7 @@ components:
         make: { type: string, minLength: 1, maxLength: 60 }
         model: { type: string, minLength: 1, maxLength: 60 }
         seats: { type: integer, minimum: 1, maximum: 8 }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
         docExpiry:
           type: string
           format: date
@@ -1570,21 +1572,21 @@ components:
         make: { type: string }
         model: { type: string }
         seats: { type: integer }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
         docExpiry: { type: string, format: date }
-        docStatus: { '$ref': '#/components/schemas/DocumentStatus' }
+        docStatus: { $ref: '#/components/schemas/DocumentStatus' }
         docExpiresInDays:
           type: integer
           description: Days from today in the host's time zone; negative once expired.
         active: { type: boolean, description: False once the document has expired. }
-        driver: { '$ref': '#/components/schemas/VehicleDriver' }
+        driver: { $ref: '#/components/schemas/VehicleDriver' }
     VehicleDriver:
       type: object
       required: [inviteId, name, activity]
       properties:
         inviteId: { type: string, format: uuid }
         name: { type: string }
-        activity: { '$ref': '#/components/schemas/DriverActivity' }
+        activity: { $ref: '#/components/schemas/DriverActivity' }
     VehicleFilter:
       type: string
       enum: [all, unassigned, expiring]
@@ -1601,9 +1603,9 @@ components:
       type: object
       required: [items, nextCursor, counts]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Vehicle' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Vehicle' } }
         nextCursor: { type: string, nullable: true }
-        counts: { '$ref': '#/components/schemas/VehicleCounts' }
+        counts: { $ref: '#/components/schemas/VehicleCounts' }
     JobType: { type: string, enum: [ride, parcel, food] }
     JobStatus:
       type: string
@@ -1648,10 +1650,10 @@ components:
       type: object
       required: [itemType, size, recipientName, recipientPhone]
       properties:
-        itemType: { '$ref': '#/components/schemas/ItemType' }
-        size: { '$ref': '#/components/schemas/ParcelSize' }
+        itemType: { $ref: '#/components/schemas/ItemType' }
+        size: { $ref: '#/components/schemas/ParcelSize' }
         recipientName: { type: string, minLength: 1, maxLength: 100 }
-        recipientPhone: { '$ref': '#/components/schemas/Phone' }
+        recipientPhone: { $ref: '#/components/schemas/Phone' }
         note: { type: string, maxLength: 500 }
     OrderLineInput:
       type: object
@@ -1668,51 +1670,51 @@ components:
           type: array
           minItems: 1
           maxItems: 100
-          items: { '$ref': '#/components/schemas/OrderLineInput' }
+          items: { $ref: '#/components/schemas/OrderLineInput' }
         note: { type: string, maxLength: 500 }
     JobRequest:
       type: object
       description: A ride needs rideClass, a parcel needs parcel, and both need the pickup fields. Food needs food and starts at the restaurant. expectedTotal is the total that the customer saw.
       required: [type, dropText, dropLat, dropLng]
       properties:
-        type: { '$ref': '#/components/schemas/JobType' }
+        type: { $ref: '#/components/schemas/JobType' }
         pickupText: { type: string, minLength: 1, maxLength: 200 }
-        pickupLat: { '$ref': '#/components/schemas/Latitude' }
-        pickupLng: { '$ref': '#/components/schemas/Longitude' }
+        pickupLat: { $ref: '#/components/schemas/Latitude' }
+        pickupLng: { $ref: '#/components/schemas/Longitude' }
         dropText: { type: string, minLength: 1, maxLength: 200 }
-        dropLat: { '$ref': '#/components/schemas/Latitude' }
-        dropLng: { '$ref': '#/components/schemas/Longitude' }
-        expectedTotal: { '$ref': '#/components/schemas/Amount' }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
-        parcel: { '$ref': '#/components/schemas/ParcelInput' }
-        food: { '$ref': '#/components/schemas/FoodInput' }
+        dropLat: { $ref: '#/components/schemas/Latitude' }
+        dropLng: { $ref: '#/components/schemas/Longitude' }
+        expectedTotal: { $ref: '#/components/schemas/Amount' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
+        parcel: { $ref: '#/components/schemas/ParcelInput' }
+        food: { $ref: '#/components/schemas/FoodInput' }
     ParcelQuoteInput:
       type: object
       required: [size]
       properties:
-        size: { '$ref': '#/components/schemas/ParcelSize' }
+        size: { $ref: '#/components/schemas/ParcelSize' }
     QuoteRequest:
       type: object
       description: The fields of JobRequest that affect the price. A whole JobRequest is accepted.
       required: [type, dropLat, dropLng]
       properties:
-        type: { '$ref': '#/components/schemas/JobType' }
-        pickupLat: { '$ref': '#/components/schemas/Latitude' }
-        pickupLng: { '$ref': '#/components/schemas/Longitude' }
-        dropLat: { '$ref': '#/components/schemas/Latitude' }
-        dropLng: { '$ref': '#/components/schemas/Longitude' }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
-        parcel: { '$ref': '#/components/schemas/ParcelQuoteInput' }
-        food: { '$ref': '#/components/schemas/FoodInput' }
+        type: { $ref: '#/components/schemas/JobType' }
+        pickupLat: { $ref: '#/components/schemas/Latitude' }
+        pickupLng: { $ref: '#/components/schemas/Longitude' }
+        dropLat: { $ref: '#/components/schemas/Latitude' }
+        dropLng: { $ref: '#/components/schemas/Longitude' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
+        parcel: { $ref: '#/components/schemas/ParcelQuoteInput' }
+        food: { $ref: '#/components/schemas/FoodInput' }
     QuoteOption:
       type: object
       description: total is fareEstimate plus the food subtotal; the app sends it back as expectedTotal.
       required: [fareEstimate, total]
       properties:
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
         seats: { type: integer }
-        fareEstimate: { '$ref': '#/components/schemas/Amount' }
-        total: { '$ref': '#/components/schemas/Amount' }
+        fareEstimate: { $ref: '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
         pickupEtaS: { type: integer, description: Absent when no eligible driver is nearby. }
     OrderLine:
       type: object
@@ -1720,16 +1722,16 @@ components:
       properties:
         menuItemId: { type: string, format: uuid }
         nameSnapshot: { type: string }
-        priceSnapshot: { '$ref': '#/components/schemas/Amount' }
+        priceSnapshot: { $ref: '#/components/schemas/Amount' }
         qty: { type: integer }
     FoodQuote:
       type: object
       required: [lines, subtotal, deliveryFee, total]
       properties:
-        lines: { type: array, items: { '$ref': '#/components/schemas/OrderLine' } }
-        subtotal: { '$ref': '#/components/schemas/Amount' }
-        deliveryFee: { '$ref': '#/components/schemas/Amount' }
-        total: { '$ref': '#/components/schemas/Amount' }
+        lines: { type: array, items: { $ref: '#/components/schemas/OrderLine' } }
+        subtotal: { $ref: '#/components/schemas/Amount' }
+        deliveryFee: { $ref: '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
     Quote:
       type: object
       required: [distanceM, durationS, points, options]
@@ -1738,20 +1740,20 @@ components:
         durationS: { type: integer }
         points:
           type: array
-          items: { '$ref': '#/components/schemas/Point' }
+          items: { $ref: '#/components/schemas/Point' }
           description: The route line.
-        options: { type: array, items: { '$ref': '#/components/schemas/QuoteOption' } }
-        food: { '$ref': '#/components/schemas/FoodQuote' }
+        options: { type: array, items: { $ref: '#/components/schemas/QuoteOption' } }
+        food: { $ref: '#/components/schemas/FoodQuote' }
     ParcelDetail:
       type: object
       required: [itemType, size, recipientName]
       properties:
-        itemType: { '$ref': '#/components/schemas/ItemType' }
-        size: { '$ref': '#/components/schemas/ParcelSize' }
+        itemType: { $ref: '#/components/schemas/ItemType' }
+        size: { $ref: '#/components/schemas/ParcelSize' }
         recipientName: { type: string }
         recipientPhone: { type: string }
         note: { type: string }
-        pickupPhotoUrl: { '$ref': '#/components/schemas/FileUrl' }
+        pickupPhotoUrl: { $ref: '#/components/schemas/FileUrl' }
     FoodOrder:
       type: object
       required:
@@ -1765,23 +1767,24 @@ components:
       properties:
         restaurantId: { type: string, format: uuid }
         restaurantName: { type: string }
-        restaurantImageUrl: { '$ref': '#/components/schemas/FileUrl' }
-        restaurantStatus: { '$ref': '#/components/schemas/RestaurantStatus' }
+        restaurantImageUrl: { $ref: '#/components/schemas/FileUrl' }
+        pickupPhotoUrl: { $ref: '#/components/schemas/FileUrl' }
+        restaurantStatus: { $ref: '#/components/schemas/RestaurantStatus' }
         acceptWithinMs:
           type: integer
           description: Time left for the restaurant to accept, while the status is placed.
-        lines: { type: array, items: { '$ref': '#/components/schemas/OrderLine' } }
+        lines: { type: array, items: { $ref: '#/components/schemas/OrderLine' } }
         note: { type: string }
-        subtotal: { '$ref': '#/components/schemas/Amount' }
-        deliveryFee: { '$ref': '#/components/schemas/Amount' }
-        total: { '$ref': '#/components/schemas/Amount' }
+        subtotal: { $ref: '#/components/schemas/Amount' }
+        deliveryFee: { $ref: '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
     JobParty:
       type: object
       required: [name, rating]
       properties:
         name: { type: string, description: Empty after account deletion. }
         phone: { type: string, description: Present only while the job is active. }
-        rating: { '$ref': '#/components/schemas/RatingSummary' }
+        rating: { $ref: '#/components/schemas/RatingSummary' }
         tripCount: { type: integer, description: A driver's completed jobs. }
     JobVehicle:
       type: object
@@ -1791,15 +1794,15 @@ components:
         plate: { type: string }
         make: { type: string }
         model: { type: string }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
     DriverPosition:
       type: object
       required: [jobId, lat, lng, ageMs]
       properties:
         jobId: { type: string, format: uuid }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
-        heading: { '$ref': '#/components/schemas/Heading' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        heading: { $ref: '#/components/schemas/Heading' }
         ageMs: { type: integer, description: Age of the report when the server sent it. }
         etaS:
           type: integer
@@ -1809,14 +1812,14 @@ components:
       required: [id, status, at]
       properties:
         id: { type: string, format: uuid }
-        status: { '$ref': '#/components/schemas/JobStatus' }
+        status: { $ref: '#/components/schemas/JobStatus' }
         at: { type: string, format: date-time }
     RatingTarget: { type: string, enum: [driver, restaurant, customer] }
     Rating:
       type: object
       required: [target, stars]
       properties:
-        target: { '$ref': '#/components/schemas/RatingTarget' }
+        target: { $ref: '#/components/schemas/RatingTarget' }
         stars: { type: integer, minimum: 1, maximum: 5 }
         comment: { type: string, maxLength: 500 }
     Job:
@@ -1852,32 +1855,32 @@ components:
         reference:
           type: string
           description: Short code that people quote, such as K7Q2. Not unique.
-        type: { '$ref': '#/components/schemas/JobType' }
-        status: { '$ref': '#/components/schemas/JobStatus' }
+        type: { $ref: '#/components/schemas/JobType' }
+        status: { $ref: '#/components/schemas/JobStatus' }
         active: { type: boolean, description: False once the status is final. }
-        viewerRole: { '$ref': '#/components/schemas/Role' }
+        viewerRole: { $ref: '#/components/schemas/Role' }
         customerId: { type: string, format: uuid }
         driverId: { type: string, format: uuid }
         pickupText:
           type: string
           description: Address texts are empty, and coordinates 0, after the account that supplied them is deleted.
-        pickupLat: { '$ref': '#/components/schemas/Latitude' }
-        pickupLng: { '$ref': '#/components/schemas/Longitude' }
+        pickupLat: { $ref: '#/components/schemas/Latitude' }
+        pickupLng: { $ref: '#/components/schemas/Longitude' }
         dropText: { type: string }
-        dropLat: { '$ref': '#/components/schemas/Latitude' }
-        dropLng: { '$ref': '#/components/schemas/Longitude' }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
+        dropLat: { $ref: '#/components/schemas/Latitude' }
+        dropLng: { $ref: '#/components/schemas/Longitude' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
         distanceM: { type: integer }
         durationS: { type: integer }
         finalDistanceM:
           type: integer
           description: Present only when the fare was recomputed at completion.
-        fareEstimate: { '$ref': '#/components/schemas/Amount' }
-        fareFinal: { '$ref': '#/components/schemas/Amount' }
-        total: { '$ref': '#/components/schemas/Amount' }
-        cancellationFee: { '$ref': '#/components/schemas/Amount' }
-        pendingCancellationFee: { '$ref': '#/components/schemas/Amount' }
-        cancelCause: { '$ref': '#/components/schemas/CancelCause' }
+        fareEstimate: { $ref: '#/components/schemas/Amount' }
+        fareFinal: { $ref: '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
+        cancellationFee: { $ref: '#/components/schemas/Amount' }
+        pendingCancellationFee: { $ref: '#/components/schemas/Amount' }
+        cancelCause: { $ref: '#/components/schemas/CancelCause' }
         cancelReason: { type: string }
         dropCode: { type: string, description: Sent to the customer only. }
         remainingDropCodeAttemptCount:
@@ -1886,17 +1889,17 @@ components:
         noShowInMs:
           type: integer
           description: 'While arrived: time until the driver may report a no-show.'
-        customer: { '$ref': '#/components/schemas/JobParty' }
-        driver: { '$ref': '#/components/schemas/JobParty' }
-        vehicle: { '$ref': '#/components/schemas/JobVehicle' }
-        driverPosition: { '$ref': '#/components/schemas/DriverPosition' }
-        parcel: { '$ref': '#/components/schemas/ParcelDetail' }
-        food: { '$ref': '#/components/schemas/FoodOrder' }
-        events: { type: array, items: { '$ref': '#/components/schemas/JobEvent' } }
-        allowedActions: { type: array, items: { '$ref': '#/components/schemas/JobAction' } }
+        customer: { $ref: '#/components/schemas/JobParty' }
+        driver: { $ref: '#/components/schemas/JobParty' }
+        vehicle: { $ref: '#/components/schemas/JobVehicle' }
+        driverPosition: { $ref: '#/components/schemas/DriverPosition' }
+        parcel: { $ref: '#/components/schemas/ParcelDetail' }
+        food: { $ref: '#/components/schemas/FoodOrder' }
+        events: { type: array, items: { $ref: '#/components/schemas/JobEvent' } }
+        allowedActions: { type: array, items: { $ref: '#/components/schemas/JobAction' } }
         ratings:
           type: array
-          items: { '$ref': '#/components/schemas/Rating' }
+          items: { $ref: '#/components/schemas/Rating' }
           description: Ratings that the caller gave.
         unreadMessageCount: { type: integer }
         createdAt: { type: string, format: date-time }
@@ -1906,23 +1909,23 @@ components:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Job' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Job' } }
         nextCursor: { type: string, nullable: true }
     PickupRequest:
       type: object
       properties:
-        pickupPhotoUrl: { '$ref': '#/components/schemas/FileUrl' }
+        pickupPhotoUrl: { $ref: '#/components/schemas/FileUrl' }
     CompletionRequest:
       type: object
       properties:
         dropCode: { type: string, maxLength: 16 }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
     CancellationRequest:
       type: object
       properties:
         reason: { type: string, maxLength: 500 }
-        expectedFee: { '$ref': '#/components/schemas/Amount' }
+        expectedFee: { $ref: '#/components/schemas/Amount' }
     WithdrawalRequest:
       type: object
       properties:
@@ -1957,29 +1960,29 @@ components:
         jobId: { type: string, format: uuid }
         expiresInMs: { type: integer }
         timeoutMs: { type: integer, description: The full duration of an offer. }
-        type: { '$ref': '#/components/schemas/JobType' }
-        rideClass: { '$ref': '#/components/schemas/RideClass' }
-        itemType: { '$ref': '#/components/schemas/ItemType' }
-        size: { '$ref': '#/components/schemas/ParcelSize' }
+        type: { $ref: '#/components/schemas/JobType' }
+        rideClass: { $ref: '#/components/schemas/RideClass' }
+        itemType: { $ref: '#/components/schemas/ItemType' }
+        size: { $ref: '#/components/schemas/ParcelSize' }
         pickupText: { type: string }
-        pickupLat: { '$ref': '#/components/schemas/Latitude' }
-        pickupLng: { '$ref': '#/components/schemas/Longitude' }
+        pickupLat: { $ref: '#/components/schemas/Latitude' }
+        pickupLng: { $ref: '#/components/schemas/Longitude' }
         dropText: { type: string }
-        dropLat: { '$ref': '#/components/schemas/Latitude' }
-        dropLng: { '$ref': '#/components/schemas/Longitude' }
+        dropLat: { $ref: '#/components/schemas/Latitude' }
+        dropLng: { $ref: '#/components/schemas/Longitude' }
         pickupDistanceM: { type: integer }
         pickupEtaS: { type: integer }
         distanceM: { type: integer }
         durationS: { type: integer }
-        fareEstimate: { '$ref': '#/components/schemas/Amount' }
-        amountToPay: { '$ref': '#/components/schemas/Amount' }
-        amountToCollect: { '$ref': '#/components/schemas/Amount' }
-        customerRating: { '$ref': '#/components/schemas/RatingSummary' }
+        fareEstimate: { $ref: '#/components/schemas/Amount' }
+        amountToPay: { $ref: '#/components/schemas/Amount' }
+        amountToCollect: { $ref: '#/components/schemas/Amount' }
+        customerRating: { $ref: '#/components/schemas/RatingSummary' }
     OfferList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Offer' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Offer' } }
         nextCursor: { type: string, nullable: true }
     MessageInput:
       type: object
@@ -1999,14 +2002,14 @@ components:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Message' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Message' } }
         nextCursor: { type: string, nullable: true }
     ShareLink: { type: object, required: [url], properties: { url: { type: string } } }
     UploadedFile:
       type: object
       required: [url]
       properties:
-        url: { '$ref': '#/components/schemas/FileUrl' }
+        url: { $ref: '#/components/schemas/FileUrl' }
     RestaurantInput:
       type: object
       required: [name, cuisine, addressText, lat, lng]
@@ -2014,17 +2017,17 @@ components:
         name: { type: string, minLength: 1, maxLength: 100 }
         cuisine: { type: string, minLength: 1, maxLength: 60 }
         addressText: { type: string, minLength: 1, maxLength: 200 }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
-        imageUrl: { '$ref': '#/components/schemas/FileUrl' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        imageUrl: { $ref: '#/components/schemas/FileUrl' }
     RestaurantUpdate:
       type: object
       properties:
         name: { type: string, minLength: 1, maxLength: 100 }
         cuisine: { type: string, minLength: 1, maxLength: 60 }
         addressText: { type: string, minLength: 1, maxLength: 200 }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
         isOpen: { type: boolean }
         imageUrl:
           type: string
@@ -2043,32 +2046,32 @@ components:
         id: { type: string, format: uuid }
         name: { type: string }
         cuisine: { type: string }
-        imageUrl: { '$ref': '#/components/schemas/FileUrl' }
+        imageUrl: { $ref: '#/components/schemas/FileUrl' }
         addressText: { type: string }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
         isOpen: { type: boolean }
         suspended: { type: boolean }
-        rating: { '$ref': '#/components/schemas/RatingSummary' }
+        rating: { $ref: '#/components/schemas/RatingSummary' }
         distanceM: { type: integer }
-        deliveryFee: { '$ref': '#/components/schemas/Amount' }
+        deliveryFee: { $ref: '#/components/schemas/Amount' }
         matchedDish: { type: string, description: A dish that matched the search text. }
     RestaurantList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/Restaurant' } }
+        items: { type: array, items: { $ref: '#/components/schemas/Restaurant' } }
         nextCursor: { type: string, nullable: true }
     RestaurantSummary:
       type: object
       description: todayTotal sums the subtotals of today's completed orders.
       required: [todayTotal, todayOrderCount, alerts]
       properties:
-        todayTotal: { '$ref': '#/components/schemas/Amount' }
+        todayTotal: { $ref: '#/components/schemas/Amount' }
         todayOrderCount: { type: integer }
         alerts:
           type: array
-          items: { '$ref': '#/components/schemas/Job' }
+          items: { $ref: '#/components/schemas/Job' }
           description: Accepted orders that ended as cancelled or no_driver and were not dismissed.
     MenuCategoryInput:
       type: object
@@ -2092,7 +2095,7 @@ components:
         restaurantId: { type: string, format: uuid }
         name: { type: string }
         sort: { type: integer }
-        items: { type: array, items: { '$ref': '#/components/schemas/MenuItem' } }
+        items: { type: array, items: { $ref: '#/components/schemas/MenuItem' } }
     MenuItemInput:
       type: object
       required: [name, price, available]
@@ -2106,7 +2109,7 @@ components:
           maximum: 100000000000
           description: Minor units; at least one whole unit.
         available: { type: boolean }
-        imageUrl: { '$ref': '#/components/schemas/FileUrl' }
+        imageUrl: { $ref: '#/components/schemas/FileUrl' }
     MenuItemUpdate:
       type: object
       properties:
@@ -2142,15 +2145,15 @@ components:
         categoryId: { type: string, format: uuid }
         name: { type: string }
         description: { type: string }
-        price: { '$ref': '#/components/schemas/Amount' }
+        price: { $ref: '#/components/schemas/Amount' }
         available: { type: boolean }
-        imageUrl: { '$ref': '#/components/schemas/FileUrl' }
+        imageUrl: { $ref: '#/components/schemas/FileUrl' }
         sort: { type: integer }
     Menu:
       type: object
       required: [categories]
       properties:
-        categories: { type: array, items: { '$ref': '#/components/schemas/MenuCategory' } }
+        categories: { type: array, items: { $ref: '#/components/schemas/MenuCategory' } }
     FleetInput:
       type: object
       required: [name]
@@ -2169,12 +2172,12 @@ components:
       type: object
       required: [phone]
       properties:
-        phone: { '$ref': '#/components/schemas/Phone' }
+        phone: { $ref: '#/components/schemas/Phone' }
     FleetInviteUpdate:
       type: object
       description: status is active or suspended.
       properties:
-        status: { '$ref': '#/components/schemas/InviteStatus' }
+        status: { $ref: '#/components/schemas/InviteStatus' }
         vehicleId:
           type: string
           format: uuid
@@ -2193,21 +2196,21 @@ components:
         fleetId: { type: string, format: uuid }
         fleetName: { type: string }
         phone: { type: string }
-        status: { '$ref': '#/components/schemas/InviteStatus' }
+        status: { $ref: '#/components/schemas/InviteStatus' }
         driverProfileId: { type: string, format: uuid }
         name: { type: string }
-        activity: { '$ref': '#/components/schemas/DriverActivity' }
+        activity: { $ref: '#/components/schemas/DriverActivity' }
         lastSeenAt: { type: string, format: date-time }
         lastSeenAgeMs: { type: integer }
-        rating: { '$ref': '#/components/schemas/RatingSummary' }
+        rating: { $ref: '#/components/schemas/RatingSummary' }
         vehicleId: { type: string, format: uuid }
-        vehicle: { '$ref': '#/components/schemas/Vehicle' }
+        vehicle: { $ref: '#/components/schemas/Vehicle' }
         createdAt: { type: string, format: date-time }
     FleetInviteList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/FleetInvite' } }
+        items: { type: array, items: { $ref: '#/components/schemas/FleetInvite' } }
         nextCursor: { type: string, nullable: true }
     FleetPosition:
       type: object
@@ -2216,23 +2219,23 @@ components:
         inviteId: { type: string, format: uuid }
         name: { type: string }
         plate: { type: string }
-        activity: { '$ref': '#/components/schemas/DriverActivity' }
-        lat: { '$ref': '#/components/schemas/Latitude' }
-        lng: { '$ref': '#/components/schemas/Longitude' }
-        heading: { '$ref': '#/components/schemas/Heading' }
+        activity: { $ref: '#/components/schemas/DriverActivity' }
+        lat: { $ref: '#/components/schemas/Latitude' }
+        lng: { $ref: '#/components/schemas/Longitude' }
+        heading: { $ref: '#/components/schemas/Heading' }
         ageMs: { type: integer }
     FleetPositionList:
       type: object
       required: [items, nextCursor]
       properties:
-        items: { type: array, items: { '$ref': '#/components/schemas/FleetPosition' } }
+        items: { type: array, items: { $ref: '#/components/schemas/FleetPosition' } }
         nextCursor: { type: string, nullable: true }
     DayEarnings:
       type: object
       required: [date, total, tripCount]
       properties:
         date: { type: string, format: date }
-        total: { '$ref': '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
         tripCount: { type: integer }
     DriverEarnings:
       type: object
@@ -2240,7 +2243,7 @@ components:
       properties:
         driverId: { type: string, format: uuid, description: Absent for deleted accounts. }
         name: { type: string }
-        total: { '$ref': '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
         tripCount: { type: integer }
     Earnings:
       type: object
@@ -2248,11 +2251,11 @@ components:
       properties:
         from: { type: string, format: date }
         to: { type: string, format: date }
-        total: { '$ref': '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
         tripCount: { type: integer }
         byDay:
           type: array
-          items: { '$ref': '#/components/schemas/DayEarnings' }
+          items: { $ref: '#/components/schemas/DayEarnings' }
           description: Every day of the range, oldest first.
     FleetEarnings:
       type: object
@@ -2260,22 +2263,22 @@ components:
       properties:
         from: { type: string, format: date }
         to: { type: string, format: date }
-        total: { '$ref': '#/components/schemas/Amount' }
+        total: { $ref: '#/components/schemas/Amount' }
         tripCount: { type: integer }
         byDay:
           type: array
-          items: { '$ref': '#/components/schemas/DayEarnings' }
+          items: { $ref: '#/components/schemas/DayEarnings' }
           description: Every day of the range, oldest first.
         byDriver:
           type: array
-          items: { '$ref': '#/components/schemas/DriverEarnings' }
+          items: { $ref: '#/components/schemas/DriverEarnings' }
           description: Highest total first.
     JobUpdate:
       type: object
       required: [jobId, status]
       properties:
         jobId: { type: string, format: uuid }
-        status: { '$ref': '#/components/schemas/JobStatus' }
+        status: { $ref: '#/components/schemas/JobStatus' }
     JobReference:
       type: object
       required: [jobId]
@@ -2294,56 +2297,56 @@ components:
       required: [type, data]
       properties:
         type: { type: string, enum: ['job:update'] }
-        data: { '$ref': '#/components/schemas/JobUpdate' }
+        data: { $ref: '#/components/schemas/JobUpdate' }
     OfferNewEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['offer:new'] }
-        data: { '$ref': '#/components/schemas/OfferReference' }
+        data: { $ref: '#/components/schemas/OfferReference' }
     OfferExpiredEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['offer:expired'] }
-        data: { '$ref': '#/components/schemas/OfferReference' }
+        data: { $ref: '#/components/schemas/OfferReference' }
     DriverPositionEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['driver:position'] }
-        data: { '$ref': '#/components/schemas/DriverPosition' }
+        data: { $ref: '#/components/schemas/DriverPosition' }
     DriverUpdateEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['driver:update'] }
-        data: { '$ref': '#/components/schemas/DriverUpdate' }
+        data: { $ref: '#/components/schemas/DriverUpdate' }
     OrderNewEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['order:new'] }
-        data: { '$ref': '#/components/schemas/JobReference' }
+        data: { $ref: '#/components/schemas/JobReference' }
     MessageNewEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['message:new'] }
-        data: { '$ref': '#/components/schemas/JobReference' }
+        data: { $ref: '#/components/schemas/JobReference' }
     NotificationNewEvent:
       type: object
       required: [type, data]
       properties:
         type: { type: string, enum: ['notification:new'] }
-        data: { '$ref': '#/components/schemas/Notification' }
+        data: { $ref: '#/components/schemas/Notification' }
     SocketEvent:
       oneOf:
-        - { '$ref': '#/components/schemas/JobUpdateEvent' }
-        - { '$ref': '#/components/schemas/OfferNewEvent' }
-        - { '$ref': '#/components/schemas/OfferExpiredEvent' }
-        - { '$ref': '#/components/schemas/DriverPositionEvent' }
-        - { '$ref': '#/components/schemas/DriverUpdateEvent' }
-        - { '$ref': '#/components/schemas/OrderNewEvent' }
-        - { '$ref': '#/components/schemas/MessageNewEvent' }
-        - { '$ref': '#/components/schemas/NotificationNewEvent' }
+        - { $ref: '#/components/schemas/JobUpdateEvent' }
+        - { $ref: '#/components/schemas/OfferNewEvent' }
+        - { $ref: '#/components/schemas/OfferExpiredEvent' }
+        - { $ref: '#/components/schemas/DriverPositionEvent' }
+        - { $ref: '#/components/schemas/DriverUpdateEvent' }
+        - { $ref: '#/components/schemas/OrderNewEvent' }
+        - { $ref: '#/components/schemas/MessageNewEvent' }
+        - { $ref: '#/components/schemas/NotificationNewEvent' }
