@@ -1,7 +1,9 @@
 CREATE TABLE driver_profiles (
     profile_id uuid PRIMARY KEY REFERENCES profiles ON DELETE CASCADE,
+    -- The driver roles that the account holds.
+    kinds text[] NOT NULL CHECK (kinds <@ '{driver,partner}'),
     -- The role last used online.
-    kind text NOT NULL CHECK (kind IN ('driver', 'partner')),
+    kind text NOT NULL CHECK (kind = ANY (kinds)),
     online boolean NOT NULL DEFAULT false,
     -- NULL until the driver first goes online. driver_positions.reported_at supersedes it.
     last_seen_at timestamptz,
@@ -34,11 +36,11 @@ SELECT
     membership.fleet_id,
     -- The assigned fleet vehicle, or else the driver's own.
     vehicles.id AS vehicle_id,
-    profiles.suspended AS suspended_by_host,
+    (profiles.suspended_at IS NOT NULL)::boolean AS suspended_by_host,
     (membership.status IS NOT DISTINCT FROM 'suspended')::boolean AS suspended_by_fleet,
     -- The class of jobs that the driver may be offered; empty for none.
     (CASE
-        WHEN NOT driver_profiles.online OR profiles.suspended OR membership.status = 'suspended' THEN ''
+        WHEN NOT driver_profiles.online OR profiles.suspended_at IS NOT NULL OR membership.status = 'suspended' THEN ''
         WHEN driver_profiles.kind = 'partner' THEN 'delivery'
         WHEN vehicles.ride_class <> 'bike' THEN vehicles.ride_class
         ELSE ''
