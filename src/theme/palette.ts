@@ -30,6 +30,7 @@ const sharedNeutrals = {
   onGradientMuted: 'rgba(255, 255, 255, 0.86)',
   glass: 'rgba(255, 255, 255, 0.14)',
   glassStrong: 'rgba(255, 255, 255, 0.3)',
+  highlight: '#FFC75E',
   knob: '#FFFFFF',
   transparent: 'transparent',
 };

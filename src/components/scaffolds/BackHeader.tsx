@@ -6,12 +6,22 @@ import { AppText } from '../display/AppText';
 import { Column } from '../layout/Flex';
 import { HeaderBar } from './HeaderBar';
 
-export type BackHeaderProps = { title: string; subtitle?: string; actions?: ReactNode };
+export type BackHeaderProps = {
+  title: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  hasBackButton?: boolean;
+};
 
-export function BackHeader({ title, subtitle, actions }: BackHeaderProps): ReactElement {
+export function BackHeader({
+  title,
+  subtitle,
+  actions,
+  hasBackButton = true,
+}: BackHeaderProps): ReactElement {
   return (
     <HeaderBar actions={actions}>
-      <BackButton />
+      {hasBackButton && <BackButton />}
       <Column flex gap="none">
         <AppText variant="sheetTitle" numberOfLines={subtitle ? 1 : 2} style={styles.title}>
           {title}

@@ -1,1 +1,44 @@
-export const auth = {} as const;
+export const auth = {
+  welcome: {
+    headline: 'Your city,',
+    headlineEmphasis: 'coming and going.',
+    tagline: 'Rides, parcels and food. See the price first, follow it live, pay in cash.',
+    sendCode: 'Send code',
+    phone: { hint: "We'll text you a code to sign in or sign up.", select: 'Use phone instead' },
+    email: { hint: "We'll e-mail you a code to sign in or sign up.", select: 'Use e-mail instead' },
+  },
+  fields: {
+    name: 'Name',
+    namePlaceholder: 'First and last name',
+    phone: 'Phone number',
+    email: 'E-mail',
+    emailPlaceholder: 'name@example.com',
+    invalidEmail: 'Enter an address like name@example.com.',
+  },
+  code: {
+    title: 'Sign in',
+    phoneHeading: 'Check your messages',
+    emailHeading: 'Check your e-mail',
+    sentTo: 'We sent a code to',
+    label: '6-digit code',
+    lifetime: 'It works for 10 minutes.',
+    submit: 'Confirm code',
+    wrong: {
+      one: "That code isn't right. You have {{count}} try left.",
+      other: "That code isn't right. You have {{count}} tries left.",
+    },
+    resend: 'Send a new code',
+    resendIn: 'New code in {{time}}',
+    resent: 'We sent you a new code.',
+    lockedTitle: 'Too many wrong codes',
+    lockedMessage: 'To keep the account safe, codes are paused for',
+  },
+  setup: {
+    title: 'About you',
+    introTitle: 'Welcome to Vaiven',
+    introMessage: 'Tell us your name, so drivers and couriers know who to look for.',
+    phoneHint: 'Your driver sees it only while a trip or order is under way.',
+    submit: "Let's go",
+    switchAccount: 'Use another account',
+  },
+} as const;
