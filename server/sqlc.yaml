@@ -28,6 +28,7 @@ sql:
           - { db_type: pg_catalog.int4, go_type: int }
           - { db_type: pg_catalog.int4, nullable: true, go_type: { type: int, pointer: true } }
           - { column: profiles.language, go_type: vaiven/api.Language }
+          - { column: fleet_drivers.last_seen_at, go_type: { import: time, type: Time, pointer: true } }
           - { column: notifications.category, go_type: vaiven/api.NotificationCategory }
           - { column: notifications.params, go_type: vaiven/internal/i18n.Params }
           - { column: notifications.amounts, go_type: { type: 'map[string]int64' } }

@@ -1,1 +1,2 @@
 DROP TABLE menu_items, menu_categories, restaurants;
+DROP FUNCTION to_earth_point;

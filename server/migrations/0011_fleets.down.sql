@@ -1,1 +1,2 @@
-DROP TABLE fleet_invites, vehicles, fleets;
+DROP TABLE fleet_departures, fleet_invites, document_reminders, vehicles, fleets;
+DROP FUNCTION normalize_plate;

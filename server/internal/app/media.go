@@ -1,8 +1,17 @@
 package app
 
-import "vaiven/internal/media"
+import (
+	"time"
 
-func (a *App) wireMedia() error {
-	a.Media = &media.Service{}
+	"vaiven/internal/media"
+)
+
+const uploadCleanupInterval = 10 * time.Minute
+
+func (a *App) wireMedia() (err error) {
+	if a.Media, err = media.NewService(a.Store, a.clock, a.logger, a.config.UploadDirectory); err != nil {
+		return err
+	}
+	a.schedule("remove unreferenced uploads", uploadCleanupInterval, a.Media.RemoveUnreferencedUploads)
 	return nil
 }

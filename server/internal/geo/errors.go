@@ -1,11 +1,11 @@
 package geo
 
-import "errors"
+import "vaiven/internal/apperror"
 
 // Errors of positions and routes.
 var (
-	ErrInvalidPosition    = errors.New("position is out of range or (0, 0)")
-	ErrRouteTooLong       = errors.New("route is longer than 200 km")
-	ErrRouteNotFound      = errors.New("no road connects the points")
-	ErrRoutingUnavailable = errors.New("routing engine is unavailable")
+	ErrInvalidPosition    = apperror.New(apperror.Invalid, "invalid_position")
+	ErrRouteTooLong       = apperror.New(apperror.Invalid, "route_too_long")
+	ErrRouteNotFound      = apperror.New(apperror.Invalid, "route_not_found")
+	ErrRoutingUnavailable = apperror.New(apperror.Unavailable, "routing_unavailable")
 )

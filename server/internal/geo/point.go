@@ -23,6 +23,16 @@ type Point struct {
 	Lng float64
 }
 
+// ParseOptionalPoint returns the position in optional lat and lng parameters, or false if either
+// is missing or the position is not valid.
+func ParseOptionalPoint(lat, lng *float64) (Point, bool) {
+	if lat == nil || lng == nil {
+		return Point{}, false
+	}
+	point := Point{Lat: *lat, Lng: *lng}
+	return point, point.IsValid()
+}
+
 // IsValid reports whether p is in range and is not (0, 0), which devices report without a fix.
 func (p Point) IsValid() bool {
 	return math.Abs(p.Lat) <= 90 && math.Abs(p.Lng) <= 180 && p != Point{}

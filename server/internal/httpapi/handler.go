@@ -44,6 +44,7 @@ type Services struct {
 	Profiles      *profile.Service
 	Notifications *notification.Service
 	Geocoder      geo.Geocoder
+	Geo           *geo.Service
 	Media         *media.Service
 	Jobs          *job.Service
 	Restaurants   *restaurant.Service

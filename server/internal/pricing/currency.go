@@ -39,11 +39,20 @@ func (c Currency) ToMinorUnits(wholeUnits int64) int64 {
 // FormatMinorUnits formats an amount for a BCP 47 locale such as "es-UY".
 // A whole amount has no decimals.
 func (c Currency) FormatMinorUnits(minorUnits int64, locale string) string {
-	// NewAmountFromInt64 fails only for a code that ParseCurrency rejects.
-	amount, _ := currency.NewAmountFromInt64(minorUnits, c.Code)
 	formatter := currency.NewFormatter(currency.NewLocale(locale))
 	if minorUnits%c.ToMinorUnits(1) == 0 {
 		formatter.MinDigits = 0
 	}
-	return formatter.Format(amount)
+	return formatter.Format(c.toAmount(minorUnits))
+}
+
+// FormatDecimal formats an amount as a plain number with all its decimals, such as "122.00".
+func (c Currency) FormatDecimal(minorUnits int64) string {
+	return c.toAmount(minorUnits).Number()
+}
+
+func (c Currency) toAmount(minorUnits int64) currency.Amount {
+	// NewAmountFromInt64 fails only for a code that ParseCurrency rejects.
+	amount, _ := currency.NewAmountFromInt64(minorUnits, c.Code)
+	return amount
 }

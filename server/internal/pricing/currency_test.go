@@ -35,3 +35,9 @@ func TestFormatMinorUnits_FollowsLocaleAndCurrency(t *testing.T) {
 	assert.Equal(t, "¥1,220", yen.FormatMinorUnits(1220, "en"))
 	assert.Equal(t, "KWD\u00a01.220", dinar.FormatMinorUnits(1220, "en"))
 }
+
+func TestFormatDecimal_WritesEveryDecimalWithoutGrouping(t *testing.T) {
+	assert.Equal(t, "1220.00", peso.FormatDecimal(122000))
+	assert.Equal(t, "1220", yen.FormatDecimal(1220))
+	assert.Equal(t, "0.005", dinar.FormatDecimal(5))
+}

@@ -1,0 +1,93 @@
+-- name: CreateFleetInvite :one
+-- Returns no row if the phone is invited already, or is a member's new phone.
+INSERT INTO fleet_invites (fleet_id, phone, created_at)
+SELECT @fleet_id::uuid, @phone::text, @created_at::timestamptz
+WHERE NOT EXISTS (
+    SELECT FROM profiles
+    JOIN fleet_invites AS membership ON membership.driver_profile_id = profiles.id
+    WHERE profiles.verified_phone = @phone::text AND membership.fleet_id = @fleet_id::uuid
+)
+ON CONFLICT (fleet_id, phone) DO NOTHING
+RETURNING id;
+
+-- name: LockFleetInvite :one
+SELECT * FROM fleet_invites WHERE id = @id AND fleet_id = @fleet_id FOR UPDATE;
+
+-- name: SetInviteStatus :exec
+UPDATE fleet_invites SET status = @status WHERE id = @id;
+
+-- name: SetInviteVehicle :exec
+UPDATE fleet_invites SET vehicle_id = @vehicle_id WHERE id = @id;
+
+-- name: DeleteFleetInvite :one
+DELETE FROM fleet_invites WHERE id = @id AND fleet_id = @fleet_id RETURNING *;
+
+-- name: GetFleetDriver :one
+SELECT * FROM fleet_drivers WHERE id = @id AND fleet_id = @fleet_id;
+
+-- name: ListFleetDrivers :many
+-- A phone matches without its punctuation and without the leading zero of a national number.
+SELECT * FROM fleet_drivers
+WHERE fleet_id = @fleet_id
+    AND (fold_text(name), id) > (fold_text(@after_name::text), @after_id::uuid)
+    AND (
+        fold_text(name) LIKE ALL (build_search_patterns(@query::text))
+        OR strpos(phone, ltrim(translate(@query::text, ' -()', ''), '0')) > 0
+    )
+ORDER BY fold_text(name), id
+LIMIT @row_limit::integer;
+
+-- name: ListFleetDriversByVehicle :many
+SELECT * FROM fleet_drivers WHERE vehicle_id = ANY (@vehicle_ids::uuid[]);
+
+-- name: ListFleetPositions :many
+SELECT fleet_drivers.id, fleet_drivers.name, fleet_drivers.activity, vehicles.plate,
+    driver_positions.lat, driver_positions.lng, driver_positions.heading, driver_positions.reported_at
+FROM fleet_drivers
+JOIN driver_positions ON driver_positions.driver_id = fleet_drivers.driver_profile_id
+LEFT JOIN vehicles ON vehicles.id = fleet_drivers.vehicle_id
+WHERE fleet_drivers.fleet_id = @fleet_id AND fleet_drivers.activity <> 'offline'
+ORDER BY fleet_drivers.id;
+
+-- name: ListOpenInvites :many
+SELECT * FROM fleet_drivers
+WHERE fleet_drivers.status = 'invited'
+    AND fleet_drivers.phone = (SELECT verified_phone FROM profiles WHERE profiles.id = @profile_id)
+ORDER BY fleet_drivers.created_at DESC
+LIMIT 100;
+
+-- name: LockMemberProfile :one
+-- Unlike LockProfile, this does not block the job transactions that reference the profile.
+SELECT * FROM profiles WHERE id = @id FOR NO KEY UPDATE;
+
+-- name: FindAutomaticInvite :one
+-- Returns the oldest invite that signing in activates.
+SELECT invite.id FROM fleet_invites AS invite
+WHERE invite.phone = @phone AND invite.status = 'invited'
+    AND NOT EXISTS (SELECT FROM fleet_invites AS membership WHERE membership.driver_profile_id = @profile_id::uuid)
+    AND NOT EXISTS (
+        SELECT FROM fleet_departures WHERE fleet_departures.profile_id = @profile_id::uuid AND fleet_departures.fleet_id = invite.fleet_id
+    )
+ORDER BY invite.created_at
+LIMIT 1
+FOR UPDATE;
+
+-- name: ActivateFleetInvite :one
+UPDATE fleet_invites SET status = 'active', driver_profile_id = @profile_id::uuid
+WHERE id = @id AND phone = sqlc.narg(verified_phone) AND status = 'invited'
+RETURNING *;
+
+-- name: DeleteMembership :one
+DELETE FROM fleet_invites WHERE driver_profile_id = @profile_id::uuid RETURNING *;
+
+-- name: RecordFleetDeparture :exec
+INSERT INTO fleet_departures (profile_id, fleet_id) VALUES (@profile_id, @fleet_id) ON CONFLICT DO NOTHING;
+
+-- name: DeleteInvitesToProfile :exec
+DELETE FROM fleet_invites
+WHERE status = 'invited' AND fleet_invites.phone = (SELECT verified_phone FROM profiles WHERE profiles.id = @profile_id);
+
+-- name: DeleteOwnedFleetMembers :many
+DELETE FROM fleet_invites
+WHERE fleet_id = (SELECT fleets.id FROM fleets WHERE owner_id = @owner_id) AND driver_profile_id IS NOT NULL
+RETURNING driver_profile_id::uuid;

@@ -1,0 +1,70 @@
+package geo
+
+import (
+	"cmp"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"unicode/utf8"
+
+	"github.com/paulmach/orb"
+	orbgeo "github.com/paulmach/orb/geo"
+	"github.com/paulmach/orb/geojson"
+	"github.com/paulmach/orb/planar"
+
+	"vaiven/internal/db"
+)
+
+const expectedFormat = "expected one complete GeoJSON Feature per line, as written by `osmium export -f geojsonseq`"
+
+type feature struct {
+	Type     string            `json:"type"`
+	Geometry *geojson.Geometry `json:"geometry"`
+	Tags     osmTags           `json:"properties"`
+}
+
+// parseFeature converts one line of input. isUsable is false for a valid feature that has
+// neither a searchable name nor a street address.
+func parseFeature(line []byte) (address db.Address, isUsable bool, err error) {
+	if !utf8.Valid(line) {
+		return address, false, errors.New("invalid UTF-8; " + expectedFormat)
+	}
+	var parsed feature
+	if err := json.Unmarshal(line, &parsed); err != nil {
+		return address, false, fmt.Errorf("%w; %s", err, expectedFormat)
+	}
+	if parsed.Type != "Feature" {
+		return address, false, fmt.Errorf("type is %q; %s", parsed.Type, expectedFormat)
+	}
+
+	kind := parsed.Tags.classifyPlace()
+	address = db.Address{
+		Kind:           string(kind),
+		AlternateNames: []string{},
+		Street:         cmp.Or(parsed.Tags.getText("addr:street"), parsed.Tags.getText("addr:place")),
+		HouseNumbers:   parsed.Tags.getText("addr:housenumber"),
+	}
+	if kind != kindHouse {
+		address.Name = parsed.Tags.getText("name")
+		address.AlternateNames = parsed.Tags.getAlternateNames()
+	}
+	if parsed.Geometry == nil || (address.Name == "" && (address.Street == "" || address.HouseNumbers == "")) {
+		return address, false, nil
+	}
+
+	point := findRepresentativePoint(parsed.Geometry.Geometry())
+	if !point.IsValid() {
+		return address, false, fmt.Errorf("coordinates [%g, %g] are not a WGS 84 longitude and latitude", point.Lng, point.Lat)
+	}
+	address.Lat, address.Lng = point.Lat, point.Lng
+	return address, true, nil
+}
+
+// findRepresentativePoint returns the midpoint of an open line, or else the centroid.
+func findRepresentativePoint(geometry orb.Geometry) Point {
+	point, _ := planar.CentroidArea(geometry)
+	if line, isLine := geometry.(orb.LineString); isLine && len(line) > 1 && !orb.Ring(line).Closed() {
+		point, _ = orbgeo.PointAtDistanceAlongLine(line, orbgeo.LengthHaversine(line)/2)
+	}
+	return Point{Lat: point.Lat(), Lng: point.Lon()}
+}

@@ -1,0 +1,1 @@
+DROP FUNCTION build_search_patterns, fold_text;
