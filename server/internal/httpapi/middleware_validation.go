@@ -39,6 +39,8 @@ func (h *Handler) validateRequest(operation operation) middlewareFunc {
 	options := &openapi3filter.Options{
 		ExcludeRequestBody:  !operation.acceptsContentType(jsonContentType),
 		SkipSettingDefaults: true,
+		// Handlers receive the validated value. Decoding again would also bind an unvalidated "NAME" to name.
+		KeepValidatedValue: true,
 	}
 	route := operation.getRouteWithoutSecurity()
 	return func(next http.Handler) http.Handler {
