@@ -32,3 +32,11 @@ sql:
           - { column: notifications.category, go_type: vaiven/api.NotificationCategory }
           - { column: notifications.params, go_type: vaiven/internal/i18n.Params }
           - { column: notifications.amounts, go_type: { type: 'map[string]int64' } }
+          - { column: driver_profiles.kind, go_type: vaiven/api.DriverKind }
+          - { column: jobs.type, go_type: vaiven/api.JobType }
+          - { column: jobs.status, go_type: vaiven/api.JobStatus }
+          - { column: job_events.status, go_type: vaiven/api.JobStatus }
+          - column: jobs.ride_class
+            go_type: { import: vaiven/api, type: RideClass, pointer: true }
+          - column: jobs.cancel_cause
+            go_type: { import: vaiven/api, type: CancelCause, pointer: true }

@@ -16,8 +16,8 @@ CREATE TABLE driver_profiles (
 -- no indexed column, and the free half of each page lets it be a heap-only update.
 CREATE TABLE driver_positions (
     driver_id uuid PRIMARY KEY REFERENCES driver_profiles ON DELETE CASCADE,
-    -- The device that last went online. Reports from other sessions are ignored.
-    session_id uuid NOT NULL,
+    -- The device that last went online, until it signs out. Reports from other sessions are ignored.
+    session_id uuid,
     -- See matching.CalculateCell.
     cell bigint NOT NULL,
     lat double precision NOT NULL,

@@ -23,7 +23,7 @@ CREATE TABLE jobs (
     duration_s integer NOT NULL,
     route_metric text NOT NULL,
     drop_code text,
-    pickup_photo_url text,
+    pickup_photo_url text REFERENCES uploads ON DELETE SET NULL,
 
     -- Recorded at acceptance.
     driver_id uuid REFERENCES profiles ON DELETE SET NULL,
@@ -120,6 +120,8 @@ CREATE TABLE job_events (
     at timestamptz NOT NULL,
     -- NULL for the server and the host.
     actor_id uuid REFERENCES profiles ON DELETE SET NULL,
+    -- The actor's reason for a withdrawal or a cancellation, for the host's support.
+    reason text,
     PRIMARY KEY (job_id, sequence_number)
 );
 CREATE INDEX job_events_actor ON job_events (actor_id) WHERE actor_id IS NOT NULL;

@@ -1,13 +1,24 @@
+// Package driver manages the driver and partner roles: their vehicle, availability, positions and earnings.
 package driver
 
 import (
-	"context"
+	"log/slog"
 
-	"github.com/google/uuid"
+	"vaiven/internal/clock"
+	"vaiven/internal/config"
+	"vaiven/internal/db"
+	"vaiven/internal/job"
+	"vaiven/internal/realtime"
 )
 
-// Service is the entry point of the package.
-type Service struct{}
+// Service holds the operations of drivers and partners.
+type Service struct {
+	Store     *db.Store
+	Config    config.Config
+	Clock     clock.Clock
+	Logger    *slog.Logger
+	Publisher *realtime.Publisher
+	Jobs      *job.Service
 
-// EndSession stops offers to the device of sessionID.
-func (s *Service) EndSession(ctx context.Context, profileID, sessionID uuid.UUID) error { return nil }
+	pendingReports reportBuffer
+}

@@ -1,4 +1,44 @@
+// Package job prices, creates and dispatches rides, parcels and food orders, and moves them through
+// their statuses.
+//
+// Transactions lock rows in one order: profile, job, offer, driver.
 package job
 
-// Service is the entry point of the package.
-type Service struct{}
+import (
+	"log/slog"
+	"strings"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/riverqueue/river"
+
+	"vaiven/internal/clock"
+	"vaiven/internal/config"
+	"vaiven/internal/db"
+	"vaiven/internal/geo"
+	"vaiven/internal/media"
+	"vaiven/internal/metrics"
+	"vaiven/internal/notification"
+	"vaiven/internal/realtime"
+)
+
+// Service holds the operations on jobs and offers.
+type Service struct {
+	Store         *db.Store
+	Config        config.Config
+	Clock         clock.Clock
+	Logger        *slog.Logger
+	Router        geo.Router
+	Queue         *river.Client[pgx.Tx]
+	Publisher     *realtime.Publisher
+	Notifications *notification.Service
+	Media         *media.Service
+	Metrics       *metrics.Metrics
+}
+
+// trimOptionalText returns text without surrounding spaces, or nil if nothing remains.
+func trimOptionalText(text *string) *string {
+	if text == nil || strings.TrimSpace(*text) == "" {
+		return nil
+	}
+	return new(strings.TrimSpace(*text))
+}

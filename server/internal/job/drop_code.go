@@ -1,0 +1,75 @@
+package job
+
+import (
+	"context"
+	"crypto/rand"
+	"fmt"
+	"math/big"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"vaiven/api"
+	"vaiven/internal/apperror"
+	"vaiven/internal/db"
+	"vaiven/internal/i18n"
+)
+
+const maxDropCodeAttemptCount = 3
+
+func generateDropCode() (string, error) {
+	number, err := rand.Int(rand.Reader, big.NewInt(10_000))
+	if err != nil {
+		return "", fmt.Errorf("generate drop-off code: %w", err)
+	}
+	return fmt.Sprintf("%04d", number), nil
+}
+
+// checkDropCode compares input with the code of the locked job. It records a wrong code and returns
+// wrongCodeErr, which the caller must return only after the commit.
+func (s *Service) checkDropCode(
+	ctx context.Context, tx *db.Tx, job *record, idempotencyKey string, input *string,
+) (wrongCodeErr *apperror.Error, err error) {
+	failedAttemptCount, err := tx.CountDropCodeAttempts(ctx, job.ID)
+	if err != nil {
+		return nil, fmt.Errorf("count drop-off code attempts of job %s: %w", job.ID, err)
+	}
+	supportParams := i18n.Params{"contact": s.Config.SupportContact, "reference": job.Reference}
+	if failedAttemptCount >= maxDropCodeAttemptCount {
+		return nil, ErrDropCodeBlocked.WithParams(supportParams).WithDetails(api.ErrorDetails{RemainingAttemptCount: new(0)})
+	}
+	if trimOptionalText(input) == nil {
+		return nil, apperror.NewFieldError("dropCode")
+	}
+	enteredCode := strings.Join(strings.Fields(*input), "")
+	if enteredCode == *job.DropCode {
+		return nil, nil
+	}
+
+	insertedCount, err := tx.InsertDropCodeAttempt(ctx, db.InsertDropCodeAttemptParams{
+		JobID: job.ID, IdempotencyKey: idempotencyKey, EnteredCode: enteredCode,
+	})
+	if err != nil {
+		return nil, fmt.Errorf("record drop-off code attempt of job %s: %w", job.ID, err)
+	}
+	s.publishJobUpdate(tx, job, job.listPartyIDs())
+	remainingCount := maxDropCodeAttemptCount - failedAttemptCount - int(insertedCount)
+	details := api.ErrorDetails{RemainingAttemptCount: &remainingCount}
+	if remainingCount == 0 {
+		return ErrLastWrongDropCode.WithParams(supportParams).WithDetails(details), nil
+	}
+	return ErrWrongDropCode.WithDetails(details), nil
+}
+
+// ResetDropCode deletes the failed attempts of an active delivery, which lifts a block.
+func (s *Service) ResetDropCode(ctx context.Context, tx *db.Tx, jobID uuid.UUID) error {
+	job, err := lockJob(ctx, tx, jobID)
+	if err != nil {
+		return err
+	}
+	if !job.Active || job.DropCode == nil {
+		return ErrInvalidTransition
+	}
+	s.publishJobUpdate(tx, job, job.listPartyIDs())
+	return tx.DeleteDropCodeAttempts(ctx, jobID)
+}
