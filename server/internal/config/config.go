@@ -10,7 +10,9 @@ import (
 	"time"
 	_ "time/tzdata" // TIME_ZONE must resolve in a container without a zoneinfo directory.
 
+	"github.com/bojanz/currency"
 	"github.com/caarlos0/env/v11"
+	"golang.org/x/text/language"
 
 	"vaiven/internal/pricing"
 )
@@ -62,6 +64,14 @@ func Load(environment map[string]string) (Config, error) {
 	config.PublicURL = strings.TrimRight(config.PublicURL, "/")
 	err := errors.Join(config.derivePublicURL(), config.normalizeTrustedProxies(), config.validateSharedSettings())
 	return config, err
+}
+
+// GetCurrencySymbol returns the currency's symbol in the main language of the host's region,
+// such as "$" for UYU in UY.
+func (c *Config) GetCurrencySymbol() string {
+	regionLanguage, _ := language.Make("und-" + c.PhoneRegion).Base()
+	symbol, _ := currency.GetSymbol(c.Currency.Code, currency.NewLocale(regionLanguage.String()+"-"+c.PhoneRegion))
+	return symbol
 }
 
 // addVariableName finds the variable that fails to parse, because err names only a struct field.

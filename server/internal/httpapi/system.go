@@ -35,6 +35,7 @@ func (h *Handler) GetReadiness(ctx context.Context, _ api.GetReadinessRequestObj
 func (h *Handler) GetConfig(context.Context, api.GetConfigRequestObject) (api.GetConfigResponseObject, error) {
 	return api.GetConfig200JSONResponse{
 		Currency:         h.Config.Currency.Code,
+		CurrencySymbol:   h.Config.GetCurrencySymbol(),
 		CurrencyDecimals: h.Config.Currency.Decimals,
 		TimeZone:         h.Config.TimeZone.String(),
 		PhoneRegion:      h.Config.PhoneRegion,

@@ -1,6 +1,7 @@
 package profile
 
 import (
+	"cmp"
 	"context"
 	"fmt"
 	"strconv"
@@ -12,6 +13,7 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 	"vaiven/internal/i18n"
+	"vaiven/internal/text"
 )
 
 const maxSavedAddressCount = 50
@@ -75,14 +77,12 @@ func (s *Service) DeleteSavedAddress(ctx context.Context, profileID, addressID u
 	return db.ReplaceNoRows(err, apperror.ErrNotFound)
 }
 
-func normalizeSavedAddress(input *api.SavedAddressInput) (err error) {
-	if input.Label, err = normalizeRequiredText("label", input.Label); err != nil {
-		return err
-	}
-	if input.Text, err = normalizeRequiredText("text", input.Text); err != nil {
-		return err
-	}
-	return geo.Point{Lat: input.Lat, Lng: input.Lng}.Validate()
+func normalizeSavedAddress(input *api.SavedAddressInput) error {
+	return cmp.Or(
+		text.TrimRequired("label", &input.Label),
+		text.TrimRequired("text", &input.Text),
+		geo.Point{Lat: input.Lat, Lng: input.Lng}.Validate(),
+	)
 }
 
 func convertSavedAddress(row db.SavedAddress) api.SavedAddress {

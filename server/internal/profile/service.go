@@ -4,7 +4,6 @@ package profile
 import (
 	"context"
 	"fmt"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -12,6 +11,7 @@ import (
 	"vaiven/internal/apperror"
 	"vaiven/internal/contact"
 	"vaiven/internal/db"
+	"vaiven/internal/text"
 )
 
 // Service reads and changes profiles.
@@ -83,28 +83,17 @@ func (s *Service) UpdateProfile(ctx context.Context, profileID uuid.UUID, update
 }
 
 func (s *Service) normalizeUpdate(update *api.ProfileUpdate) (err error) {
-	if update.Name != nil {
-		if *update.Name, err = normalizeRequiredText("name", *update.Name); err != nil {
-			return err
-		}
+	if err := text.TrimRequired("name", update.Name); err != nil {
+		return err
 	}
 	if update.Phone != nil {
 		if *update.Phone, err = contact.NormalizePhone(*update.Phone, s.PhoneRegion); err != nil {
 			return err
 		}
 	}
-	if update.Email != nil {
-		if *update.Email = strings.TrimSpace(*update.Email); *update.Email != "" {
-			*update.Email, err = contact.NormalizeEmail(*update.Email)
-		}
+	text.Trim(update.Email)
+	if update.Email != nil && *update.Email != "" {
+		*update.Email, err = contact.NormalizeEmail(*update.Email)
 	}
 	return err
-}
-
-func normalizeRequiredText(field, text string) (string, error) {
-	normalized := strings.Join(strings.Fields(text), " ")
-	if normalized == "" {
-		return "", apperror.NewFieldError(field)
-	}
-	return normalized, nil
 }
