@@ -1,0 +1,21 @@
+-- name: CreateRating :exec
+INSERT INTO job_ratings (job_id, target, author_id, stars, comment, created_at)
+VALUES (@job_id, @target, sqlc.arg(author_id)::uuid, @stars, @comment, @created_at);
+
+-- name: AddDriverRating :exec
+UPDATE driver_profiles SET rating_sum = rating_sum + @stars, rating_count = rating_count + 1 WHERE profile_id = @id;
+
+-- name: AddRestaurantRating :exec
+UPDATE restaurants SET rating_sum = rating_sum + @stars, rating_count = rating_count + 1 WHERE id = @id;
+
+-- name: AddCustomerRating :exec
+UPDATE profiles SET rating_sum = rating_sum + @stars, rating_count = rating_count + 1 WHERE id = @id;
+
+-- name: EraseRatingComments :exec
+UPDATE job_ratings SET comment = NULL
+WHERE comment IS NOT NULL AND job_id IN (
+    SELECT jobs.id FROM jobs
+    WHERE jobs.customer_id = sqlc.arg(profile_id)::uuid
+        OR jobs.driver_id = sqlc.arg(profile_id)::uuid
+        OR jobs.restaurant_id = (SELECT restaurants.id FROM restaurants WHERE owner_id = sqlc.arg(profile_id)::uuid)
+);
