@@ -1,0 +1,84 @@
+package seed
+
+import (
+	"bytes"
+	"context"
+	"embed"
+	"errors"
+	"fmt"
+	"image"
+	"image/color"
+	"image/jpeg"
+	"mime/multipart"
+
+	"golang.org/x/image/draw"
+	"golang.org/x/image/webp"
+
+	"vaiven/dev/account"
+)
+
+//go:embed illustrations/*.webp
+var illustrationFiles embed.FS
+
+var dishBackground = color.RGBA{0xFF, 0xEE, 0xE3, 0xFF}
+
+func uploadCover(ctx context.Context, owner *account.Account, design cover) (string, error) {
+	canvas := drawGradient(image.Rect(0, 0, 960, 540), design.startColor, design.endColor)
+	err := errors.Join(
+		drawIllustration(canvas, design.left, image.Rect(90, 225, 280, 415)),
+		drawIllustration(canvas, design.center, image.Rect(335, 125, 625, 415)),
+		drawIllustration(canvas, design.right, image.Rect(690, 165, 870, 345)),
+	)
+	if err != nil {
+		return "", err
+	}
+	return uploadImage(ctx, owner, canvas)
+}
+
+func uploadIllustration(ctx context.Context, owner *account.Account, name string) (string, error) {
+	canvas := drawGradient(image.Rect(0, 0, 280, 280), dishBackground, dishBackground)
+	if err := drawIllustration(canvas, name, canvas.Bounds().Inset(44)); err != nil {
+		return "", err
+	}
+	return uploadImage(ctx, owner, canvas)
+}
+
+// drawGradient fills bounds from startColor on the left to endColor on the right.
+func drawGradient(bounds image.Rectangle, startColor, endColor color.RGBA) *image.RGBA {
+	endpoints := image.NewRGBA(image.Rect(0, 0, 2, 1))
+	endpoints.SetRGBA(0, 0, startColor)
+	endpoints.SetRGBA(1, 0, endColor)
+	canvas := image.NewRGBA(bounds)
+	draw.ApproxBiLinear.Scale(canvas, bounds, endpoints, endpoints.Bounds(), draw.Src, nil)
+	return canvas
+}
+
+func drawIllustration(canvas *image.RGBA, name string, bounds image.Rectangle) error {
+	file, err := illustrationFiles.ReadFile("illustrations/" + name + ".webp")
+	if err != nil {
+		return err
+	}
+	illustration, err := webp.Decode(bytes.NewReader(file))
+	if err != nil {
+		return fmt.Errorf("decode illustration %q: %w", name, err)
+	}
+	draw.BiLinear.Scale(canvas, bounds, illustration, illustration.Bounds(), draw.Over, nil)
+	return nil
+}
+
+func uploadImage(ctx context.Context, owner *account.Account, picture image.Image) (string, error) {
+	var requestBody bytes.Buffer
+	form := multipart.NewWriter(&requestBody)
+	part, err := form.CreateFormFile("file", "image.jpg")
+	if err != nil {
+		return "", err
+	}
+	if err := errors.Join(jpeg.Encode(part, picture, &jpeg.Options{Quality: 95}), form.Close()); err != nil {
+		return "", err
+	}
+	upload, err := owner.UploadFileWithBodyWithResponse(ctx, form.FormDataContentType(), &requestBody)
+	if err != nil {
+		return "", err
+	}
+	return upload.JSON201.URL, nil
+}
