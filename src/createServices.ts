@@ -1,0 +1,60 @@
+import { AppState } from 'react-native';
+
+import { startLocalNotifications } from './features/alerts/localNotifications';
+import { startPeriodicRefetch } from './features/connection/periodicRefetch';
+import { startReachabilityChecks } from './features/connection/reachability';
+import { startSocketSync } from './features/connection/socketSync';
+import { startLocationReporting } from './features/location/locationReporting';
+import { startLocaleSync } from './features/session/localeSync';
+import { startSessionLifecycle } from './features/session/sessionLifecycle';
+import { startSessionRestore } from './features/session/sessionRestore';
+import { startTokenRefresh } from './features/session/tokenRefresh';
+import { api } from './redux/api';
+import { appForegrounded } from './redux/appEvents';
+import { createAppStore, type AppStore } from './redux/store';
+import type { ServiceContext } from './redux/types';
+import type { Adapters } from './services/adapters';
+
+export type Services = {
+  adapters: Adapters;
+  store: AppStore;
+  /** Closes the socket and cancels every timer, listener and cache subscription. */
+  stop: () => void;
+};
+
+/**
+ * Creates the store and starts everything that must also run without a mounted UI. Each entry
+ * calls it at module scope, because the system starts the background location task that way.
+ */
+export function createServices(adapters: Adapters): Services {
+  const { store, startListening, clearListeners } = createAppStore(adapters);
+  const { dispatch, getState } = store;
+  const context: ServiceContext = { adapters, dispatch, getState, startListening };
+
+  startLocaleSync(context);
+  startSessionRestore(context);
+  startSessionLifecycle(context);
+  startLocationReporting(context);
+  startLocalNotifications(context);
+  const stopFunctions = [
+    startTokenRefresh(context),
+    startReachabilityChecks(context),
+    startSocketSync(context),
+    startPeriodicRefetch(context),
+  ];
+
+  const appStateSubscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') {
+      dispatch(appForegrounded());
+    }
+  });
+
+  function stop(): void {
+    appStateSubscription.remove();
+    clearListeners();
+    stopFunctions.forEach((stopFunction) => stopFunction());
+    dispatch(api.util.resetApiState());
+  }
+
+  return { adapters, store, stop };
+}

@@ -1,0 +1,61 @@
+import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+
+import { t } from '../../i18n';
+import { api } from '../../redux/api';
+import { selectProfile } from '../../redux/api/selectors';
+import { socketEventReceived } from '../../redux/appEvents';
+import { languageSelected } from '../../redux/slices/preferencesSlice';
+import { sessionEnded, tokenReceived } from '../../redux/slices/sessionSlice';
+import type { ServiceContext } from '../../redux/types';
+import { toLocalNotification } from './toLocalNotification';
+
+const { createJob, setDriverOnline, updateProfile, updateRestaurant } = api.endpoints;
+
+/** Reports whether the user has just started something that produces notifications. */
+function needsPermission(action: UnknownAction): boolean {
+  return (
+    createJob.matchFulfilled(action) ||
+    (setDriverOnline.matchFulfilled(action) && action.payload.online) ||
+    (updateRestaurant.matchFulfilled(action) && action.payload.isOpen) ||
+    (updateProfile.matchFulfilled(action) &&
+      action.meta.arg.originalArgs.notificationsEnabled === true)
+  );
+}
+
+/** Raises a notification for each event that arrives while the app is in the background. */
+export function startLocalNotifications({
+  adapters,
+  getState,
+  startListening,
+}: ServiceContext): void {
+  const { notifications } = adapters;
+
+  startListening({
+    matcher: isAnyOf(tokenReceived, languageSelected),
+    effect: () =>
+      notifications.registerChannels({
+        offers: t('system.channel.offers'),
+        orders: t('system.channel.orders'),
+        updates: t('system.channel.updates'),
+      }),
+  });
+
+  startListening({ predicate: needsPermission, effect: () => notifications.requestPermission() });
+  startListening({ actionCreator: sessionEnded, effect: () => notifications.dismissAll() });
+
+  startListening({
+    actionCreator: socketEventReceived,
+    effect: async ({ payload: event }) => {
+      if (event.type === 'offer:expired') {
+        await notifications.dismiss(event.data.id);
+      }
+      const notification = toLocalNotification(event);
+      const isSilenced =
+        notification?.channel === 'updates' && !selectProfile(getState())?.notificationsEnabled;
+      if (notification && !isSilenced && AppState.currentState === 'background') {
+        await notifications.show(notification);
+      }
+    },
+  });
+}

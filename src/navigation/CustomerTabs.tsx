@@ -1,0 +1,3 @@
+export function CustomerTabs(): null {
+  return null;
+}

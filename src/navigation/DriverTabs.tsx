@@ -1,0 +1,3 @@
+export function DriverTabs(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FleetTabs(): null {
+  return null;
+}

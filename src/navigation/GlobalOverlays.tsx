@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react';
+
+import { useUpdateToasts } from '../features/alerts/useUpdateToasts';
+
+/** What a signed-in user must see on any screen of any role. */
+export function GlobalOverlays(): ReactElement {
+  useUpdateToasts();
+  return <></>;
+}

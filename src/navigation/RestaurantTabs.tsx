@@ -1,0 +1,3 @@
+export function RestaurantTabs(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+export const signInRoutes = <></>;
+
+export const profileSetupRoutes = <></>;
+
+export const accountRoutes = <></>;

@@ -1,0 +1,41 @@
+import { useMemo } from 'react';
+
+type InfiniteQuery<Item> = {
+  data?: { pages: { items: Item[] }[] };
+  currentData?: { pages: { items: Item[] }[] };
+  isError: boolean;
+  isFetching: boolean;
+  isFetchingNextPage: boolean;
+  hasNextPage: boolean;
+  fetchNextPage: () => unknown;
+  refetch: () => Promise<unknown>;
+};
+
+type PagedItems<Item> = {
+  items: Item[] | undefined;
+  isError: boolean;
+  isLoadingMore: boolean;
+  onLoadMore: () => void;
+  onRefresh: () => Promise<unknown>;
+};
+
+/**
+ * Converts an infinite query to the props of `PagedList`. After the arguments change, the previous
+ * items remain until the new request ends.
+ */
+export function usePagedItems<Item>(query: InfiniteQuery<Item>): PagedItems<Item> {
+  const data = query.isError ? query.currentData : query.data;
+  const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
+
+  return {
+    items,
+    isError: query.isError,
+    isLoadingMore: query.isFetchingNextPage,
+    onRefresh: query.refetch,
+    onLoadMore: () => {
+      if (query.hasNextPage && !query.isFetching) {
+        query.fetchNextPage();
+      }
+    },
+  };
+}

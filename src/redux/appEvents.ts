@@ -1,0 +1,14 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import type { SocketEvent } from './api';
+
+/** The app returned from the background. */
+export const appForegrounded = createAction('app/foregrounded');
+
+/** The location task ran. Android pauses timers in the background, so this replaces them there. */
+export const trackingTicked = createAction('app/trackingTicked');
+
+/** The system reported a change of connectivity. */
+export const networkChanged = createAction('app/networkChanged');
+
+export const socketEventReceived = createAction<SocketEvent>('app/socketEventReceived');

@@ -1,0 +1,24 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+export const connectionSlice = createSlice({
+  name: 'connection',
+  initialState: { isApiReachable: true, isSocketDown: false },
+  reducers: {
+    reachabilityChanged(state, action: PayloadAction<boolean>) {
+      state.isApiReachable = action.payload;
+    },
+    socketOpened: () => ({ isApiReachable: true, isSocketDown: false }),
+    socketClosed(state) {
+      state.isSocketDown = true;
+    },
+  },
+  selectors: {
+    selectIsOffline: (state) => !state.isApiReachable,
+    selectIsSocketDown: (state) => state.isSocketDown,
+    selectIsReconnecting: (state) => state.isSocketDown || !state.isApiReachable,
+  },
+});
+
+export const { reachabilityChanged, socketOpened, socketClosed } = connectionSlice.actions;
+export const { selectIsOffline, selectIsSocketDown, selectIsReconnecting } =
+  connectionSlice.selectors;

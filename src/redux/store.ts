@@ -1,0 +1,44 @@
+import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+
+import type { Adapters } from '../services/adapters';
+import { createHttpClient } from '../services/http/httpClient';
+import { api } from './api';
+import { cacheMutationResults } from './api/mutationResults';
+import { createPersistConfig } from './persistence';
+import { rootReducer, type RootState } from './rootReducer';
+import type { AppDispatch, StartListening, ThunkExtra } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+type StoreSetup = {
+  store: AppStore;
+  startListening: StartListening;
+  clearListeners: () => void;
+};
+
+export function createAppStore(adapters: Adapters): StoreSetup {
+  const extraArgument: ThunkExtra = { adapters, httpClient: createHttpClient(adapters.apiUrl) };
+  const { middleware, startListening, clearListeners } = createListenerMiddleware<
+    RootState,
+    AppDispatch
+  >({
+    onError: (error) => adapters.crashReporter.reportError(error),
+  });
+  const store = configureStore({
+    reducer: persistReducer(createPersistConfig(adapters.stateStorage), rootReducer),
+    middleware: (getDefaultMiddleware) =>
+      // Both checks traverse the whole API cache on every action, which a large menu makes slow.
+      getDefaultMiddleware({
+        thunk: { extraArgument },
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(middleware)
+        .concat(api.middleware),
+  });
+  cacheMutationResults(startListening);
+  persistStore(store);
+
+  return { store, startListening, clearListeners };
+}
