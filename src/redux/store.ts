@@ -7,7 +7,7 @@ import { api } from './api';
 import { cacheMutationResults } from './api/mutationResults';
 import { createPersistConfig } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
-import type { AppDispatch, StartListening, ThunkExtra } from './types';
+import type { AppDispatch, AppThunkDispatch, StartListening, ThunkExtra } from './types';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -21,7 +21,7 @@ export function createAppStore(adapters: Adapters): StoreSetup {
   const extraArgument: ThunkExtra = { adapters, httpClient: createHttpClient(adapters.apiUrl) };
   const { middleware, startListening, clearListeners } = createListenerMiddleware<
     RootState,
-    AppDispatch
+    AppThunkDispatch
   >({
     onError: (error) => adapters.crashReporter.reportError(error),
   });

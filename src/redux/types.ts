@@ -15,11 +15,13 @@ export type ThunkExtra = { adapters: Adapters; httpClient: HttpClient };
 
 type ListenerDispatch = (action: Action<'listenerMiddleware/add'>) => UnsubscribeListener;
 
-export type AppDispatch = ListenerDispatch & ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+export type AppThunkDispatch = ThunkDispatch<RootState, ThunkExtra, UnknownAction>;
+
+export type AppDispatch = ListenerDispatch & AppThunkDispatch;
 
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkExtra, UnknownAction>;
 
-export type StartListening = TypedStartListening<RootState, AppDispatch>;
+export type StartListening = TypedStartListening<RootState, AppThunkDispatch>;
 
 /** What code that runs without a mounted UI gets from `createServices`. */
 export type ServiceContext = {

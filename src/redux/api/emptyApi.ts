@@ -2,7 +2,7 @@ import { createApi, type BaseQueryFn, type CombinedState } from '@reduxjs/toolki
 import { REHYDRATE } from 'redux-persist';
 
 import type { ApiError } from '../../services/http/apiError';
-import type { HttpRequest } from '../../services/http/httpClient';
+import type { HttpRequest, HttpResult } from '../../services/http/httpClient';
 import { sendRequest } from './sendRequest';
 
 /** `Live` and `LiveOrders` mark the entries that the periodic refetch covers. */
@@ -34,7 +34,7 @@ type TagType = (typeof TAG_TYPES)[number];
 export type CacheTag = TagType | { type: TagType; id: string };
 
 const baseQuery: BaseQueryFn<HttpRequest, unknown, ApiError> = (request, { dispatch }) =>
-  dispatch(sendRequest(request));
+  dispatch<Promise<HttpResult<unknown>>>(sendRequest(request));
 
 export type ApiState = CombinedState<Record<never, never>, TagType, 'api'>;
 

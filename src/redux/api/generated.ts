@@ -968,6 +968,7 @@ export type SignInMethod = 'phone' | 'email';
 export type Config = {
   /** ISO 4217 code. */
   currency: string;
+  currencySymbol: string;
   currencyDecimals: number;
   timeZone: string;
   phoneRegion: string;
@@ -1269,6 +1270,7 @@ export type FoodOrder = {
   restaurantId: string;
   restaurantName: string;
   restaurantImageUrl?: FileUrl;
+  pickupPhotoUrl?: FileUrl;
   restaurantStatus: RestaurantStatus;
   /** Time left for the restaurant to accept, while the status is placed. */
   acceptWithinMs?: number;
