@@ -13,6 +13,7 @@ export const address = {
   recent: 'Recent',
   currentLocation: 'Use my location',
   locating: 'Finding your location…',
+  locateFailed: "We couldn't find your location. Type the address instead.",
   setOnMap: 'Set on the map',
   hint: {
     title: 'Find any address',
@@ -35,4 +36,5 @@ export const address = {
     confirm: 'Confirm location',
   },
   recenter: 'Recentre the map',
+  marker: { pickup: 'Start of the route', drop: 'End of the route' },
 } as const;

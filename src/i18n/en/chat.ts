@@ -1,7 +1,7 @@
 export const chat = {
   title: 'Chat',
   message: 'Message',
-  send: 'Send',
+  send: 'Send message',
   sending: 'Sending…',
   failed: 'Not sent. Tap to retry',
   notSent: 'Not sent',

@@ -57,7 +57,6 @@ export const job = {
   },
   quote: '“{{text}}”',
   call: 'Call {{name}}',
-  callFailed: "This device can't make calls. The number is {{phone}}.",
   chat: 'Chat',
   pickupPhoto: 'Pickup photo',
   marker: {

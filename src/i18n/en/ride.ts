@@ -45,8 +45,7 @@ export const ride = {
     pickupEta: '{{duration}} away',
     noDrivers: 'No drivers nearby',
     nearbyCar: 'Nearby car',
-    cash: 'Cash',
-    cashHint: 'Pay at the end',
+    cash: 'Pay in cash',
     request: 'Request',
     requestOption: 'Request {{option}} · {{price}}',
     blocked: {
@@ -147,8 +146,7 @@ export const ride = {
   },
   receipt: {
     title: 'Receipt',
-    order: 'Order',
-    payment: 'Payment',
+    payment: 'Cash payment',
     timeline: 'Timeline',
     bookAgain: 'Book again',
     sendAgain: 'Send again',

@@ -16,6 +16,7 @@ export const address: Translation<typeof source> = {
   recent: 'Recientes',
   currentLocation: 'Usar mi ubicación',
   locating: 'Buscando tu ubicación…',
+  locateFailed: 'No pudimos ubicarte. Escribí la dirección.',
   setOnMap: 'Marcar en el mapa',
   hint: {
     title: 'Encontrá cualquier dirección',
@@ -38,4 +39,5 @@ export const address: Translation<typeof source> = {
     confirm: 'Confirmar ubicación',
   },
   recenter: 'Centrar el mapa',
+  marker: { pickup: 'Inicio del recorrido', drop: 'Fin del recorrido' },
 };

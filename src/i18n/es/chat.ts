@@ -4,7 +4,7 @@ import type { Translation } from '../types';
 export const chat: Translation<typeof source> = {
   title: 'Chat',
   message: 'Mensaje',
-  send: 'Enviar',
+  send: 'Enviar mensaje',
   sending: 'Enviando…',
   failed: 'No se envió. Tocá para reintentar',
   notSent: 'No se envió',

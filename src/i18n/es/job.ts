@@ -60,7 +60,6 @@ export const job: Translation<typeof source> = {
   },
   quote: '“{{text}}”',
   call: 'Llamar a {{name}}',
-  callFailed: 'Este dispositivo no puede llamar. El número es {{phone}}.',
   chat: 'Chat',
   pickupPhoto: 'Foto del retiro',
   marker: {

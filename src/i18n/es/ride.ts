@@ -48,8 +48,7 @@ export const ride: Translation<typeof source> = {
     pickupEta: 'A {{duration}}',
     noDrivers: 'Sin conductores cerca',
     nearbyCar: 'Auto cercano',
-    cash: 'Efectivo',
-    cashHint: 'Pagás al final',
+    cash: 'En efectivo',
     request: 'Pedir',
     requestOption: 'Pedir {{option}} · {{price}}',
     blocked: {
@@ -151,8 +150,7 @@ export const ride: Translation<typeof source> = {
   },
   receipt: {
     title: 'Recibo',
-    order: 'Pedido',
-    payment: 'Pago',
+    payment: 'Pago en efectivo',
     timeline: 'Cronología',
     bookAgain: 'Repetir viaje',
     sendAgain: 'Repetir envío',

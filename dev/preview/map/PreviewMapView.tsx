@@ -1,0 +1,95 @@
+import 'leaflet/dist/leaflet.css';
+
+import type { LatLngBoundsLiteral, Map as LeafletMap } from 'leaflet';
+import { useEffect, useState, type ReactElement } from 'react';
+import { MapContainer } from 'react-leaflet';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  BOUNDS_PADDING,
+  type MapBounds,
+  type MapViewProps,
+} from '../../../src/services/mapAdapter';
+import { useTheme } from '../../../src/theme';
+import { BasemapLayer } from './BasemapLayer';
+
+function toLeafletBounds({ south, west, north, east }: MapBounds): LatLngBoundsLiteral {
+  return [
+    [south, west],
+    [north, east],
+  ];
+}
+
+export function PreviewMapView({
+  initialBounds,
+  bounds,
+  topInset,
+  bottomInset,
+  isInteractive,
+  onUserPan,
+  onCenterChange,
+  children,
+}: MapViewProps): ReactElement {
+  const { map: colors } = useTheme();
+  const [map, setMap] = useState<LeafletMap | null>(null);
+  // The height is 0 while another screen of the stack covers the map.
+  const [height, setHeight] = useState(0);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const layer = new BasemapLayer(colors).addTo(map);
+    return () => void layer.remove();
+  }, [map, colors]);
+
+  useEffect(() => {
+    if (!map || height === 0) return;
+    map.invalidateSize({ pan: false });
+    if (!bounds) return;
+    map.fitBounds(toLeafletBounds(bounds), {
+      paddingTopLeft: [BOUNDS_PADDING.horizontal, topInset + BOUNDS_PADDING.vertical],
+      paddingBottomRight: [BOUNDS_PADDING.horizontal, bottomInset + BOUNDS_PADDING.vertical],
+      animate: false,
+    });
+  }, [map, height, bounds, topInset, bottomInset]);
+
+  useEffect(() => {
+    if (!map) return undefined;
+    const handlers = {
+      dragstart: onUserPan,
+      dblclick: onUserPan,
+      moveend: (): void => {
+        const { x, y } = map.getSize();
+        const { lat, lng } = map.containerPointToLatLng([x / 2, (y + topInset - bottomInset) / 2]);
+        onCenterChange?.({ lat, lng });
+      },
+    };
+    map.on(handlers);
+    map.getContainer().addEventListener('wheel', onUserPan);
+    return () => {
+      map.off(handlers);
+      map.getContainer().removeEventListener('wheel', onUserPan);
+    };
+  }, [map, topInset, bottomInset, onUserPan, onCenterChange]);
+
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, { backgroundColor: colors.land }]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+    >
+      <MapContainer
+        ref={setMap}
+        style={{ flex: 1, background: 'none', pointerEvents: isInteractive ? 'auto' : 'none' }}
+        bounds={toLeafletBounds(initialBounds)}
+        minZoom={9}
+        maxZoom={18}
+        zoomSnap={0}
+        fadeAnimation={false}
+        zoomControl={false}
+        attributionControl={false}
+        keyboard={false}
+      >
+        {children}
+      </MapContainer>
+    </View>
+  );
+}

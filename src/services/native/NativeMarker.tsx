@@ -1,0 +1,69 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Image, Platform, StyleSheet } from 'react-native';
+import { Marker, type MapMarker } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '../../theme';
+import { MARKER_ANIMATION_MS, MARKER_SIZE, type MapMarkerProps } from '../mapAdapter';
+import { toLatLng } from './mapCoordinates';
+import { getMarkerImage } from './markerImages';
+
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+
+export function NativeMarker({
+  kind,
+  position,
+  heading = 0,
+  opacity = 1,
+  caption,
+  accessibilityLabel,
+  onPress,
+}: MapMarkerProps): ReactElement {
+  const image = getMarkerImage(kind, useTheme().hue);
+  const isMotionReduced = useReducedMotion();
+  const markerRef = useRef<MapMarker>(null);
+  // A new coordinate prop moves the marker at once, so it stays fixed while commands animate it.
+  const [initialPosition] = useState(position);
+
+  useEffect(() => {
+    if (isMotionReduced || position === initialPosition) return;
+    markerRef.current?.animateMarkerToCoordinate(toLatLng(position), MARKER_ANIMATION_MS);
+  }, [position, initialPosition, isMotionReduced]);
+
+  // A tap opens the caption. Android's showCallout throws until the marker has been added to the
+  // map, which no event reports, so only iOS also opens a stop's caption by itself.
+  const isStop = kind === 'pickup' || kind === 'drop';
+  useEffect(() => {
+    if (Platform.OS === 'ios' && isStop && caption) markerRef.current?.showCallout();
+  }, [isStop, caption]);
+
+  const sharedProps = {
+    coordinate: toLatLng(isMotionReduced ? position : initialPosition),
+    title: caption,
+    zIndex: isStop ? 1 : 2,
+    opacity,
+    accessibilityLabel,
+    onPress,
+  };
+
+  // Android clips child views of a marker; Apple Maps ignores rotation and anchor.
+  return Platform.OS === 'android' ? (
+    <Marker
+      ref={markerRef}
+      {...sharedProps}
+      image={image}
+      anchor={CENTER_ANCHOR}
+      rotation={heading}
+      tracksViewChanges={false}
+      flat
+    />
+  ) : (
+    <Marker ref={markerRef} {...sharedProps}>
+      <Image source={image} style={[styles.image, { transform: [{ rotate: `${heading}deg` }] }]} />
+    </Marker>
+  );
+}
+
+const styles = StyleSheet.create({
+  image: { width: MARKER_SIZE, height: MARKER_SIZE },
+});
