@@ -2,15 +2,14 @@ package geo
 
 import (
 	"cmp"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"unicode/utf8"
 
 	"github.com/paulmach/orb"
 	orbgeo "github.com/paulmach/orb/geo"
-	"github.com/paulmach/orb/geojson"
 	"github.com/paulmach/orb/planar"
+	"github.com/segmentio/encoding/json" // Parses a city about twice as fast as encoding/json.
 
 	"vaiven/internal/db"
 )
@@ -18,9 +17,15 @@ import (
 const expectedFormat = "expected one complete GeoJSON Feature per line, as written by `osmium export -f geojsonseq`"
 
 type feature struct {
-	Type     string            `json:"type"`
-	Geometry *geojson.Geometry `json:"geometry"`
-	Tags     osmTags           `json:"properties"`
+	Type     string    `json:"type"`
+	Geometry *geometry `json:"geometry"`
+	Tags     osmTags   `json:"properties"`
+}
+
+// geometry keeps its coordinates unparsed, because most features of an extract are skipped.
+type geometry struct {
+	Type        string          `json:"type"`
+	Coordinates json.RawMessage `json:"coordinates"`
 }
 
 // parseFeature converts one line of input. isUsable is false for a valid feature that has
@@ -52,7 +57,11 @@ func parseFeature(line []byte) (address db.Address, isUsable bool, err error) {
 		return address, false, nil
 	}
 
-	point := findRepresentativePoint(parsed.Geometry.Geometry())
+	shape, err := parsed.Geometry.parseShape()
+	if err != nil {
+		return address, false, fmt.Errorf("invalid geometry of type %q: %w", parsed.Geometry.Type, err)
+	}
+	point := findRepresentativePoint(shape)
 	if !point.IsValid() {
 		return address, false, fmt.Errorf("coordinates [%g, %g] are not a WGS 84 longitude and latitude", point.Lng, point.Lat)
 	}
@@ -60,10 +69,34 @@ func parseFeature(line []byte) (address db.Address, isUsable bool, err error) {
 	return address, true, nil
 }
 
+func (g geometry) parseShape() (orb.Geometry, error) {
+	switch g.Type {
+	case "Point":
+		return parseCoordinates[orb.Point](g.Coordinates)
+	case "MultiPoint":
+		return parseCoordinates[orb.MultiPoint](g.Coordinates)
+	case "LineString":
+		return parseCoordinates[orb.LineString](g.Coordinates)
+	case "MultiLineString":
+		return parseCoordinates[orb.MultiLineString](g.Coordinates)
+	case "Polygon":
+		return parseCoordinates[orb.Polygon](g.Coordinates)
+	case "MultiPolygon":
+		return parseCoordinates[orb.MultiPolygon](g.Coordinates)
+	default:
+		return nil, errors.ErrUnsupported
+	}
+}
+
+func parseCoordinates[Shape orb.Geometry](coordinates []byte) (shape Shape, err error) {
+	err = json.Unmarshal(coordinates, &shape)
+	return shape, err
+}
+
 // findRepresentativePoint returns the midpoint of an open line, or else the centroid.
-func findRepresentativePoint(geometry orb.Geometry) Point {
-	point, _ := planar.CentroidArea(geometry)
-	if line, isLine := geometry.(orb.LineString); isLine && len(line) > 1 && !orb.Ring(line).Closed() {
+func findRepresentativePoint(shape orb.Geometry) Point {
+	point, _ := planar.CentroidArea(shape)
+	if line, isLine := shape.(orb.LineString); isLine && len(line) > 1 && !orb.Ring(line).Closed() {
 		point, _ = orbgeo.PointAtDistanceAlongLine(line, orbgeo.LengthHaversine(line)/2)
 	}
 	return Point{Lat: point.Lat(), Lng: point.Lon()}

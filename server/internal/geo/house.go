@@ -30,6 +30,10 @@ func splitHouseNumbers(houseNumbers string) []string {
 func parseHouses(houseNumbers string, point Point) []house {
 	var houses []house
 	for _, label := range splitHouseNumbers(houseNumbers) {
+		if number, err := strconv.Atoi(label); err == nil {
+			houses = append(houses, house{label: label, number: number, point: point})
+			continue
+		}
 		words := splitWords(label)
 		for index, word := range words {
 			if number, err := strconv.Atoi(word); err == nil {

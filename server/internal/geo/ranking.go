@@ -13,7 +13,8 @@ const (
 	alternateNameCost   = 0.3
 	exactHouseBonus     = 1.0
 	// houseGapWeight scales the logarithm of the difference between the typed and the found number.
-	houseGapWeight = 0.4
+	houseGapWeight  = 0.4
+	maxHouseGapCost = 2.0
 )
 
 const (
@@ -37,9 +38,15 @@ type match struct {
 	place *place
 	// house is set when the query has a house number and place is a street.
 	house *house
+	// queryCoverage is the share of the query that the match explains, from 0 to 1.
+	queryCoverage float64
 	// relevance measures the text match. score adds prominence and distance to it.
 	relevance float64
 	score     float64
+}
+
+func (m match) explainsQuery() bool {
+	return m.queryCoverage >= abbreviationSimilarity
 }
 
 func (m match) getPoint() Point {
@@ -64,7 +71,8 @@ func (s *searchIndex) matchName(name indexedName, terms []term, origin Point) (m
 		return match{}, false
 	}
 
-	result := match{place: name.place, relevance: queryCoverageWeight*queryCoverage + nameCoverageWeight*nameCoverage}
+	result := match{place: name.place, queryCoverage: queryCoverage}
+	result.relevance = queryCoverageWeight*queryCoverage + nameCoverageWeight*nameCoverage
 	if name.isAlternate {
 		result.relevance -= alternateNameCost
 	}
@@ -120,7 +128,7 @@ func findHouseNumberIndex(terms []term, similarities []float64) int {
 // The house number at houseIndex and its suffix do not count.
 func calculateQueryCoverage(candidate *place, terms []term, similarities []float64, houseIndex int) float64 {
 	hasHouse := houseIndex >= 0
-	isStreetFirst := houseIndex > 0 && slices.Max(similarities[:houseIndex]) > 0 && !terms[houseIndex-1].isNumber
+	isStreetFirst := houseIndex > 0 && slices.Max(similarities[:houseIndex]) > 0
 
 	var explainedWeight, totalWeight float64
 	for index, similarity := range similarities {
@@ -152,5 +160,6 @@ func (m *match) resolveHouse(terms []term) {
 	if m.house.number == terms[0].number {
 		m.relevance += exactHouseBonus
 	}
-	m.relevance -= houseGapWeight * math.Log1p(math.Abs(float64(m.house.number-terms[0].number))/10)
+	gap := math.Abs(float64(m.house.number - terms[0].number))
+	m.relevance -= min(houseGapWeight*math.Log1p(gap/10), maxHouseGapCost)
 }

@@ -16,6 +16,9 @@ const (
 	duplicateRadiusM = 400
 )
 
+// spellingVariants are the common spellings that differ by more than one typo.
+var spellingVariants = map[string]string{"avenue": "avenida", "blvd": "bulevar", "boulevard": "bulevar"}
+
 // term is one word of a query.
 type term struct {
 	text     string
@@ -27,6 +30,36 @@ type term struct {
 }
 
 func (s *searchIndex) searchAddresses(query string, origin Point) []Address {
+	matches := s.findMatches(query, origin)
+	if len(matches) == 0 {
+		matches = s.findMatches(s.correctSpacing(query), origin)
+	}
+	if !slices.ContainsFunc(matches, match.explainsQuery) {
+		matches = append(s.findCorners(query, origin), matches...)
+	}
+
+	var addresses []Address
+	for _, result := range selectDistinctMatches(matches) {
+		addresses = append(addresses, s.describeMatch(result))
+	}
+	return addresses
+}
+
+// correctSpacing divides the letters of a query such as "mc donalds" or "teatrosolis" into one or
+// two indexed words. It returns "" if there is no such division.
+func (s *searchIndex) correctSpacing(query string) string {
+	letters := strings.Join(splitWords(query), "")
+	for offset := range letters {
+		_, isFirstIndexed := s.wordIDs[letters[:offset]]
+		if _, isSecondIndexed := s.wordIDs[letters[offset:]]; isSecondIndexed && (isFirstIndexed || offset == 0) {
+			return letters[:offset] + " " + letters[offset:]
+		}
+	}
+	return ""
+}
+
+// findMatches returns the matches of query, best first.
+func (s *searchIndex) findMatches(query string, origin Point) []match {
 	terms, isCandidate := s.parseQuery(query)
 	var matches []match
 	bestRelevance := 0.0
@@ -41,12 +74,7 @@ func (s *searchIndex) searchAddresses(query string, origin Point) []Address {
 	}
 	matches = slices.DeleteFunc(matches, func(candidate match) bool { return candidate.relevance < bestRelevance-maxRelevanceGap })
 	slices.SortFunc(matches, func(first, second match) int { return cmp.Compare(second.score, first.score) })
-
-	var addresses []Address
-	for _, result := range selectDistinctMatches(matches) {
-		addresses = append(addresses, s.describeMatch(result))
-	}
-	return addresses
+	return matches
 }
 
 // parseQuery also returns, by name id, whether any term matches a word of the name.
@@ -55,10 +83,14 @@ func (s *searchIndex) parseQuery(query string) (terms []term, isCandidate []bool
 	isCandidate = make([]bool, len(s.names))
 	for _, text := range texts[:min(len(texts), maxTermCount)] {
 		letters := []rune(text)
+		variantID, hasVariant := s.wordIDs[spellingVariants[text]]
 		similarities := make([]float32, len(s.words))
 		nameCount := 0
 		for wordID, word := range s.words {
 			similarities[wordID] = calculateSimilarity(letters, word.letters)
+			if hasVariant && wordID == variantID {
+				similarities[wordID] = exactSimilarity
+			}
 			if similarities[wordID] == 0 {
 				continue
 			}

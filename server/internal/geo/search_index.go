@@ -71,7 +71,11 @@ func buildSearchIndex(addresses []db.Address) *searchIndex {
 			}, address.AlternateNames)
 		}
 	}
+	// Each search reads every word. Storing their letters side by side avoids a cache miss per word.
+	var letters []rune
 	for wordID, word := range index.words {
+		letters = append(letters, word.letters...)
+		index.words[wordID].letters = letters[len(letters)-len(word.letters):]
 		index.words[wordID].rarity = index.calculateRarity(len(word.nameIDs))
 	}
 	return index

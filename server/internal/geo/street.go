@@ -15,9 +15,9 @@ const streetCellDegrees = 0.01
 
 // streetPart is a segment of a street or a building on it.
 type streetPart struct {
-	streetName string
-	point      Point
-	houses     []house
+	streetName   string
+	point        Point
+	houseNumbers string
 }
 
 // buildStreets merges the segments and buildings of addresses into one place per street.
@@ -38,10 +38,10 @@ func buildStreets(addresses []db.Address) []*place {
 func groupStreetParts(addresses []db.Address) map[string][]streetPart {
 	partsBySpelling := map[string][]streetPart{}
 	for _, address := range addresses {
-		part := streetPart{streetName: address.Street, point: Point{Lat: address.Lat, Lng: address.Lng}}
+		part := streetPart{streetName: address.Street, point: Point{Lat: address.Lat, Lng: address.Lng}, houseNumbers: address.HouseNumbers}
 		if placeKind(address.Kind) == kindStreet {
-			part.streetName = address.Name
-		} else if part.houses = parseHouses(address.HouseNumbers, part.point); address.Street == "" || len(part.houses) == 0 {
+			part.streetName, part.houseNumbers = address.Name, ""
+		} else if address.Street == "" || address.HouseNumbers == "" {
 			continue
 		}
 		partsBySpelling[part.streetName] = append(partsBySpelling[part.streetName], part)
@@ -105,7 +105,7 @@ func mergeStreetParts(parts []streetPart, prominence float64) *place {
 	points := make([]Point, len(parts))
 	for index, part := range parts {
 		points[index] = part.point
-		street.houses = append(street.houses, part.houses...)
+		street.houses = append(street.houses, parseHouses(part.houseNumbers, part.point)...)
 	}
 	slices.SortStableFunc(street.houses, compareHouses)
 

@@ -11,6 +11,7 @@ import (
 
 	"vaiven/api"
 	"vaiven/internal/apperror"
+	"vaiven/internal/calendar"
 	"vaiven/internal/db"
 	"vaiven/internal/text"
 )
@@ -80,7 +81,7 @@ func ToAPI(row db.Vehicle, localTime time.Time) api.Vehicle {
 
 // CountRemainingDays returns 0 on the last valid day, and a negative number afterwards.
 func CountRemainingDays(docExpiry, localTime time.Time) int {
-	today := time.Date(localTime.Year(), localTime.Month(), localTime.Day(), 0, 0, 0, 0, time.UTC)
+	today := calendar.GetDate(localTime, localTime.Location())
 	return int(docExpiry.Sub(today) / (24 * time.Hour))
 }
 
