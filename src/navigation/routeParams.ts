@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { DriverKind, ParcelDetail } from '../redux/api';
+import type { DriverKind, ParcelDetail, RideClass } from '../redux/api';
 import type { AddressField } from '../redux/slices/addressDraftsSlice';
 
 /** The tabs of all roles. Each role's navigator shows some of them. */
@@ -41,7 +41,7 @@ export type RootStackParams = {
 
   AddressSearch: { field: AddressField };
   AddressPin: { field: AddressField };
-  RideBooking: undefined;
+  RideBooking: { rideClass?: RideClass } | undefined;
   Tracking: { jobId: string };
   Receipt: { jobId: string };
   Chat: { jobId: string };

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import {
+  AppText,
+  Gradient,
+  Illustration,
+  Touchable,
+  type IllustrationName,
+} from '../../../components';
+import { t } from '../../../i18n';
+import { gradients, radii, spacing } from '../../../theme';
+
+export type Service = 'ride' | 'parcel' | 'food' | 'activity';
+
+const ILLUSTRATIONS: Record<Service, IllustrationName> = {
+  ride: 'comfort',
+  parcel: 'package',
+  food: 'burger',
+  activity: 'receipt',
+};
+
+const TALL_WINDOW_HEIGHT = 700;
+
+type Props = { service: Service; onPress: () => void };
+
+export function ServiceTile({ service, onPress }: Props): ReactElement {
+  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const title = t(`ride.home.tiles.${service}.title`);
+  const subtitle = t(`ride.home.tiles.${service}.subtitle`);
+
+  return (
+    <Touchable label={title} accessibilityHint={subtitle} style={styles.button} onPress={onPress}>
+      <Gradient colors={gradients[service]} style={styles.tile}>
+        <AppText variant="section" color="onGradient" style={styles.title}>
+          {title}
+        </AppText>
+        {isTallWindow ? (
+          <AppText variant="metadata" color="onGradient">
+            {subtitle}
+          </AppText>
+        ) : null}
+        <View style={styles.illustration}>
+          <Illustration name={ILLUSTRATIONS[service]} size={isTallWindow ? 84 : 48} />
+        </View>
+      </Gradient>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    padding: spacing.sm,
+    paddingTop: spacing.md,
+    paddingLeft: 14,
+    borderRadius: radii.tile,
+  },
+  title: { fontSize: 19, lineHeight: 25 },
+  illustration: { marginTop: 'auto', alignSelf: 'flex-end' },
+});

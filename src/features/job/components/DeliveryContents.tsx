@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+
+import { IllustrationTile, Row, Surface, TitleBlock } from '../../../components';
+import { t } from '../../../i18n';
+import type { Job } from '../../../redux/api';
+import { getJobIllustration } from '../jobAppearance';
+import { getParcelLabel } from '../jobLabels';
+import { NoteQuote } from './NoteQuote';
+import { OrderLines } from './OrderLines';
+import { PickupPhoto } from './PickupPhoto';
+
+/** Shows the parcel or the order lines of a delivery, and nothing for a ride. */
+export function DeliveryContents({ job }: { job: Job }): ReactElement | null {
+  const { parcel, food } = job;
+  if (!parcel && !food) return null;
+
+  return (
+    <Surface padding="md" gap="md">
+      <Row>
+        <IllustrationTile name={getJobIllustration(job)} size={44} />
+        {parcel ? (
+          <TitleBlock
+            title={getParcelLabel(parcel)}
+            subtitle={
+              parcel.recipientName
+                ? t('job.parcelTitle', { name: parcel.recipientName })
+                : undefined
+            }
+          />
+        ) : (
+          <TitleBlock
+            title={food?.restaurantName || t('job.type.food')}
+            subtitle={`#${job.reference}`}
+          />
+        )}
+      </Row>
+      {food ? <OrderLines lines={food.lines} /> : null}
+      <NoteQuote note={(parcel ?? food)?.note} />
+      {parcel?.pickupPhotoUrl ? <PickupPhoto url={parcel.pickupPhotoUrl} /> : null}
+    </Surface>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+
+import type { Job } from '../../../redux/api';
+import { MapCanvas } from '../../map/components/MapCanvas';
+import { RouteLine } from '../../map/components/RouteLine';
+import { StopMarker } from '../../map/components/StopMarker';
+import { getDisplayPoints } from '../../map/routeGeometry';
+import { useRoutePoints } from '../../map/useRoutePoints';
+import { getDrop, getPickup, isUnderWay } from '../jobStops';
+import { DriverMarker } from './DriverMarker';
+
+type Props = { job: Job; topInset?: number; bottomInset: number };
+
+/** Shows an active job: its whole route until it has a driver, then the leg to the next stop. */
+export function JobMap({ job, topInset, bottomInset }: Props): ReactElement {
+  const { driverPosition } = job;
+  const pickup = getPickup(job);
+  const drop = getDrop(job);
+  const origin = driverPosition ?? pickup;
+  const nextStop = driverPosition && !isUnderWay(job) ? pickup : drop;
+  const routePoints = useRoutePoints(job.status === 'arrived' ? undefined : origin, nextStop);
+
+  return (
+    <MapCanvas
+      fitPoints={[origin, nextStop, ...getDisplayPoints(routePoints ?? [])]}
+      followKey={job.status}
+      topInset={topInset}
+      bottomInset={bottomInset}
+    >
+      {routePoints && !driverPosition ? <RouteLine points={routePoints} /> : null}
+      <StopMarker
+        kind="pickup"
+        position={pickup}
+        caption={nextStop === pickup ? pickup.text : undefined}
+      />
+      <StopMarker kind="drop" position={drop} caption={nextStop === drop ? drop.text : undefined} />
+      <DriverMarker job={job} routePoints={routePoints} />
+    </MapCanvas>
+  );
+}

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { AppText, Column, IllustrationTile, Row, Surface, TitleBlock } from '../../../components';
+import { formatMinorUnits, formatTimeOfDay, t } from '../../../i18n';
+import type { Job } from '../../../redux/api';
+import { AccentProvider } from '../../../theme';
+import { getViewerAmount } from '../jobAmounts';
+import { getJobIllustration } from '../jobAppearance';
+import {
+  getItemCountLabel,
+  getJobTimestamp,
+  getJobTitle,
+  getPartyName,
+  getStatusLabel,
+} from '../jobLabels';
+import { JobStatusPill } from './JobStatusPill';
+
+function getRowDetail({ viewerRole, type, driver, food }: Job): string {
+  if (viewerRole === 'fleet') return getPartyName(driver);
+  if (viewerRole === 'restaurant' && food) return getItemCountLabel(food.lines);
+  return t(`job.type.${type}`);
+}
+
+export function JobRow({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
+  const title = getJobTitle(job);
+
+  const subtitle = `${getRowDetail(job)} · ${formatTimeOfDay(getJobTimestamp(job))}`;
+  const amount = formatMinorUnits(getViewerAmount(job));
+
+  return (
+    <AccentProvider accent={job.type}>
+      <Surface
+        padding="md"
+        label={[title, subtitle, amount, getStatusLabel(job)].join(', ')}
+        onPress={() => navigation.navigate(job.active ? 'JobLink' : 'Receipt', { jobId: job.id })}
+      >
+        <Row>
+          <IllustrationTile name={getJobIllustration(job)} />
+          <TitleBlock title={title} subtitle={subtitle} numberOfLines={1} />
+          <Column gap="xs" align="flex-end">
+            <AppText variant="button">{amount}</AppText>
+            <JobStatusPill job={job} />
+          </Column>
+        </Row>
+      </Surface>
+    </AccentProvider>
+  );
+}

@@ -1,0 +1,10 @@
+import type { Job, JobParty } from '../../redux/api';
+
+export function isViewedByDriver({ viewerRole }: Job): boolean {
+  return viewerRole === 'driver' || viewerRole === 'partner';
+}
+
+/** Returns the customer for the job's driver, and the driver for every other viewer. */
+export function getOtherParty(job: Job): JobParty | undefined {
+  return isViewedByDriver(job) ? job.customer : job.driver;
+}

@@ -1,0 +1,51 @@
+import { useState, type ReactElement } from 'react';
+
+import { AppText, Button, Column, StarInput, Surface, TextField } from '../../../components';
+import { t } from '../../../i18n';
+import { useCreateRatingMutation, type RatingTarget } from '../../../redux/api';
+import { runAction } from '../../connection/runAction';
+
+const MAX_COMMENT_LENGTH = 500;
+
+type Props = { jobId: string; target: RatingTarget; name: string };
+
+export function RatingForm({ jobId, target, name }: Props): ReactElement {
+  const [stars, setStars] = useState(0);
+  const [comment, setComment] = useState('');
+  const [createRating, { isLoading, isSuccess }] = useCreateRatingMutation();
+
+  function submitRating(): void {
+    const rating = { target, stars, comment: comment.trim() || undefined };
+    void runAction(() => createRating({ id: jobId, rating }).unwrap());
+  }
+
+  return (
+    <Surface gap="md">
+      <Column align="center" gap="xs">
+        <AppText variant="section" align="center">
+          {t('job.rating.title', { name })}
+        </AppText>
+        <StarInput label={t('job.rating.label', { name })} value={stars} onChange={setStars} />
+      </Column>
+      {stars > 0 ? (
+        <>
+          <TextField
+            label={t('job.rating.comment')}
+            value={comment}
+            onChangeText={setComment}
+            maxLength={MAX_COMMENT_LENGTH}
+            returnKeyType="send"
+            onSubmitEditing={submitRating}
+          />
+          <Button
+            variant="soft"
+            label={t('job.rating.submit')}
+            busy={isLoading || isSuccess}
+            requiresConnection
+            onPress={submitRating}
+          />
+        </>
+      ) : null}
+    </Surface>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { Notice, SectionTitle, Surface } from '../../../components';
+import { t } from '../../../i18n';
+import type { Job } from '../../../redux/api';
+import { DeliveryContents } from '../../job/components/DeliveryContents';
+import { JobAmounts } from '../../job/components/JobAmounts';
+import { JobTimeline } from '../../job/components/JobTimeline';
+import { PartyCard } from '../../job/components/PartyCard';
+import { RecomputedFareNotice } from '../../job/components/RecomputedFareNotice';
+import { isUnfulfilled } from '../../job/jobAmounts';
+import { getEndingText } from '../../job/jobLabels';
+import { RatingCards } from '../../rating/components/RatingCards';
+import { ReceiptRoute } from './ReceiptRoute';
+import { ReceiptSummary } from './ReceiptSummary';
+
+export function ReceiptSections({ job }: { job: Job }): ReactElement {
+  return (
+    <>
+      <ReceiptSummary job={job} />
+      {isUnfulfilled(job) ? <Notice tone="warning" message={getEndingText(job)} /> : null}
+      <RecomputedFareNotice job={job} />
+      <ReceiptRoute job={job} />
+      <DeliveryContents job={job} />
+      <PartyCard job={job} />
+      <RatingCards job={job} />
+      <SectionTitle title={t('ride.receipt.payment')} />
+      <Surface>
+        <JobAmounts job={job} />
+      </Surface>
+      <SectionTitle title={t('ride.receipt.timeline')} />
+      <Surface>
+        <JobTimeline job={job} />
+      </Surface>
+    </>
+  );
+}

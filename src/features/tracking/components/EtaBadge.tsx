@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText, IllustrationTile } from '../../../components';
+import { formatDuration, t } from '../../../i18n';
+import type { Job } from '../../../redux/api';
+import { createThemedStyles, radii, spacing } from '../../../theme';
+import { useDriverPosition } from '../../job/useDriverPosition';
+
+/** Shows the minutes to the next stop, or a signal illustration without a current position. */
+export function EtaBadge({ job }: { job: Job }): ReactElement {
+  const styles = useStyles();
+  const { position, isStale } = useDriverPosition(job);
+  if (isStale || position?.etaS === undefined)
+    return <IllustrationTile name="antenna" tone="warning" />;
+
+  return (
+    <View
+      accessible
+      role="timer"
+      aria-label={t('ride.tracking.eta', { duration: formatDuration(position.etaS) })}
+      style={styles.badge}
+    >
+      <AppText variant="sheetTitle" role="none" color="onAccent" style={styles.minutes}>
+        {Math.max(1, Math.round(position.etaS / 60))}
+      </AppText>
+      <AppText variant="pill" color="onAccent">
+        {t('ride.tracking.minuteUnit')}
+      </AppText>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  badge: {
+    minWidth: 60,
+    minHeight: 56,
+    paddingHorizontal: spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.accent,
+  },
+  minutes: { lineHeight: 24 },
+}));

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  Column,
+  FocusedStatusBar,
+  Gradient,
+  Notice,
+  OfflineBanner,
+  SkeletonRows,
+  useRefreshControl,
+} from '../../components';
+import { ActiveJobBanner } from '../../features/home/components/ActiveJobBanner';
+import { DestinationButton } from '../../features/home/components/DestinationButton';
+import { HomeGreeting } from '../../features/home/components/HomeGreeting';
+import { SavedAddressShortcuts } from '../../features/home/components/SavedAddressShortcuts';
+import { ServiceGrid } from '../../features/home/components/ServiceGrid';
+import { t } from '../../i18n';
+import { useListJobsQuery, useListSavedAddressesQuery } from '../../redux/api';
+import { createThemedStyles, gradients, radii, spacing } from '../../theme';
+
+export function CustomerHomeScreen(): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const activeJobs = useListJobsQuery({ status: 'active' });
+  const savedAddresses = useListSavedAddressesQuery();
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([activeJobs.refetch(), savedAddresses.refetch()]);
+  const refreshControl = useRefreshControl(refetchAll);
+  const hasFailed = [activeJobs, savedAddresses].some(({ isError, data }) => isError && !data);
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      <FocusedStatusBar style="light" />
+      <OfflineBanner />
+      <ScrollView style={styles.scrollView} refreshControl={refreshControl}>
+        <Gradient colors={gradients.home} direction="vertical" style={styles.header}>
+          <HomeGreeting />
+          <DestinationButton />
+          <ServiceGrid />
+        </Gradient>
+        <Column style={styles.content}>
+          {activeJobs.data?.items.map((job) => (
+            <ActiveJobBanner key={job.id} job={job} />
+          ))}
+          {hasFailed ? (
+            <Notice
+              tone="warning"
+              message={t('ride.home.loadFailed')}
+              action={{ label: t('common.retry'), onPress: refetchAll }}
+            />
+          ) : null}
+          {savedAddresses.isLoading ? <SkeletonRows count={1} /> : null}
+          {savedAddresses.data ? (
+            <SavedAddressShortcuts addresses={savedAddresses.data.items} />
+          ) : null}
+        </Column>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: gradients.home[0] },
+  scrollView: { backgroundColor: colors.background },
+  header: {
+    gap: spacing.lg,
+    padding: spacing.lg,
+    paddingBottom: 20,
+    borderBottomLeftRadius: radii.sheet,
+    borderBottomRightRadius: radii.sheet,
+  },
+  content: { padding: spacing.lg },
+}));
