@@ -81,7 +81,7 @@ func generateTrip(driver fleetMember, hour time.Time) (trip, bool) {
 		// The test login's restaurant is first, and gets about half of the orders.
 		result.restaurant = selectElement(random, []Restaurant{Restaurants[0], selectElement(random, Restaurants)})
 		result.pickup = result.restaurant.Address
-		for _, menuCategory := range result.restaurant.menu[:1+random.IntN(3)] {
+		for _, menuCategory := range result.restaurant.menu[:1+random.IntN(len(result.restaurant.menu))] {
 			result.dishes = append(result.dishes, selectElement(random, menuCategory.dishes))
 		}
 	}
