@@ -1,5 +1,44 @@
-export const signInRoutes = <></>;
+import { CreditsScreen } from '../screens/account/CreditsScreen';
+import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
+import { IdentifierVerificationScreen } from '../screens/account/IdentifierVerificationScreen';
+import { ProfileEditScreen } from '../screens/account/ProfileEditScreen';
+import { ProfileOverviewScreen } from '../screens/account/ProfileOverviewScreen';
+import { RoleSwitcherScreen } from '../screens/account/RoleSwitcherScreen';
+import { SavedAddressesScreen } from '../screens/account/SavedAddressesScreen';
+import { SavedAddressFormScreen } from '../screens/account/SavedAddressFormScreen';
+import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
+import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
+import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
+import { InboxScreen } from '../screens/inbox/InboxScreen';
+import { withAccent } from '../theme';
+import { Stack } from './navigators';
 
-export const profileSetupRoutes = <></>;
+export const signInRoutes = (
+  <Stack.Group>
+    <Stack.Screen
+      name="Welcome"
+      component={WelcomeScreen}
+      options={{ animationTypeForReplace: 'pop' }}
+    />
+    <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+  </Stack.Group>
+);
 
-export const accountRoutes = <></>;
+export const profileSetupRoutes = (
+  <Stack.Screen name="ProfileSetup" component={ProfileSetupScreen} />
+);
+
+export const accountRoutes = (
+  <Stack.Group>
+    {/* Only the fleet role opens these two from its header. The other roles have them as tabs. */}
+    <Stack.Screen name="Profile" component={withAccent('fleet', ProfileOverviewScreen)} />
+    <Stack.Screen name="Inbox" component={withAccent('fleet', InboxScreen)} />
+    <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
+    <Stack.Screen name="IdentifierVerification" component={IdentifierVerificationScreen} />
+    <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
+    <Stack.Screen name="SavedAddressForm" component={SavedAddressFormScreen} />
+    <Stack.Screen name="RoleSwitcher" component={RoleSwitcherScreen} />
+    <Stack.Screen name="Credits" component={CreditsScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+  </Stack.Group>
+);

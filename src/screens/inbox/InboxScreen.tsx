@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { CircleButton, EmptyView, PagedList, TabScaffold, useIsOffline } from '../../components';
+import { runAction } from '../../features/connection/runAction';
+import { InviteCard } from '../../features/inbox/components/InviteCard';
+import { NotificationCard } from '../../features/inbox/components/NotificationCard';
+import { useUnreadCount } from '../../features/inbox/useUnreadCount';
+import { useActiveRole } from '../../features/session/useActiveRole';
+import { useOpenRoleHome } from '../../features/session/useOpenRoleHome';
+import { formatDayHeading, t, toCalendarDate } from '../../i18n';
+import {
+  useListNotificationPagesInfiniteQuery,
+  useListOwnInvitesQuery,
+  useMarkInboxReadMutation,
+  usePagedItems,
+} from '../../redux/api';
+
+export function InboxScreen(): ReactElement {
+  const notifications = usePagedItems(useListNotificationPagesInfiniteQuery({}));
+  const invitesQuery = useListOwnInvitesQuery();
+  const invites = invitesQuery.data?.items ?? [];
+  const unreadCount = useUnreadCount();
+  const [markInboxRead, { isLoading }] = useMarkInboxReadMutation();
+  const isOffline = useIsOffline();
+  const activeRole = useActiveRole();
+  const openRoleHome = useOpenRoleHome();
+
+  return (
+    <TabScaffold
+      title={t('account.inbox.title')}
+      eyebrow={
+        unreadCount > 0
+          ? t('account.inbox.unreadCount', { count: unreadCount })
+          : t('account.inbox.eyebrow')
+      }
+      actions={
+        unreadCount > 0 && (
+          <CircleButton
+            icon="check"
+            label={t('account.inbox.markAllRead')}
+            busy={isLoading}
+            disabled={isOffline}
+            onPress={() => void runAction(() => markInboxRead().unwrap())}
+          />
+        )
+      }
+    >
+      <PagedList
+        {...notifications}
+        onRefresh={() => Promise.all([notifications.onRefresh(), invitesQuery.refetch()])}
+        keyExtractor={(notification) => notification.id}
+        getSectionTitle={(notification) => formatDayHeading(toCalendarDate(notification.createdAt))}
+        renderItem={(notification) => <NotificationCard notification={notification} />}
+        header={
+          invites.length > 0 &&
+          invites.map((invite) => <InviteCard key={invite.id} invite={invite} />)
+        }
+        empty={
+          <EmptyView
+            illustration="bell"
+            title={t('account.inbox.emptyTitle')}
+            message={t('account.inbox.emptyMessage')}
+            action={{
+              label: t('account.inbox.emptyAction'),
+              onPress: () => openRoleHome(activeRole),
+            }}
+          />
+        }
+      />
+    </TabScaffold>
+  );
+}
