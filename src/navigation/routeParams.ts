@@ -1,6 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
-import type { DriverKind, ParcelDetail, RideClass } from '../redux/api';
+import type { DriverKind, RideClass } from '../redux/api';
 import type { AddressField } from '../redux/slices/addressDraftsSlice';
 
 /** The tabs of all roles. Each role's navigator shows some of them. */
@@ -46,7 +46,7 @@ export type RootStackParams = {
   Receipt: { jobId: string };
   Chat: { jobId: string };
 
-  SendItem: { parcel?: ParcelDetail } | undefined;
+  SendItem: undefined;
   Restaurants: undefined;
   Menu: { restaurantId: string };
   Checkout: undefined;

@@ -10,7 +10,7 @@ import {
 import { pickOfflineCache } from './api/offlineCache';
 import type { RootState } from './rootReducer';
 
-const PERSISTED_SLICES: (keyof RootState)[] = ['api', 'preferences', 'role'];
+const PERSISTED_SLICES: (keyof RootState)[] = ['api', 'cart', 'parcelDraft', 'preferences', 'role'];
 
 /** When a persisted slice changes shape, increment this and add a migration under the new value. */
 const STATE_VERSION = 1;

@@ -2,9 +2,11 @@ import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { api } from './api';
 import { addressDraftsSlice } from './slices/addressDraftsSlice';
+import { cartSlice } from './slices/cartSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { livePositionsSlice } from './slices/livePositionsSlice';
 import { locationAccessSlice } from './slices/locationAccessSlice';
+import { parcelDraftSlice } from './slices/parcelDraftSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { roleSlice } from './slices/roleSlice';
 import { sessionEnded, sessionSlice } from './slices/sessionSlice';
@@ -12,9 +14,11 @@ import { sessionEnded, sessionSlice } from './slices/sessionSlice';
 const combinedReducer = combineSlices(
   addressDraftsSlice,
   api,
+  cartSlice,
   connectionSlice,
   livePositionsSlice,
   locationAccessSlice,
+  parcelDraftSlice,
   preferencesSlice,
   roleSlice,
   sessionSlice,

@@ -1,5 +1,4 @@
 export const food = {
-  itemCount: { one: '{{count}} item', other: '{{count}} items' },
   open: 'Open',
   closed: 'Closed',
   soldOut: 'Sold out',
@@ -52,15 +51,14 @@ export const food = {
   clearCart: {
     title: 'Clear your cart?',
     message:
-      'A cart holds dishes from one restaurant. To order from {{next}}, we’ll remove the ones from {{current}}.',
-    sameRestaurantMessage: 'This order will replace the dishes that are in your cart now.',
+      'Your cart has dishes from another restaurant. To order from {{name}}, we’ll remove them.',
+    replaceMessage: 'This order will replace the dishes that are in your cart now.',
     confirm: 'Clear cart and add',
     keep: 'Keep my cart',
   },
   checkout: {
     title: 'Your order',
     addMore: 'Add more dishes',
-    delivery: 'Delivery',
     note: 'Note for the restaurant',
     notePlaceholder: 'Allergies, doorbell, no onions…',
     subtotal: 'Subtotal',
@@ -77,7 +75,8 @@ export const food = {
       one: '{{count}} dish is no longer available',
       other: '{{count}} dishes are no longer available',
     },
-    removeUnavailable: 'Remove from cart',
+    removeLine: 'Remove {{name}}',
+    removeUnavailable: 'Remove and continue',
     priceChangedTitle: 'Prices have changed',
     priceChange: '{{name}}: was {{oldPrice}}, now {{newPrice}}',
     noAddress: 'Choose a delivery address to see the total.',

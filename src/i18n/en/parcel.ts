@@ -1,10 +1,6 @@
 export const parcel = {
   title: 'Send an item',
   subtitle: 'A courier takes it door to door',
-  pickup: 'Pickup',
-  pickupPlaceholder: 'Where do we pick it up?',
-  drop: 'Drop-off',
-  dropPlaceholder: 'Where is it going?',
   itemTypeLabel: 'What are you sending?',
   sizeLabel: 'Size',
   size: {
@@ -21,5 +17,6 @@ export const parcel = {
   recipientPays: 'The recipient pays in cash',
   noRoute: 'Set both addresses to see the price',
   request: 'Request',
+  sendAgain: 'Send again',
   requestWithPrice: 'Request · {{price}}',
 } as const;

@@ -2,7 +2,6 @@ import type { food as source } from '../en/food';
 import type { Translation } from '../types';
 
 export const food: Translation<typeof source> = {
-  itemCount: { one: '{{count}} producto', other: '{{count}} productos' },
   open: 'Abierto',
   closed: 'Cerrado',
   soldOut: 'Agotado',
@@ -55,15 +54,14 @@ export const food: Translation<typeof source> = {
   clearCart: {
     title: '¿Vaciar el carrito?',
     message:
-      'El carrito lleva platos de un solo restaurante. Para pedir en {{next}}, quitaremos los de {{current}}.',
-    sameRestaurantMessage: 'Este pedido reemplazará los platos que hay ahora en tu carrito.',
+      'Tu carrito tiene platos de otro restaurante. Para pedir en {{name}}, vamos a quitarlos.',
+    replaceMessage: 'Este pedido reemplazará los platos que hay ahora en tu carrito.',
     confirm: 'Vaciar y agregar',
     keep: 'Conservar mi carrito',
   },
   checkout: {
     title: 'Tu pedido',
     addMore: 'Agregar más platos',
-    delivery: 'Entrega',
     note: 'Nota para el restaurante',
     notePlaceholder: 'Alergias, timbre, sin cebolla…',
     subtotal: 'Subtotal',
@@ -80,7 +78,8 @@ export const food: Translation<typeof source> = {
       one: '{{count}} plato ya no está disponible',
       other: '{{count}} platos ya no están disponibles',
     },
-    removeUnavailable: 'Quitar del carrito',
+    removeLine: 'Quitar {{name}}',
+    removeUnavailable: 'Quitar y continuar',
     priceChangedTitle: 'Cambiaron los precios',
     priceChange: '{{name}}: antes {{oldPrice}}, ahora {{newPrice}}',
     noAddress: 'Elegí una dirección de entrega para ver el total.',

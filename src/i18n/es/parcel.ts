@@ -4,10 +4,6 @@ import type { Translation } from '../types';
 export const parcel: Translation<typeof source> = {
   title: 'Hacer un envío',
   subtitle: 'De puerta a puerta',
-  pickup: 'Retiro',
-  pickupPlaceholder: '¿Dónde lo retiramos?',
-  drop: 'Entrega',
-  dropPlaceholder: '¿A dónde va?',
   itemTypeLabel: '¿Qué vas a enviar?',
   sizeLabel: 'Tamaño',
   size: {
@@ -24,5 +20,6 @@ export const parcel: Translation<typeof source> = {
   recipientPays: 'Quien recibe paga en efectivo',
   noRoute: 'Indicá las dos direcciones para ver el precio',
   request: 'Solicitar',
+  sendAgain: 'Enviar de nuevo',
   requestWithPrice: 'Solicitar · {{price}}',
 };
