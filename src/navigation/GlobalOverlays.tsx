@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { useUpdateToasts } from '../features/alerts/useUpdateToasts';
+import { IncomingOrderMonitor } from '../features/orders/components/IncomingOrderMonitor';
 
 /** What a signed-in user must see on any screen of any role. */
 export function GlobalOverlays(): ReactElement {
   useUpdateToasts();
-  return <></>;
+  return <IncomingOrderMonitor />;
 }

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, Row } from '../../../components';
+import { t } from '../../../i18n';
+import { useAcceptOrderMutation, useMarkOrderReadyMutation, type Job } from '../../../redux/api';
+import { runAction } from '../../connection/runAction';
+
+type Props = { order: Job; onDecline: () => void };
+
+export function OrderActions({ order, onDecline }: Props): ReactElement | null {
+  const [acceptOrder, { isLoading: isAccepting }] = useAcceptOrderMutation();
+  const [markOrderReady, { isLoading: isMarkingReady }] = useMarkOrderReadyMutation();
+  const { id, allowedActions } = order;
+
+  if (allowedActions.includes('accept_order')) {
+    return (
+      <Row>
+        <Button
+          requiresConnection
+          variant="neutral"
+          label={t('restaurant.orders.reject')}
+          disabled={isAccepting}
+          onPress={onDecline}
+        />
+        <Button
+          requiresConnection
+          label={t('restaurant.orders.accept')}
+          busy={isAccepting}
+          style={styles.mainButton}
+          onPress={() => void runAction(() => acceptOrder(id).unwrap())}
+        />
+      </Row>
+    );
+  }
+  if (allowedActions.includes('mark_ready')) {
+    return (
+      <Row>
+        <Button
+          requiresConnection
+          variant="neutral"
+          label={t('common.cancel')}
+          onPress={onDecline}
+        />
+        <Button
+          requiresConnection
+          variant="soft"
+          label={t('restaurant.orders.markReady')}
+          busy={isMarkingReady}
+          style={styles.mainButton}
+          onPress={() => void runAction(() => markOrderReady(id).unwrap())}
+        />
+      </Row>
+    );
+  }
+  if (allowedActions.includes('cancel')) {
+    return (
+      <Button
+        requiresConnection
+        variant="neutral"
+        size="compact"
+        label={t('restaurant.orders.cancel')}
+        onPress={onDecline}
+      />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  mainButton: { flex: 1 },
+});
