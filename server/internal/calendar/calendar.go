@@ -13,9 +13,10 @@ import (
 const (
 	defaultDayCount = 7
 	maxDayCount     = 366
+	minYear         = 2000
 )
 
-// ErrInvalidRange means that a range ends before it starts or spans more than 366 days.
+// ErrInvalidRange means that a range starts before 2000, ends before it starts or spans more than 366 days.
 var ErrInvalidRange = apperror.New(apperror.Invalid, "invalid_date_range")
 
 // GetDate returns the date of instant in zone.
@@ -53,7 +54,7 @@ func ParseRange(from, to *types.Date, now time.Time, zone *time.Location) (Range
 	if from != nil {
 		firstDate = from.Time
 	}
-	if firstDate.After(lastDate) || !lastDate.Before(firstDate.AddDate(0, 0, maxDayCount)) {
+	if firstDate.Year() < minYear || firstDate.After(lastDate) || !lastDate.Before(firstDate.AddDate(0, 0, maxDayCount)) {
 		return Range{}, ErrInvalidRange
 	}
 	return NewRange(firstDate, lastDate, zone), nil

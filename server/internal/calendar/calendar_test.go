@@ -51,3 +51,10 @@ func TestGetStartTime_HandlesDayWithoutMidnight(t *testing.T) {
 
 	assert.Equal(t, "2023-09-03T01:00:00-03:00", start.Format(time.RFC3339))
 }
+
+func TestParseRange_RejectsDatesBefore2000(t *testing.T) {
+	t.Parallel()
+	_, err := ParseRange(nil, createDate(0, time.January, 1), time.Time{}, time.UTC)
+
+	assert.ErrorIs(t, err, ErrInvalidRange)
+}

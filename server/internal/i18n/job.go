@@ -2,8 +2,8 @@ package i18n
 
 var jobMessages = catalogue{
 	"invalid_date_range": {
-		English: "Choose a start date on or before the end date, covering at most 366 days.",
-		Spanish: "Elegí una fecha inicial igual o anterior a la final, con 366 días como máximo.",
+		English: "Choose 1 to 366 days from the year 2000 on, with the start date first.",
+		Spanish: "Elegí de 1 a 366 días a partir del año 2000, con la fecha inicial primero.",
 	},
 	"points_too_close": {
 		English: "Pickup and drop-off must be more than 100 m apart.",

@@ -30,7 +30,6 @@ func (s *Service) ListTrips(ctx context.Context, viewer Viewer, filter TripFilte
 		FleetID:   filter.FleetID,
 		DriverID:  filter.DriverID,
 		StartTime: filter.Range.Start,
-		EndTime:   filter.Range.End,
 		AfterTime: page.After.Time,
 		AfterID:   page.After.ID,
 		RowLimit:  page.RowLimit(),

@@ -32,14 +32,18 @@ LIMIT @row_limit::integer;
 -- The first branch runs when driver_id is set and the second otherwise, each on its own index.
 SELECT trips.id, trips.completed_at::timestamptz AS completed_at
 FROM (
-    SELECT jobs.id, jobs.completed_at FROM jobs
-    WHERE jobs.driver_id = sqlc.narg(driver_id)::uuid AND (sqlc.narg(fleet_id)::uuid IS NULL OR jobs.fleet_id = sqlc.narg(fleet_id)::uuid)
-    UNION ALL
-    SELECT jobs.id, jobs.completed_at FROM jobs
-    WHERE sqlc.narg(driver_id)::uuid IS NULL AND jobs.fleet_id = sqlc.narg(fleet_id)::uuid
+    (
+        SELECT jobs.id, jobs.completed_at FROM jobs
+        WHERE jobs.driver_id = sqlc.narg(driver_id)::uuid AND (sqlc.narg(fleet_id)::uuid IS NULL OR jobs.fleet_id = sqlc.narg(fleet_id)::uuid)
+            AND jobs.completed_at >= @start_time::timestamptz AND (jobs.completed_at, jobs.id) < (@after_time::timestamptz, @after_id::uuid)
+        ORDER BY jobs.completed_at DESC, jobs.id DESC LIMIT @row_limit::integer
+    ) UNION ALL (
+        SELECT jobs.id, jobs.completed_at FROM jobs
+        WHERE sqlc.narg(driver_id)::uuid IS NULL AND jobs.fleet_id = sqlc.narg(fleet_id)::uuid
+            AND jobs.completed_at >= @start_time::timestamptz AND (jobs.completed_at, jobs.id) < (@after_time::timestamptz, @after_id::uuid)
+        ORDER BY jobs.completed_at DESC, jobs.id DESC LIMIT @row_limit::integer
+    )
 ) AS trips
-WHERE trips.completed_at >= @start_time::timestamptz AND trips.completed_at < @end_time::timestamptz
-    AND (trips.completed_at, trips.id) < (@after_time::timestamptz, @after_id::uuid)
 ORDER BY trips.completed_at DESC, trips.id DESC
 LIMIT @row_limit::integer;
 

@@ -1,4 +1,5 @@
 -- name: ListJobDetails :many
+-- The subquery around job_ids hides the array's length, so PostgreSQL reuses one plan for all calls.
 SELECT
     sqlc.embed(jobs),
     restaurants.owner_id AS restaurant_owner_id,
@@ -26,7 +27,7 @@ LEFT JOIN fleets ON fleets.id = jobs.fleet_id
 LEFT JOIN parcel_details ON parcel_details.job_id = jobs.id
 LEFT JOIN food_orders ON food_orders.job_id = jobs.id
 LEFT JOIN driver_positions ON driver_positions.driver_id = jobs.driver_id AND jobs.active
-WHERE jobs.id = ANY (@job_ids::uuid[])
+WHERE jobs.id = ANY ((SELECT @job_ids::uuid[])::uuid[])
 ORDER BY array_position(@job_ids::uuid[], jobs.id);
 
 -- name: ListJobPartyProfiles :many
