@@ -1,6 +1,7 @@
 import { formatDayHeading, formatDuration, formatMeters, t, toCalendarDate } from '../../i18n';
 import type { Job, JobParty, OrderLine, ParcelDetail } from '../../redux/api';
 import { isViewedByDriver } from './jobParties';
+import { countItems } from './orderLines';
 
 export function getAddressText(text: string): string {
   return text || t('job.removedAddress');
@@ -51,7 +52,7 @@ export function getParcelLabel({
 }
 
 export function getItemCountLabel(lines: OrderLine[]): string {
-  return t('job.itemCount', { count: lines.reduce((count, { qty }) => count + qty, 0) });
+  return t('job.itemCount', { count: countItems(lines) });
 }
 
 /** Returns a text such as "5.0 km · 12 min" for a job, an offer or a quote. */

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Column, ErrorView, Notice, Skeleton, SkeletonGroup } from '../../../components';
+import { Column, Skeleton, SkeletonGroup } from '../../../components';
 import { t } from '../../../i18n';
-import { isApiError } from '../../../redux/api';
 import { radii } from '../../../theme';
+import { QuoteErrorNotice } from '../../job/components/QuoteErrorNotice';
 import type { RideBooking } from '../useRideBooking';
 import { RideOption } from './RideOption';
 
@@ -23,10 +23,7 @@ export function RideOptions({ booking }: { booking: RideBooking }): ReactElement
       </Column>
     );
   }
-  // A 400 names what is wrong with the addresses, such as being too close; a retry cannot help.
-  if (isApiError(quoteError) && quoteError.status === 400)
-    return <Notice tone="warning" message={quoteError.message} />;
-  if (quoteError) return <ErrorView compact onRetry={booking.refetchQuote} />;
+  if (quoteError) return <QuoteErrorNotice error={quoteError} onRetry={booking.refetchQuote} />;
 
   return (
     <SkeletonGroup>

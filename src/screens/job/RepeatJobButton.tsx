@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+
+import { BookAgainButton } from '../../features/booking/components/BookAgainButton';
+import { OrderAgainButton } from '../../features/cart/components/OrderAgainButton';
+import { SendAgainButton } from '../../features/parcel/components/SendAgainButton';
+import type { Job } from '../../redux/api';
+
+const BUTTONS_BY_TYPE = { ride: BookAgainButton, parcel: SendAgainButton, food: OrderAgainButton };
+
+export function RepeatJobButton(props: { job: Job; label?: string }): ReactElement {
+  const TypeButton = BUTTONS_BY_TYPE[props.job.type];
+  return <TypeButton {...props} />;
+}
