@@ -1,6 +1,7 @@
 CREATE TABLE idempotency_records (
     profile_id uuid NOT NULL REFERENCES profiles ON DELETE CASCADE,
     key text NOT NULL,
+    request_path text NOT NULL,
     request_hash bytea NOT NULL,
     claimed_at timestamptz NOT NULL,
     -- NULL while the request is running.

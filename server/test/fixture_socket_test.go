@@ -39,6 +39,14 @@ func (s *testServer) dialSocket(token string) (*websocket.Conn, int) {
 	return connection, response.StatusCode
 }
 
+func (s *testServer) getHandshakeStatus(token string) int {
+	connection, status := s.dialSocket(token)
+	if connection != nil {
+		connection.Close()
+	}
+	return status
+}
+
 func (a *account) openSocket() *testSocket {
 	return a.server.openSocket(a.Token)
 }

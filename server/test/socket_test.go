@@ -11,15 +11,6 @@ import (
 	"vaiven/api"
 )
 
-// getHandshakeStatus opens a socket with the account's token and closes it again.
-func (a *account) getHandshakeStatus() int {
-	connection, status := a.server.dialSocket(a.Token)
-	if connection != nil {
-		connection.Close()
-	}
-	return status
-}
-
 func TestSocket_SelectsVersionSubprotocol(t *testing.T) {
 	t.Parallel()
 	socket := createTestServer(t).createAccount("Ana").openSocket()
@@ -69,7 +60,7 @@ func TestSocket_RejectsRevokedToken(t *testing.T) {
 	customer := createTestServer(t).createAccount("Ana")
 	requireSuccess(t, must(customer.SignOutWithResponse(t.Context())))
 
-	assert.Equal(t, http.StatusUnauthorized, customer.getHandshakeStatus())
+	assert.Equal(t, http.StatusUnauthorized, customer.server.getHandshakeStatus(customer.Token))
 }
 
 func TestSocket_ClosesAtRecheckWhenRevocationEventIsLost(t *testing.T) {
@@ -102,7 +93,7 @@ func TestSocket_ClosesAndRecoversWhenListenConnectionIsLost(t *testing.T) {
 	server.executeSQL("SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = current_database() AND query = 'LISTEN vaiven_events'")
 
 	assert.Equal(t, websocket.CloseServiceRestart, socket.waitForClose())
-	waitUntil(t, func() bool { return customer.getHandshakeStatus() == http.StatusSwitchingProtocols })
+	waitUntil(t, func() bool { return server.getHandshakeStatus(customer.Token) == http.StatusSwitchingProtocols })
 	reopenedSocket := customer.openSocket()
 	server.createNotification(customer.ID)
 	waitForEvent[api.Notification](reopenedSocket, "notification:new")
@@ -125,7 +116,7 @@ func TestSocket_AllowsTenPerAccount(t *testing.T) {
 		customer.openSocket()
 	}
 
-	assert.Equal(t, http.StatusTooManyRequests, customer.getHandshakeStatus())
+	assert.Equal(t, http.StatusTooManyRequests, customer.server.getHandshakeStatus(customer.Token))
 }
 
 func TestSocket_AllowsMaxSocketCountPerReplica(t *testing.T) {
@@ -133,5 +124,5 @@ func TestSocket_AllowsMaxSocketCountPerReplica(t *testing.T) {
 	server := createTestServer(t, withSetting("MAX_SOCKET_COUNT", "1"))
 	server.createAccount("Ana").openSocket()
 
-	assert.Equal(t, http.StatusServiceUnavailable, server.createAccount("Eva").getHandshakeStatus())
+	assert.Equal(t, http.StatusServiceUnavailable, server.getHandshakeStatus(server.createAccount("Eva").Token))
 }

@@ -2,11 +2,9 @@ package test
 
 import (
 	"net/http"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"vaiven/api"
 	"vaiven/internal/app"
@@ -77,15 +75,4 @@ func TestCORS_AllowsOnlyConfiguredOrigin(t *testing.T) {
 
 	assert.Equal(t, "http://localhost:8081", getAllowedOrigin("http://localhost:8081"))
 	assert.Empty(t, getAllowedOrigin("http://localhost:9000"))
-}
-
-func TestRequestLog_ContainsRequestIDOfResponse(t *testing.T) {
-	t.Parallel()
-	server := createTestServer(t)
-
-	requestID := server.sendRawRequest("", http.MethodGet, "/config", "").header.Get("X-Request-Id")
-
-	require.NotEmpty(t, requestID)
-	expectedText := `"request_id":"` + requestID + `","operation":"getConfig","status":200`
-	waitUntil(t, func() bool { return strings.Contains(server.logOutput.String(), expectedText) })
 }

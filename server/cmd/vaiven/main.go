@@ -35,7 +35,7 @@ func newRootCommand() *cli.Command {
 		Name:        "vaiven",
 		Usage:       "server for rides, parcels, food orders and fleets",
 		Description: "Settings are environment variables; see docs/hosting.md.",
-		Commands:    []*cli.Command{newServeCommand(), newMigrateCommand(), newImportAddressesCommand()},
+		Commands:    []*cli.Command{newServeCommand(), newMigrateCommand(), newImportAddressesCommand(), newAdminCommand()},
 	}
 }
 

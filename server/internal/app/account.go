@@ -7,7 +7,17 @@ import (
 )
 
 func (a *App) wireAccount() (err error) {
-	a.Profiles = &profile.Service{Store: a.Store, PhoneRegion: a.config.PhoneRegion}
+	a.Profiles = &profile.Service{
+		Store:       a.Store,
+		Publisher:   a.publisher,
+		PhoneRegion: a.config.PhoneRegion,
+		Ratings:     a.Ratings,
+		Fleets:      a.Fleets,
+		Drivers:     a.Drivers,
+		Restaurants: a.Restaurants,
+		Jobs:        a.Jobs,
+		Media:       a.Media,
+	}
 	a.Auth = &auth.Service{
 		Store:       a.Store,
 		Clock:       a.clock,

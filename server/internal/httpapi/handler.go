@@ -4,7 +4,6 @@ package httpapi
 import (
 	"log/slog"
 
-	"vaiven/api"
 	"vaiven/internal/auth"
 	"vaiven/internal/chat"
 	"vaiven/internal/clock"
@@ -27,7 +26,6 @@ import (
 // Handler implements api.StrictServerInterface. Each method calls one service method and returns
 // its result and error; when the error is not nil, writeError responds and the result is ignored.
 type Handler struct {
-	api.StrictServerInterface
 	Services
 
 	Config  config.Config

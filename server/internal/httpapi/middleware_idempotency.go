@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"net/http"
 	"regexp"
+	"strings"
 	"time"
 
 	"github.com/go-chi/chi/v5/middleware"
@@ -71,8 +72,17 @@ func (h *Handler) claimKey(r *http.Request, key string) (*db.IdempotencyRecord, 
 	ctx, now := r.Context(), h.Clock.Now()
 	requestHash := sha256.Sum256(fmt.Appendf(nil, "%s %s\n%s", r.Method, r.URL.RequestURI(), getRequestBody(ctx)))
 	claimCount, err := h.Store.ClaimIdempotencyKey(ctx, db.ClaimIdempotencyKeyParams{
-		ProfileID: getProfileID(ctx), Key: key, RequestHash: requestHash[:], ClaimedAt: now, AbandonedBefore: now.Add(-claimLifetime),
+		ProfileID:       getProfileID(ctx),
+		Key:             key,
+		RequestPath:     strings.ToLower(r.URL.Path),
+		RequestHash:     requestHash[:],
+		ClaimedAt:       now,
+		AbandonedBefore: now.Add(-claimLifetime),
 	})
+	if db.IsConstraintViolation(err, "idempotency_records_profile_id_fkey") {
+		// The account was deleted after authentication.
+		return nil, apperror.ErrUnauthenticated
+	}
 	if err != nil || claimCount == 1 {
 		return nil, err
 	}

@@ -17,3 +17,8 @@ func (h *Handler) UpdateProfile(ctx context.Context, request api.UpdateProfileRe
 	profile, err := h.Profiles.UpdateProfile(ctx, getProfileID(ctx), *request.Body)
 	return api.UpdateProfile200JSONResponse(profile), err
 }
+
+// DeleteAccount handles DELETE /me.
+func (h *Handler) DeleteAccount(ctx context.Context, _ api.DeleteAccountRequestObject) (api.DeleteAccountResponseObject, error) {
+	return api.DeleteAccount204Response{}, h.Profiles.DeleteAccount(ctx, getProfileID(ctx))
+}

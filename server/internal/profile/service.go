@@ -11,13 +11,29 @@ import (
 	"vaiven/internal/apperror"
 	"vaiven/internal/contact"
 	"vaiven/internal/db"
+	"vaiven/internal/driver"
+	"vaiven/internal/fleet"
+	"vaiven/internal/job"
+	"vaiven/internal/media"
+	"vaiven/internal/rating"
+	"vaiven/internal/realtime"
+	"vaiven/internal/restaurant"
 	"vaiven/internal/text"
 )
 
 // Service reads and changes profiles.
 type Service struct {
 	Store       *db.Store
+	Publisher   *realtime.Publisher
 	PhoneRegion string
+
+	// Account deletion calls these services.
+	Ratings     *rating.Service
+	Fleets      *fleet.Service
+	Drivers     *driver.Service
+	Restaurants *restaurant.Service
+	Jobs        *job.Service
+	Media       *media.Service
 }
 
 // GetProfile returns the profile with the ids of the restaurant and fleet that it owns.
