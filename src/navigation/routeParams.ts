@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 
+import type { TripFilter } from '../features/fleet/tripFilter';
 import type { DriverKind, RideClass } from '../redux/api';
 import type { AddressField } from '../redux/slices/addressDraftsSlice';
 
@@ -18,7 +19,7 @@ export type RoleTabParams = {
 
   Vehicles: undefined;
   Drivers: undefined;
-  Trips: undefined;
+  Trips: TripFilter | undefined;
   FleetEarnings: undefined;
 };
 
@@ -58,7 +59,7 @@ export type RootStackParams = {
   DriverForm: { kind?: DriverKind } | undefined;
   OwnVehicle: undefined;
   JobInProgress: { jobId: string };
-  FleetForm: undefined;
+  FleetForm: { fleetId?: string } | undefined;
   VehicleForm: { vehicleId?: string } | undefined;
   DriverInvite: undefined;
   FleetDriver: { inviteId: string };

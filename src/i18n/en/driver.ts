@@ -1,16 +1,17 @@
 export const driver = {
-  tabs: { home: 'Home', earnings: 'Earnings' },
+  tabs: { home: 'Home' },
   form: {
     title: { driver: 'Become a driver', partner: 'Become a partner' },
     introTitle: 'Earn on your own schedule',
-    introMessage: 'Go online when it suits you, see the fare before you accept and get paid in cash.',
+    introMessage:
+      'Go online when it suits you, see the fare before you accept and get paid in cash.',
     kindLabel: 'What would you like to do?',
     kind: { driver: 'Drive', partner: 'Deliver' },
     kindDescription: { driver: 'Taxi rides', partner: 'Parcels and food' },
     hasVehicle: 'I have my own vehicle',
     vehicleHint: {
       driver: 'You can add it later, or drive one from a fleet.',
-      partner: 'You do not need one to deliver.',
+      partner: "You don't need one to deliver.",
     },
     submit: { driver: 'Start driving', partner: 'Start delivering' },
   },
@@ -18,7 +19,7 @@ export const driver = {
     toggle: 'Online',
     online: "You're online",
     offline: "You're offline",
-    today: 'Today {{total}} · {{trips}}',
+    noPosition: "We can't find your location, so you can't go online yet.",
     goOnline: 'Go online',
   },
   offline: {
@@ -32,16 +33,16 @@ export const driver = {
     title: { driver: 'Looking for rides', partner: 'Looking for deliveries' },
     message: 'Your phone will ring when a request comes in.',
   },
-  currentJob: { title: 'Current job', open: 'Open current job', continue: 'Continue job' },
+  ownPosition: 'Your position',
   blocker: {
     suspended_by_host: {
       title: 'Your account is suspended',
-      message: 'You cannot go online for now. Support can tell you why and what to do next.',
+      message: "You can't go online for now. Support can tell you why and what to do next.",
       action: 'Contact support',
     },
     suspended_by_fleet: {
       title: 'Your fleet suspended you',
-      message: 'You cannot go online until the fleet reinstates you or you leave it.',
+      message: "You can't go online until the fleet reinstates you or you leave it.",
       action: 'View fleet',
     },
     no_vehicle: {
@@ -88,13 +89,13 @@ export const driver = {
     leaveTitle: 'Leave {{fleet}}?',
     leaveMessage:
       'You lose any vehicle it assigned to you and go offline. It keeps the trips you have already made. You need a new invite to join again.',
+    leaveConfirm: 'Leave',
     stay: 'Stay in fleet',
     left: 'You left {{fleet}}.',
   },
   ownVehicle: {
     title: 'My vehicle',
-    add: 'Add my vehicle',
-    addHint: 'Customers look for its plate',
+    none: 'None added yet',
     fleetVehicleNotice:
       'You are driving {{vehicle}} from {{fleet}}. Your own vehicle is used when none is assigned to you.',
   },

@@ -12,7 +12,7 @@ export const earnings = {
     from: 'First day',
     to: 'Last day',
     apply: 'Show these dates',
-    reversed: 'The last day cannot be before the first day.',
+    reversed: "The last day can't be before the first day.",
     tooLong: 'Choose a period of one year or less.',
   },
   tripsAndAverage: '{{trips}} · {{average}} average',

@@ -9,5 +9,4 @@ export const offer = {
   accept: 'Accept',
   decline: 'Decline',
   expired: "That request is no longer available. You're still online.",
-  ownPosition: 'Your position',
 } as const;

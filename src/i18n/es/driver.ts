@@ -2,7 +2,7 @@ import type { driver as source } from '../en/driver';
 import type { Translation } from '../types';
 
 export const driver: Translation<typeof source> = {
-  tabs: { home: 'Inicio', earnings: 'Ganancias' },
+  tabs: { home: 'Inicio' },
   form: {
     title: { driver: 'Ser conductor', partner: 'Ser repartidor' },
     introTitle: 'Ganá con tu propio horario',
@@ -21,7 +21,7 @@ export const driver: Translation<typeof source> = {
     toggle: 'En línea',
     online: 'Estás en línea',
     offline: 'No estás en línea',
-    today: 'Hoy {{total}} · {{trips}}',
+    noPosition: 'No encontramos tu ubicación, así que todavía no podés conectarte.',
     goOnline: 'Conectarme',
   },
   offline: {
@@ -35,11 +35,7 @@ export const driver: Translation<typeof source> = {
     title: { driver: 'Buscando viajes', partner: 'Buscando entregas' },
     message: 'Tu teléfono va a sonar cuando llegue una solicitud.',
   },
-  currentJob: {
-    title: 'Servicio en curso',
-    open: 'Abrir el servicio en curso',
-    continue: 'Continuar servicio',
-  },
+  ownPosition: 'Tu ubicación',
   blocker: {
     suspended_by_host: {
       title: 'Tu cuenta está suspendida',
@@ -95,13 +91,13 @@ export const driver: Translation<typeof source> = {
     leaveTitle: '¿Dejar {{fleet}}?',
     leaveMessage:
       'Perdés el vehículo que te haya asignado y dejás de estar en línea. La flota conserva los viajes que ya hiciste. Para volver necesitás otra invitación.',
+    leaveConfirm: 'Dejarla',
     stay: 'Seguir en la flota',
     left: 'Dejaste {{fleet}}.',
   },
   ownVehicle: {
     title: 'Mi vehículo',
-    add: 'Agregar mi vehículo',
-    addHint: 'Los clientes buscan su matrícula',
+    none: 'Todavía no agregaste uno',
     fleetVehicleNotice:
       'Estás usando el {{vehicle}} de {{fleet}}. Tu vehículo se usa cuando no tenés uno asignado.',
   },

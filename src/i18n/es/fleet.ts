@@ -2,17 +2,28 @@ import type { fleet as source } from '../en/fleet';
 import type { Translation } from '../types';
 
 export const fleet: Translation<typeof source> = {
-  tabs: { vehicles: 'Vehículos', drivers: 'Conductores', trips: 'Viajes', earnings: 'Ganancias' },
-  noMatches: { title: 'Sin resultados', message: 'Revisá lo que escribiste o buscá otra cosa.' },
+  tabs: { vehicles: 'Vehículos', drivers: 'Conductores', trips: 'Viajes' },
+  noMatches: {
+    title: 'Sin resultados',
+    message: 'Revisá lo que escribiste o buscá otra cosa.',
+    action: 'Borrar búsqueda',
+  },
   form: {
-    title: 'Registrar una flota',
-    renameTitle: 'Renombrar flota',
-    introTitle: 'Tu flota, desde el teléfono',
-    introMessage: 'Ponele un nombre, agregá vehículos e invitá a tus conductores.',
+    register: {
+      title: 'Registrar una flota',
+      introTitle: 'Tu flota, desde el teléfono',
+      introMessage: 'Ponele un nombre, agregá vehículos e invitá a tus conductores.',
+      submit: 'Registrar flota',
+    },
+    rename: {
+      title: 'Renombrar flota',
+      introTitle: 'Un nuevo nombre para tu flota',
+      introMessage: 'Tus vehículos, conductores y viajes no cambian.',
+      submit: 'Guardar nombre',
+    },
     name: 'Nombre de la flota',
     namePlaceholder: 'Autos de la Costa',
     nameHint: 'Los conductores lo ven en su invitación y en su inicio.',
-    submit: 'Registrar flota',
     featuresTitle: 'Qué incluye',
     vehicles: 'Vehículos y documentos',
     vehiclesDetail: 'Un aviso antes de cada vencimiento',
@@ -22,7 +33,7 @@ export const fleet: Translation<typeof source> = {
     earningsDetail: 'Por día y por conductor, para exportar',
   },
   activity: { offline: 'Desconectado', online: 'En línea', on_job: 'En viaje' },
-  inviteStatus: { invited: 'Invitado', active: 'Activo', suspended: 'Suspendido' },
+  inviteStatus: { invited: 'Invitado', suspended: 'Suspendido' },
   vehicles: {
     add: 'Agregar vehículo',
     edit: 'Editar vehículo',
@@ -101,12 +112,14 @@ export const fleet: Translation<typeof source> = {
     viewTrips: 'Ver viajes',
     suspend: 'Suspender conductor',
     suspendTitle: '¿Suspender a {{name}}?',
-    suspendMessage: 'Puede terminar un viaje en curso, pero no conectarse hasta que lo reincorpores.',
+    suspendMessage:
+      'Puede terminar un viaje en curso, pero no conectarse hasta que lo reincorpores.',
     suspendConfirm: 'Suspender',
     reinstate: 'Reincorporar conductor',
     remove: 'Quitar de la flota',
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage: 'Su vehículo queda libre y dejás de verlo. Sus viajes anteriores se conservan.',
+    removeConfirm: 'Quitar',
     withdraw: 'Retirar invitación',
     withdrawTitle: '¿Retirar la invitación a {{name}}?',
     withdrawMessage: 'Este número no se unirá a tu flota salvo que lo invites de nuevo.',
@@ -115,7 +128,8 @@ export const fleet: Translation<typeof source> = {
   picker: {
     subtitle: 'Para {{name}}',
     current: 'Vehículo actual',
-    assignedTo: 'Asignado a {{name}}',
+    assigned: 'Ya asignado',
+    assigning: 'Asignando…',
   },
   reports: {
     export: 'Exportar CSV',
@@ -125,7 +139,6 @@ export const fleet: Translation<typeof source> = {
     allDrivers: 'Todos los conductores',
     byDriver: 'Por conductor',
     emptyMessage: 'Los viajes aparecen acá cuando tus conductores los completan.',
-    showMonth: 'Ver los últimos 30 días',
     viewDrivers: 'Ver conductores',
   },
 };

@@ -3,6 +3,7 @@ import type { Translation } from '../types';
 
 export const jobProgress: Translation<typeof source> = {
   title: 'Servicio en curso',
+  continue: 'Continuar servicio',
   navigate: 'Navegar',
   step: {
     driveToPickup: 'Buscá a {{name}}',
@@ -20,12 +21,11 @@ export const jobProgress: Translation<typeof source> = {
     pickUp: 'Ya lo retiré',
     completeDelivery: 'Finalizar entrega',
   },
-  sender: 'Remitente',
-  recipient: 'Destinatario',
+  sentBy: 'Envía {{name}}',
   collectCash: 'Cobrar en efectivo',
   payRestaurant: 'Pagar al restaurante',
   order: { title: 'Pedido #{{reference}}', preparing: 'En preparación', ready: 'Listo' },
-  pickupPhoto: 'Foto del retiro',
+  pickupPhoto: 'Foto del retiro (opcional)',
   dropCode: {
     label: 'Pedí el código de entrega',
     wrong: {
@@ -40,8 +40,6 @@ export const jobProgress: Translation<typeof source> = {
   withdraw: {
     open: '¿No podés completarlo?',
     title: '¿Qué pasó?',
-    beforePickup: 'Ofreceremos el servicio a otra persona. El cliente no paga nada.',
-    afterPickup: 'El servicio se cancela. El cliente no paga y no cobrás la tarifa.',
     reason: {
       vehicle: 'Problema con mi vehículo',
       address: 'No puedo llegar a la dirección',
@@ -52,18 +50,22 @@ export const jobProgress: Translation<typeof source> = {
     noShow: 'El cliente no se presentó',
     noShowIn: 'Disponible en {{time}}',
     details: 'Contanos qué pasó',
-    release: 'Dejar este servicio',
-    cancel: 'Cancelar este servicio',
-    released: 'Ya no tenés ese servicio.',
+    release: {
+      consequence: 'Le vamos a ofrecer el servicio a otra persona. El cliente no paga nada.',
+      confirm: 'Dejar este servicio',
+      done: 'Ya no tenés ese servicio.',
+    },
+    cancel: {
+      consequence: 'El servicio se cancela. El cliente no paga y no cobrás la tarifa.',
+      confirm: 'Cancelar este servicio',
+      done: 'El servicio se canceló.',
+    },
   },
   outcome: {
-    rideCompleted: 'Viaje finalizado',
-    deliveryCompleted: 'Entrega finalizada',
-    paidRestaurant: 'Pagaste al restaurante',
-    earned: 'Ganaste',
-    recomputed: 'La tarifa era {{estimate}} y cambió porque el recorrido fue de {{distance}}.',
-    customerCancelled: 'El cliente canceló',
-    cancelled: 'El servicio se canceló',
+    completed: { ride: 'Viaje finalizado', delivery: 'Entrega finalizada' },
+    cancelled: { ride: 'Viaje cancelado', delivery: 'Entrega cancelada' },
+    earned: 'Sumaste {{earned}} a tus ganancias',
+    earnedAfterPaying: 'Ganaste {{earned}} y pagaste {{paid}} al restaurante',
     viewReceipt: 'Ver recibo',
   },
 };

@@ -12,5 +12,4 @@ export const offer: Translation<typeof source> = {
   accept: 'Aceptar',
   decline: 'Rechazar',
   expired: 'Esa solicitud ya no está disponible. Sigues en línea.',
-  ownPosition: 'Tu ubicación',
 };

@@ -20,6 +20,7 @@ export const vehicle: Translation<typeof source> = {
     rideClass: 'Clase',
     bikeHint: 'Las motos solo hacen entregas, no viajes.',
     seats: 'Asientos',
+    clearDocExpiry: 'Quitar la fecha',
     docExpiry: 'Vencimiento del documento',
     docExpiryPlaceholder: 'Elegir una fecha',
     docExpiryHint: 'Opcional. El vehículo puede trabajar hasta ese día inclusive.',

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+
+import { useGetDriverProfileQuery, useListOffersQuery, useReceivedAt } from '../../../redux/api';
+import { AccentProvider } from '../../../theme';
+import { useProfile } from '../../session/useProfile';
+import { OfferSheet } from './OfferSheet';
+
+/** Shows an online driver's pending offer above whichever role and screen is open. */
+export function OfferOverlay(): ReactElement | null {
+  const { roles } = useProfile();
+  const hasDriverRole = roles.includes('driver') || roles.includes('partner');
+  const { data: driver } = useGetDriverProfileQuery(undefined, { skip: !hasDriverRole });
+  const offersQuery = useListOffersQuery(undefined, { skip: !driver?.online });
+  const receivedAtMs = useReceivedAt(offersQuery);
+  const offer = offersQuery.currentData?.items[0];
+  if (!offer) return null;
+
+  return (
+    <AccentProvider accent="driver">
+      <OfferSheet key={offer.id} offer={offer} receivedAtMs={receivedAtMs} />
+    </AccentProvider>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { ErrorView, ScrollContent, Skeleton, SkeletonGroup, StackScaffold } from '../../components';
+import { FleetDriverDetails } from '../../features/fleet/components/FleetDriverDetails';
+import { getFleetDriverName } from '../../features/fleet/fleetLabels';
+import { useActivityPolling } from '../../features/fleet/useActivityPolling';
+import { useFleetId } from '../../features/fleet/useFleetId';
+import { CallButton } from '../../features/job/components/CallButton';
+import { t } from '../../i18n';
+import { useGetFleetDriverQuery } from '../../redux/api';
+import { radii } from '../../theme';
+import type { ScreenProps } from '../screenProps';
+
+export function FleetDriverScreen({ route }: ScreenProps<'FleetDriver'>): ReactElement {
+  const { inviteId } = route.params;
+  const driverQuery = useGetFleetDriverQuery({ id: useFleetId(), inviteId }, useActivityPolling());
+  const driver = driverQuery.currentData;
+
+  const placeholder = driverQuery.isError ? (
+    <ErrorView onRetry={driverQuery.refetch} />
+  ) : (
+    <SkeletonGroup>
+      <Skeleton height={260} radius={radii.card} />
+      <Skeleton height={140} radius={radii.card} />
+      <Skeleton height={180} radius={radii.card} />
+    </SkeletonGroup>
+  );
+
+  return (
+    <StackScaffold
+      title={t('fleet.driver.title')}
+      actions={driver && <CallButton name={getFleetDriverName(driver)} phone={driver.phone} />}
+    >
+      <ScrollContent gap="lg" onRefresh={driverQuery.refetch}>
+        {driver ? <FleetDriverDetails driver={driver} /> : placeholder}
+      </ScrollContent>
+    </StackScaffold>
+  );
+}

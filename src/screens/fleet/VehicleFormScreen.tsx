@@ -1,0 +1,42 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import type { ReactElement } from 'react';
+
+import { DriverLinkCard } from '../../features/fleet/components/DriverLinkCard';
+import { useFleetId } from '../../features/fleet/useFleetId';
+import { VehicleEditor } from '../../features/vehicle/components/VehicleEditor';
+import { VehicleEditorFallback } from '../../features/vehicle/components/VehicleEditorFallback';
+import { t } from '../../i18n';
+import {
+  useCreateVehicleMutation,
+  useGetVehicleQuery,
+  useUpdateVehicleMutation,
+  type Vehicle,
+  type VehicleInput,
+} from '../../redux/api';
+import type { ScreenProps } from '../screenProps';
+
+export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactElement {
+  const vehicleId = route.params?.vehicleId;
+  const fleetId = useFleetId();
+  const { currentData: vehicle, isError, refetch } = useGetVehicleQuery(vehicleId ?? skipToken);
+  const [createVehicle] = useCreateVehicleMutation();
+  const [updateVehicle] = useUpdateVehicleMutation();
+  const title = t(vehicleId ? 'fleet.vehicles.edit' : 'fleet.vehicles.add');
+
+  function saveVehicle(vehicleInput: VehicleInput): Promise<Vehicle> {
+    if (!vehicleId) return createVehicle({ id: fleetId, vehicleInput }).unwrap();
+    const vehicleUpdate = { ...vehicleInput, docExpiry: vehicleInput.docExpiry ?? null };
+    return updateVehicle({ id: vehicleId, vehicleUpdate }).unwrap();
+  }
+
+  if (vehicleId && !vehicle) {
+    return <VehicleEditorFallback title={title} isError={isError} onRetry={() => void refetch()} />;
+  }
+  return (
+    <VehicleEditor key={vehicleId} title={title} vehicle={vehicle} onSave={saveVehicle}>
+      {vehicle?.driver && (
+        <DriverLinkCard driver={vehicle.driver} subtitle={t('fleet.vehicles.driver')} />
+      )}
+    </VehicleEditor>
+  );
+}
