@@ -1,6 +1,7 @@
 package geo
 
 import (
+	"bytes"
 	"cmp"
 	"errors"
 	"fmt"
@@ -72,6 +73,9 @@ func parseFeature(line []byte) (address db.Address, isUsable bool, err error) {
 func (g geometry) parseShape() (orb.Geometry, error) {
 	switch g.Type {
 	case "Point":
+		if !bytes.ContainsRune(g.Coordinates, ',') {
+			return nil, errors.New("coordinates need a longitude and a latitude")
+		}
 		return parseCoordinates[orb.Point](g.Coordinates)
 	case "MultiPoint":
 		return parseCoordinates[orb.MultiPoint](g.Coordinates)
