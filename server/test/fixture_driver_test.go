@@ -37,6 +37,15 @@ func (s *testServer) createOnlinePartner(distanceM float64) *account {
 	return partner
 }
 
+// addOnlinePartner adds a member who is online as a partner at pickupPoint.
+func (o fleetOperator) addOnlinePartner() *account {
+	o.server.t.Helper()
+	partner := o.addMember("Paula Costa").account
+	partner.registerDriver(api.DriverKindPartner, nil)
+	requireSuccess(o.server.t, partner.goOnline(api.DriverKindPartner, pickupPoint))
+	return partner
+}
+
 func (a *account) registerDriver(kind api.DriverKind, vehicle *api.VehicleInput) *api.DriverProfile {
 	t := a.server.t
 	t.Helper()

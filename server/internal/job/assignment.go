@@ -65,7 +65,7 @@ func (job *record) setAssignment(driverID, fleetID *uuid.UUID, vehicle db.Vehicl
 	if vehicle.ID != uuid.Nil {
 		job.VehicleID = &vehicle.ID
 	}
-	job.VehiclePlate, job.VehicleClass = vehicle.Plate, string(vehicle.RideClass)
+	job.VehiclePlate, job.VehicleClass = vehicle.Plate, vehicle.RideClass
 	job.VehicleMake, job.VehicleModel = vehicle.Make, vehicle.Model
 }
 
