@@ -9,7 +9,6 @@ import { startLocaleSync } from './features/session/localeSync';
 import { startSessionLifecycle } from './features/session/sessionLifecycle';
 import { startSessionRestore } from './features/session/sessionRestore';
 import { startTokenRefresh } from './features/session/tokenRefresh';
-import { api } from './redux/api';
 import { appForegrounded } from './redux/appEvents';
 import { createAppStore, type AppStore } from './redux/store';
 import type { ServiceContext } from './redux/types';
@@ -19,7 +18,7 @@ export type Services = {
   adapters: Adapters;
   store: AppStore;
   /** Closes the socket and cancels every timer, listener and cache subscription. */
-  stop: () => void;
+  stop: () => Promise<void>;
 };
 
 /**
@@ -27,7 +26,7 @@ export type Services = {
  * calls it at module scope, because the system starts the background location task that way.
  */
 export function createServices(adapters: Adapters): Services {
-  const { store, startListening, clearListeners } = createAppStore(adapters);
+  const { store, startListening, stopStore } = createAppStore(adapters);
   const { dispatch, getState } = store;
   const context: ServiceContext = { adapters, dispatch, getState, startListening };
 
@@ -49,11 +48,10 @@ export function createServices(adapters: Adapters): Services {
     }
   });
 
-  function stop(): void {
+  function stop(): Promise<void> {
     appStateSubscription.remove();
-    clearListeners();
     stopFunctions.forEach((stopFunction) => stopFunction());
-    dispatch(api.util.resetApiState());
+    return stopStore();
   }
 
   return { adapters, store, stop };

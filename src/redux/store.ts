@@ -14,7 +14,8 @@ export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 type StoreSetup = {
   store: AppStore;
   startListening: StartListening;
-  clearListeners: () => void;
+  /** Saves the state, then cancels every listener, request and cache timer. */
+  stopStore: () => Promise<void>;
 };
 
 export function createAppStore(adapters: Adapters): StoreSetup {
@@ -36,9 +37,18 @@ export function createAppStore(adapters: Adapters): StoreSetup {
       })
         .prepend(middleware)
         .concat(api.middleware),
+    // The default waits for an animation frame, and a background app must still ring for an offer.
+    enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   cacheMutationResults(startListening);
-  persistStore(store);
+  const persistor = persistStore(store);
 
-  return { store, startListening, clearListeners };
+  async function stopStore(): Promise<void> {
+    clearListeners();
+    persistor.pause();
+    store.dispatch(api.util.resetApiState());
+    await persistor.flush();
+  }
+
+  return { store, startListening, stopStore };
 }

@@ -11,7 +11,7 @@ import type { RootState } from '../../../redux/rootReducer';
 import { selectSessionStatus } from '../../../redux/slices/sessionSlice';
 import { createThemedStyles, useTheme } from '../../../theme';
 
-function selectIsReady(state: RootState): boolean {
+export function selectIsReady(state: RootState): boolean {
   const status = selectSessionStatus(state);
   const isSessionKnown =
     status === 'signedOut' || (status === 'signedIn' && selectProfile(state) !== undefined);

@@ -1,0 +1,66 @@
+import type { Browser } from '@playwright/test';
+
+import {
+  SETTINGS_STORAGE_KEY,
+  TOKEN_STORAGE_KEY,
+  type PreviewSettings,
+} from '../../dev/preview/previewSettings';
+import type { Language, Role } from '../../src/redux/api';
+import type { Account } from '../../test/api/accounts';
+import { registerCleanup } from '../../test/cleanups';
+import { SAVED_STATE_KEY, serializeSavedRole } from '../../test/savedState';
+import { getServerUrl } from '../../test/server/testServer';
+import { REGULAR_VIEWPORT } from './captureScreen';
+
+/** Chromium's own reports of a 4xx response or a lost connection, which tests cause on purpose. */
+const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+
+export type OpenAppOptions = Omit<PreviewSettings, 'apiUrl'> & {
+  account?: Pick<Account, 'token'>;
+  role?: Role;
+  language?: Language;
+  path?: string;
+};
+
+/** Opens the preview in its own browser context and appends its warnings to `consoleMessages`. */
+export async function openApp(
+  browser: Browser,
+  consoleMessages: string[],
+  options: OpenAppOptions,
+) {
+  const { account, role, language = 'en', path = '/', ...overrides } = options;
+  const context = await browser.newContext({
+    baseURL: process.env.TEST_APP_URL,
+    viewport: REGULAR_VIEWPORT,
+    deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+    locale: language,
+    reducedMotion: 'reduce',
+    permissions: ['clipboard-read', 'clipboard-write'],
+  });
+  registerCleanup(() => context.close());
+
+  const settings: PreviewSettings = { apiUrl: getServerUrl(), hasDevTools: false, ...overrides };
+  await context.addInitScript(
+    (values) => {
+      // A reload keeps what the app has stored since.
+      if (sessionStorage.length === 0) {
+        Object.assign(sessionStorage, values);
+      }
+    },
+    {
+      [SETTINGS_STORAGE_KEY]: JSON.stringify(settings),
+      [SAVED_STATE_KEY]: serializeSavedRole(role),
+      ...(account && { [TOKEN_STORAGE_KEY]: account.token }),
+    },
+  );
+
+  const page = await context.newPage();
+  page.on('pageerror', (error) => consoleMessages.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    if (['warning', 'error'].includes(message.type()) && !NETWORK_MESSAGE.test(message.text())) {
+      consoleMessages.push(message.text());
+    }
+  });
+  await page.goto(path);
+  return page;
+}

@@ -1,0 +1,66 @@
+import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import { createServices } from '../src/createServices';
+import { selectIsReady } from '../src/features/session/components/StartupGate';
+import { setLanguagePreference } from '../src/i18n';
+import type { Role } from '../src/redux/api';
+import { selectIsOffline } from '../src/redux/slices/connectionSlice';
+import { APP_LINK_PREFIX } from '../src/services/appLinks';
+import type { Account } from './api/accounts';
+import { registerCleanup } from './cleanups';
+import { createFakeAdapters, type FakeOptions } from './fakes/fakeAdapters';
+import { SAVED_STATE_KEY, serializeSavedRole } from './savedState';
+import { startNetworkProxy } from './server/networkProxy';
+import { getServerUrl } from './server/testServer';
+
+type Options = FakeOptions & { account?: Pick<Account, 'token'>; role?: Role };
+
+/** Renders the whole app against the test server, signed in if `account` is given. */
+export async function renderApp({ account, role, ...fakeOptions }: Options = {}) {
+  const network = await startNetworkProxy(getServerUrl());
+  const fakes = createFakeAdapters(network.url, fakeOptions);
+  await fakes.stateStorage.setItem(SAVED_STATE_KEY, serializeSavedRole(role));
+  if (account) {
+    await fakes.tokenStorage.writeToken(account.token);
+  }
+  let services = createServices(fakes);
+
+  async function mountApp() {
+    await renderAsync(<App services={services} />);
+    await waitFor(() => expect(selectIsReady(services.store.getState())).toBe(true));
+  }
+
+  async function stopServices() {
+    await services.stop();
+    await fakes.location.stopTracking();
+    setLanguagePreference('system');
+  }
+
+  registerCleanup(network.stop);
+  registerCleanup(stopServices);
+  await mountApp();
+
+  return {
+    fakes,
+    network,
+    get store() {
+      return services.store;
+    },
+    async setOffline(isOffline: boolean) {
+      network.setOffline(isOffline);
+      fakes.emitNetworkChange();
+      await waitFor(() => expect(selectIsOffline(services.store.getState())).toBe(isOffline));
+    },
+    async openLink(path: string) {
+      await act(async () => fakes.pressNotification(APP_LINK_PREFIX + path));
+    },
+    /** Simulates a cold start: only the token and the saved state remain. */
+    async restart() {
+      await screen.unmountAsync();
+      await stopServices();
+      services = createServices(fakes);
+      await mountApp();
+    },
+  };
+}

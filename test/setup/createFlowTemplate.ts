@@ -1,0 +1,5 @@
+import { createServerTemplate } from '../server/serverTemplate';
+
+export default function createFlowTemplate() {
+  return createServerTemplate({ isSeeded: false });
+}

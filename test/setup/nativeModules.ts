@@ -1,0 +1,20 @@
+import WebSocket from 'ws';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-reanimated', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+/** Like React Native's WebSocket, and unlike that of `ws`, it does not throw on an unhandled error. */
+class NodeWebSocket extends WebSocket {
+  constructor(url: string, protocols: string[]) {
+    super(url, protocols);
+    this.on('error', () => undefined);
+  }
+}
+
+Object.assign(globalThis, { WebSocket: NodeWebSocket });

@@ -1,0 +1,1 @@
+export { removeServerTemplate as default } from '../server/serverTemplate';
