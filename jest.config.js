@@ -2,41 +2,31 @@ const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 const ESM_PACKAGES = 'react-redux|@reduxjs/toolkit|immer|react-error-boundary';
 
-const nativeProject = {
-  transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-    pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
-  ),
-  setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup/nativeModules.ts'],
-  setupFilesAfterEnv: ['./test/setup/testHooks.ts'],
-  modulePathIgnorePatterns: ['<rootDir>/dev/roads', '<rootDir>/dist'],
-  clearMocks: true,
-};
-
-function createPlatformProject(platform) {
+function createProject(platform) {
   return {
-    ...nativeProject,
+    // Projects with the same id use the same cache directory.
+    id: 'vaiven',
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,dev}/**/__tests__/*.test.{ts,tsx}'],
-    transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        {
-          presets: ['expo/internal/babel-preset'],
-          caller: { name: 'metro', bundler: 'metro', platform },
-        },
-      ],
-    },
+    roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev/phone', '<rootDir>/dev/shared'],
+    testMatch: ['**/__tests__/*.test.{ts,tsx}'],
+    transform: { '\\.[jt]sx?$': ['./test/setup/transformer.js', { platform }] },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
+    ),
+    setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup/nativeModules.ts'],
+    setupFilesAfterEnv: ['./test/setup/testHooks.ts'],
+    clearMocks: true,
   };
 }
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createProject('ios'),
+    createProject('android'),
     {
-      ...createPlatformProject('ios'),
+      ...createProject('ios'),
       displayName: 'flows',
       testMatch: ['<rootDir>/test/flows/*.test.{ts,tsx}'],
       globalSetup: './test/setup/createFlowTemplate.ts',

@@ -6,7 +6,7 @@ const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Undefined selects the browser of `playwright install`. */
 function findChromium(): string | undefined {
-  return (process.env.PATH ?? '')
+  return String(process.env.PATH)
     .split(path.delimiter)
     .flatMap((directory) => BROWSER_COMMANDS.map((command) => path.join(directory, command)))
     .find((file) => existsSync(file));

@@ -21,10 +21,11 @@ type PagedItems<Item> = {
 
 /**
  * Converts an infinite query to the props of `PagedList`. After the arguments change, the previous
- * items remain until the new request ends.
+ * items, if any, remain until the new request ends.
  */
 export function usePagedItems<Item>(query: InfiniteQuery<Item>): PagedItems<Item> {
-  const data = query.isError ? query.currentData : query.data;
+  const showsPreviousItems = !query.isError && Boolean(query.data?.pages[0]?.items.length);
+  const data = showsPreviousItems ? query.data : query.currentData;
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
 
   return {
