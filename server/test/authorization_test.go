@@ -53,17 +53,17 @@ func TestEveryOperation_RequiresTokenUnlessPublic(t *testing.T) {
 func TestEveryOperation_HidesRecordsFromUnrelatedAccount(t *testing.T) {
 	t.Parallel()
 	scenario := createOperationScenario(t)
-	stranger := scenario.server.createAccount("Sara Núñez")
-	scenario.callers["stranger"] = stranger
+	unrelatedAccount := scenario.server.createAccount("Sara Núñez")
+	scenario.callers["unrelatedAccount"] = unrelatedAccount
 	// With every role, a refusal can only come from the ownership check.
-	stranger.registerDriver(api.DriverKindDriver, nil)
-	stranger.registerDriver(api.DriverKindPartner, nil)
-	scenario.callOperation("createRestaurant", "stranger", "/restaurants", restaurantBody)
-	scenario.callOperation("createFleet", "stranger", "/fleets", `{"name": "Taxis del Norte"}`)
+	unrelatedAccount.registerDriver(api.DriverKindDriver, nil)
+	unrelatedAccount.registerDriver(api.DriverKindPartner, nil)
+	scenario.callOperation("createRestaurant", "unrelatedAccount", "/restaurants", restaurantBody)
+	scenario.callOperation("createFleet", "unrelatedAccount", "/fleets", `{"name": "Taxis del Norte"}`)
 
 	for _, testCase := range operationCases {
 		if testCase.access == partiesOnly {
-			assert.Equal(t, http.StatusNotFound, scenario.sendCase(testCase, stranger.Token).status, testCase.operationID)
+			assert.Equal(t, http.StatusNotFound, scenario.sendCase(testCase, unrelatedAccount.Token).status, testCase.operationID)
 		}
 	}
 }

@@ -40,7 +40,7 @@ func (s *Service) RequestIdentifierCode(ctx context.Context, profileID uuid.UUID
 }
 
 // VerifyIdentifier replaces the profile's verified phone or e-mail address.
-// It returns ErrIdentifierInUse only after a correct code, so it reveals no account to a stranger.
+// It returns ErrIdentifierInUse only after a correct code, so only the identifier's owner learns of the account.
 func (s *Service) VerifyIdentifier(ctx context.Context, profileID uuid.UUID, request api.CodeVerification) (api.Profile, error) {
 	err := s.consumeCode(ctx, profileID.String(), request, func(tx *db.Tx, verified identifier) error {
 		s.activateInviteAfterCommit(tx, profileID, verified)

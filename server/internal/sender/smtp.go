@@ -7,9 +7,13 @@ import (
 	"net"
 	"net/url"
 	"strconv"
+	"time"
 
 	"github.com/wneessen/go-mail"
 )
+
+// smtpTimeout limits a stalled exchange; go-mail applies the context only while dialing.
+const smtpTimeout = 10 * time.Second
 
 var defaultPortByScheme = map[string]string{"smtp": "587", "smtps": "465"}
 
@@ -31,7 +35,7 @@ func NewSMTP(serverURL, from string) (*SMTP, error) {
 		return nil, fmt.Errorf("parse port of SMTP_URL: %w", err)
 	}
 
-	options := []mail.Option{mail.WithPort(port)}
+	options := []mail.Option{mail.WithPort(port), mail.WithTimeout(smtpTimeout)}
 	authType := mail.SMTPAuthAutoDiscover
 	if server.Scheme == "smtps" {
 		options = append(options, mail.WithSSL())
