@@ -7,10 +7,12 @@ import qrCode from 'qrcode-terminal';
 const API_PORT = 8080;
 const PHONE_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const VALHALLA_URL = 'http://127.0.0.1:8002';
 const READINESS_POLL_INTERVAL_MS = 500;
 const LOOPBACK_ADDRESS = '127.0.0.1';
 
 const host = process.env.DEV_HOST ?? findLanAddress() ?? LOOPBACK_ADDRESS;
+const usesRoads = process.argv.includes('--roads');
 const isLoopbackOnly = host === LOOPBACK_ADDRESS;
 const lanApiUrl = `http://${host}:${API_PORT}`;
 const localApiUrl = `http://${LOOPBACK_ADDRESS}:${API_PORT}`;
@@ -27,7 +29,7 @@ function startProcesses(): Promise<unknown> {
     {
       name: 'server',
       command: 'go -C server run ./dev',
-      env: { HTTP_ADDR: `${isLoopbackOnly ? host : ''}:${API_PORT}`, PUBLIC_URL: lanApiUrl },
+      env: { HTTP_ADDR: `${isLoopbackOnly ? host : ''}:${API_PORT}`, PUBLIC_URL: lanApiUrl, ...(usesRoads && { VALHALLA_URL }) },
     },
     {
       name: 'phone',
@@ -39,6 +41,7 @@ function startProcesses(): Promise<unknown> {
       command: `expo start dev/preview --port ${PREVIEW_PORT} --host localhost`,
       env: { ...expoEnvironment, API_URL: localApiUrl },
     },
+    ...(usesRoads ? [{ name: 'roads', command: 'node dev/roads/server.js' }] : []),
   ];
   return concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: 'auto' }).result;
 }

@@ -12,10 +12,7 @@ import (
 
 	"golang.org/x/sync/errgroup"
 
-	"vaiven/dev/account"
 	"vaiven/dev/seed"
-	"vaiven/dev/simulation"
-	"vaiven/internal/app"
 )
 
 func main() {
@@ -41,18 +38,7 @@ func run(ctx context.Context) error {
 		return fmt.Errorf("listen on HTTP_ADDR: %w", err)
 	}
 
-	codes := &fakeCodeSender{}
-	authenticator := account.Authenticator{APIURL: buildLocalURL(listener), GetCode: codes.getLatestCode}
-	endpoints := &devEndpoints{codes: codes, clock: &offsetClock{}, simulation: simulation.New(authenticator, options.Simulation)}
-	server, err := app.New(ctx, serverConfig, app.Dependencies{
-		Clock:          endpoints.clock,
-		Logger:         slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: serverConfig.LogLevel})),
-		SMSSender:      codes,
-		MailSender:     codes,
-		WrapPushSender: endpoints.pushes.wrapSender,
-		WrapHandler:    endpoints.wrapHandler,
-		AllowedOrigins: []string{"*"},
-	})
+	server, err := newDevServer(ctx, serverConfig, listener, options.Simulation)
 	if err != nil {
 		return err
 	}
@@ -65,23 +51,14 @@ func run(ctx context.Context) error {
 	tasks.Go(func() error {
 		defer stopServer()
 		if options.Seed {
-			if err := seed.Apply(serverCtx, authenticator, server.Store, serverConfig); err != nil {
+			if err := seed.Apply(serverCtx, server.authenticator, server.Store, serverConfig); err != nil {
 				return fmt.Errorf("seed database: %w", err)
 			}
 		}
-		endpoints.isReady.Store(true)
-		slog.Info("API ready", "url", authenticator.APIURL)
-		endpoints.simulation.Run(tasksCtx)
+		server.endpoints.isReady.Store(true)
+		slog.Info("API ready", "url", server.authenticator.APIURL)
+		server.endpoints.simulation.Run(tasksCtx)
 		return nil
 	})
 	return tasks.Wait()
-}
-
-// buildLocalURL returns the URL at which this process reaches listener.
-func buildLocalURL(listener net.Listener) string {
-	host, port, _ := net.SplitHostPort(listener.Addr().String())
-	if net.ParseIP(host).IsUnspecified() {
-		host = "127.0.0.1"
-	}
-	return "http://" + net.JoinHostPort(host, port)
 }

@@ -2,6 +2,7 @@
 package account
 
 import (
+	"cmp"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -75,7 +76,7 @@ type requestSender struct {
 }
 
 func (s requestSender) Do(request *http.Request) (*http.Response, error) {
-	request.Header.Set("User-Agent", UserAgent)
+	request.Header.Set("User-Agent", cmp.Or(request.UserAgent(), UserAgent))
 	request.Header.Set("Idempotency-Key", uuid.NewString())
 	if s.token != "" {
 		request.Header.Set("Authorization", "Bearer "+s.token)
