@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   fakeReactNativeMaps as mockMaps,
@@ -8,11 +9,14 @@ import {
 import { NativeMarker } from '../NativeMarker';
 
 jest.mock('react-native-maps', () => mockMaps);
+jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const carProps = { kind: 'car', position: { lat: 1, lng: 2 }, accessibilityLabel: 'Car' } as const;
 
 describe('NativeMarker', () => {
-  beforeEach(() => jest.clearAllMocks());
+  beforeEach(() => {
+    jest.mocked(useReducedMotion).mockReturnValue(false);
+  });
 
   it('rotates an image marker on Android and a child image on iOS', () => {
     render(<NativeMarker {...carProps} heading={90} />);
@@ -36,6 +40,19 @@ describe('NativeMarker', () => {
     expect(screen.getByTestId('native-marker')).toHaveProp('coordinate', {
       latitude: 1,
       longitude: 2,
+    });
+  });
+
+  it('jumps to a new position when motion is reduced', () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    render(<NativeMarker {...carProps} />);
+
+    screen.rerender(<NativeMarker {...carProps} position={{ lat: 3, lng: 4 }} />);
+
+    expect(mapCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();
+    expect(screen.getByTestId('native-marker')).toHaveProp('coordinate', {
+      latitude: 3,
+      longitude: 4,
     });
   });
 

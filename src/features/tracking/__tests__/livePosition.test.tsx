@@ -1,0 +1,94 @@
+import { act, screen } from '@testing-library/react-native';
+import { Profiler, type ComponentType } from 'react';
+
+import { buildJob } from '../../../../test/buildJob';
+import { fakeMapAdapter } from '../../../../test/fakes/fakeMapAdapter';
+import { renderWithProviders } from '../../../../test/renderWithProviders';
+import * as textModule from '../../../components/display/AppText';
+import { livePositionReceived } from '../../../redux/slices/livePositionsSlice';
+import { JobLoader } from '../../job/components/JobLoader';
+import { ActiveJobView } from '../components/ActiveJobView';
+
+const position = { jobId: 'job-1', lat: -34.89, lng: -56.2, ageMs: 0, etaS: 300 };
+
+/** Renders an accepted ride and returns a function that delivers a `driver:position` event. */
+async function renderTracking(ageMs = 0) {
+  const { store } = await renderWithProviders(
+    <JobLoader jobId="job-1" title="Tracking" skeleton={<></>}>
+      {(job) => <ActiveJobView job={job} />}
+    </JobLoader>,
+    {
+      responses: {
+        'GET /jobs/job-1': buildJob({ driverPosition: { ...position, ageMs } }),
+        'GET /geo/route': { points: [position, { lat: -34.9078, lng: -56.2011 }] },
+      },
+    },
+  );
+  await screen.findAllByTestId('map-line');
+  return (etaS: number, receivedAtMs = performance.now() + 1) =>
+    act(async () => store.dispatch(livePositionReceived({ ...position, etaS, receivedAtMs })));
+}
+
+describe('live position', () => {
+  afterEach(() => {
+    jest.restoreAllMocks();
+    jest.useRealTimers();
+  });
+
+  it('re-renders only the marker and the ETA', async () => {
+    const renderedIds = new Set<string>();
+    function withProfiler<Props extends object>(
+      Component: ComponentType<Props>,
+      getId: (props: Props) => string,
+    ) {
+      return function ProfiledComponent(props: Props) {
+        return (
+          <Profiler id={getId(props)} onRender={(id) => renderedIds.add(id)}>
+            <Component {...props} />
+          </Profiler>
+        );
+      };
+    }
+    const ProfiledText = withProfiler(
+      textModule.AppText,
+      ({ children }) => `text ${String(children)}`,
+    );
+    const ProfiledMarker = withProfiler(fakeMapAdapter.Marker, ({ kind }) => `marker ${kind}`);
+    jest.spyOn(textModule, 'AppText').mockImplementation(ProfiledText);
+    jest.spyOn(fakeMapAdapter, 'Marker').mockImplementation(ProfiledMarker);
+    const emitPosition = await renderTracking();
+    renderedIds.clear();
+
+    await emitPosition(120);
+
+    expect([...renderedIds]).toEqual(['marker car', 'text 2', 'text min']);
+  });
+
+  it("ignores an event that is older than the job's own position", async () => {
+    const emitPosition = await renderTracking();
+
+    await emitPosition(120, 0);
+
+    expect(screen.getByLabelText('Arrives in 5 min')).toBeOnTheScreen();
+  });
+
+  it('shows the marker as stale, without an ETA, after 61 s with no position', async () => {
+    const emitPosition = await renderTracking();
+    jest.useFakeTimers({ doNotFake: ['performance'] });
+    await emitPosition(120);
+
+    await act(() => jest.advanceTimersByTimeAsync(61_000));
+
+    expect(screen.getByLabelText('Last known position')).toBeOnTheScreen();
+    expect(screen.queryByLabelText(/^Arrives in/)).toBeNull();
+  });
+
+  it('restores a stale marker on the next position', async () => {
+    const emitPosition = await renderTracking(61_000);
+    await screen.findByLabelText('Last known position');
+
+    await emitPosition(120);
+
+    expect(screen.getByLabelText('Driver position')).toBeOnTheScreen();
+  });
+});
