@@ -35,9 +35,10 @@ func parseFeature(line []byte) (address db.Address, isUsable bool, err error) {
 	if !utf8.Valid(line) {
 		return address, false, errors.New("invalid UTF-8; " + expectedFormat)
 	}
-	var parsed feature
+	parsed := feature{Tags: osmTags{}}
 	if err := json.Unmarshal(line, &parsed); err != nil {
-		return address, false, fmt.Errorf("%w; %s", err, expectedFormat)
+		// The message is quoted because it repeats input bytes, which may be binary.
+		return address, false, fmt.Errorf("invalid or truncated JSON (%q); %s", err.Error(), expectedFormat)
 	}
 	if parsed.Type != "Feature" {
 		return address, false, fmt.Errorf("type is %q; %s", parsed.Type, expectedFormat)
@@ -71,11 +72,12 @@ func parseFeature(line []byte) (address db.Address, isUsable bool, err error) {
 }
 
 func (g geometry) parseShape() (orb.Geometry, error) {
+	// A null or omitted number would be decoded as 0 and move the feature.
+	if bytes.Contains(g.Coordinates, []byte("null")) || !bytes.ContainsRune(g.Coordinates, ',') {
+		return nil, errors.New("each position needs a longitude and a latitude")
+	}
 	switch g.Type {
 	case "Point":
-		if !bytes.ContainsRune(g.Coordinates, ',') {
-			return nil, errors.New("coordinates need a longitude and a latitude")
-		}
 		return parseCoordinates[orb.Point](g.Coordinates)
 	case "MultiPoint":
 		return parseCoordinates[orb.MultiPoint](g.Coordinates)

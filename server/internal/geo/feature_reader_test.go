@@ -74,6 +74,7 @@ func TestReadAddresses_NamesLineOfInvalidFeature(t *testing.T) {
 		"Latin-1":               strings.Replace(houseLine, "Rue", "All\xe9e", 1),
 		"projected coordinates": strings.Replace(houseLine, "7.42,43.73", "826000,5424000", 1),
 		"one coordinate":        strings.Replace(houseLine, "7.42,43.73", "7.42", 1),
+		"null coordinate":       strings.Replace(houseLine, "7.42", "null", 1),
 		"empty polygon":         formatFeature(`{"type":"Polygon","coordinates":[[]]}`, `{"name":"Casino"}`),
 	}
 	for name, invalidLine := range invalidLines {

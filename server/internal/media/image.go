@@ -8,6 +8,7 @@ import (
 	"slices"
 
 	"github.com/kovidgoyal/imaging"
+	"github.com/kovidgoyal/imaging/prism/meta"
 	"github.com/kovidgoyal/imaging/prism/meta/autometa"
 )
 
@@ -22,14 +23,18 @@ var supportedFormats = []string{"jpeg", "png", "webp"}
 // convertImage returns original upright, resized and without metadata: as JPEG, or as PNG if it has
 // transparent pixels.
 func convertImage(original []byte) (converted []byte, extension string, err error) {
-	if err := validateImageHeader(original); err != nil {
+	metadata, err := readMetadata(original)
+	if err != nil {
 		return nil, "", err
 	}
-	decoded, err := imaging.Decode(bytes.NewReader(original), imaging.Backends(imaging.GO_IMAGE))
+	// Damaged EXIF data does not make the pixels unusable.
+	_, exifErr := metadata.Exif()
+	decoded, err := imaging.Decode(bytes.NewReader(original),
+		imaging.Backends(imaging.GO_IMAGE), imaging.AutoOrientation(exifErr == nil), imaging.ColorSpace(imaging.NO_CHANGE_OF_COLORSPACE))
 	if err != nil {
 		return nil, "", ErrUnsupportedImage
 	}
-	resized := imaging.Fit(decoded, maxSidePixels, maxSidePixels, imaging.CatmullRom)
+	resized := convertToSRGB(imaging.Fit(decoded, maxSidePixels, maxSidePixels, imaging.CatmullRom), metadata)
 
 	var buffer bytes.Buffer
 	if imaging.IsOpaque(resized) {
@@ -40,19 +45,33 @@ func convertImage(original []byte) (converted []byte, extension string, err erro
 	return buffer.Bytes(), ".png", err
 }
 
-// validateImageHeader bounds the memory that decoding needs. Animations are rejected because
-// imaging decodes all their frames.
-func validateImageHeader(original []byte) error {
+// convertToSRGB applies the embedded colour profile, if it is usable. Doing so after resizing,
+// instead of while decoding, saves several seconds on a phone photo.
+func convertToSRGB(picture image.Image, metadata *meta.Data) image.Image {
+	profile, err := metadata.ICCProfile()
+	if err != nil || profile == nil {
+		return picture
+	}
+	converted, err := imaging.ConvertToSRGB(profile, imaging.Relative, true, picture)
+	if err != nil {
+		return picture
+	}
+	return converted
+}
+
+// readMetadata rejects what would need too much memory to decode: more than 50 megapixels, or an
+// animation, of which imaging decodes every frame.
+func readMetadata(original []byte) (*meta.Data, error) {
 	header, format, err := image.DecodeConfig(bytes.NewReader(original))
 	if err != nil || !slices.Contains(supportedFormats, format) {
-		return ErrUnsupportedImage
+		return nil, ErrUnsupportedImage
 	}
 	if header.Width*header.Height > maxPixelCount {
-		return ErrImageTooLarge
+		return nil, ErrImageTooLarge
 	}
 	metadata, _, err := autometa.Load(bytes.NewReader(original))
 	if err != nil || metadata == nil || metadata.HasFrames {
-		return ErrUnsupportedImage
+		return nil, ErrUnsupportedImage
 	}
-	return nil
+	return metadata, nil
 }

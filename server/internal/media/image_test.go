@@ -11,6 +11,7 @@ import (
 	"slices"
 	"testing"
 
+	"github.com/kovidgoyal/imaging/apng"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
@@ -46,6 +47,12 @@ func TestConvertImage_RotatesPhotoUpright(t *testing.T) {
 	picture, _ := convertAndDecode(t, encodeRotatedJPEG(t))
 
 	assert.Equal(t, image.Pt(20, 40), picture.Bounds().Size())
+}
+
+func TestConvertImage_AcceptsPhotoWithDamagedEXIF(t *testing.T) {
+	picture, _ := convertAndDecode(t, bytes.Replace(encodeRotatedJPEG(t), []byte("MM"), []byte("??"), 1))
+
+	assert.Equal(t, image.Pt(40, 20), picture.Bounds().Size())
 }
 
 func TestConvertImage_RemovesMetadata(t *testing.T) {
@@ -88,6 +95,16 @@ func TestConvertImage_RejectsHeaderOver50Megapixels(t *testing.T) {
 	_, _, err := convertImage(content)
 
 	assert.ErrorIs(t, err, ErrImageTooLarge)
+}
+
+func TestConvertImage_RejectsAnimation(t *testing.T) {
+	frame := apng.Frame{Image: image.NewNRGBA(image.Rect(0, 0, 8, 8))}
+	var content bytes.Buffer
+	require.NoError(t, apng.Encode(&content, apng.APNG{Frames: []apng.Frame{frame, frame}}))
+
+	_, _, err := convertImage(content.Bytes())
+
+	assert.ErrorIs(t, err, ErrUnsupportedImage)
 }
 
 func TestConvertImage_RejectsOtherContent(t *testing.T) {

@@ -31,8 +31,8 @@ SELECT * FROM fleet_drivers
 WHERE fleet_id = @fleet_id
     AND (fold_text(name), id) > (fold_text(@after_name::text), @after_id::uuid)
     AND (
-        fold_text(name) LIKE ALL (build_search_patterns(@query::text))
-        OR strpos(phone, ltrim(translate(@query::text, ' -()', ''), '0')) > 0
+        strpos(phone, ltrim(translate(@query::text, ' -()', ''), '0')) > 0
+        OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@query::text))::text[])
     )
 ORDER BY fold_text(name), id
 LIMIT @row_limit::integer;

@@ -50,7 +50,7 @@ WHERE vehicles.fleet_id = @fleet_id::uuid
     AND (
         strpos(normalize_plate(vehicles.plate), normalize_plate(@query::text)) > 0
         OR fold_text(concat_ws(' ', vehicles.plate, vehicles.make, vehicles.model, profiles.name))
-            LIKE ALL (build_search_patterns(@query::text))
+            LIKE ALL ((SELECT build_search_patterns(@query::text))::text[])
     )
 ORDER BY normalize_plate(vehicles.plate)
 LIMIT @row_limit::integer;
