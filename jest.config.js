@@ -27,6 +27,11 @@ module.exports = {
     createProject('android'),
     {
       ...createProject('ios'),
+      displayName: 'config',
+      testMatch: ['<rootDir>/test/config/*.test.ts'],
+    },
+    {
+      ...createProject('ios'),
       displayName: 'flows',
       testMatch: ['<rootDir>/test/flows/*.test.{ts,tsx}'],
       globalSetup: './test/setup/createFlowTemplate.ts',

@@ -19,7 +19,12 @@ async function servePreview() {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
-  const server = createServer(sirv('dev/preview/dist', { single: true })).listen(0, '127.0.0.1');
+  const serveFile = sirv('dev/preview/dist', {
+    single: true,
+    // sirv declares a .gz file as gzip-encoded, but the map decompresses its data itself.
+    setHeaders: (response) => response.setHeader('Content-Encoding', 'identity'),
+  });
+  const server = createServer(serveFile).listen(0, '127.0.0.1');
   await once(server, 'listening');
   process.env.TEST_APP_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   return server;

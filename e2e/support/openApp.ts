@@ -1,4 +1,4 @@
-import type { Browser } from '@playwright/test';
+import type { Browser, Page } from '@playwright/test';
 
 import {
   SETTINGS_STORAGE_KEY,
@@ -12,14 +12,17 @@ import { SAVED_STATE_KEY, serializeSavedRole } from '../../test/savedState';
 import { getServerUrl } from '../../test/server/testServer';
 import { REGULAR_VIEWPORT } from './captureScreen';
 
-/** Chromium's own reports of a 4xx response or a lost connection, which tests cause on purpose. */
-const NETWORK_MESSAGE = /^(Failed to load resource|WebSocket connection to)/;
+/** Reports of conditions that the tests cause: a 4xx response, a lost connection, reduced motion. */
+const EXPECTED_MESSAGE =
+  /^(Failed to load resource|WebSocket connection to|\[Reanimated] Reduced motion)/;
 
 export type OpenAppOptions = Omit<PreviewSettings, 'apiUrl'> & {
   account?: Pick<Account, 'token'>;
   role?: Role;
   language?: Language;
   path?: string;
+  /** Runs before the app loads, for example to intercept its first requests. */
+  preparePage?: (page: Page) => Promise<unknown>;
 };
 
 /** Opens the preview in its own browser context and appends its warnings to `consoleMessages`. */
@@ -28,7 +31,7 @@ export async function openApp(
   consoleMessages: string[],
   options: OpenAppOptions,
 ) {
-  const { account, role, language = 'en', path = '/', ...overrides } = options;
+  const { account, role, language = 'en', path = '/', preparePage, ...overrides } = options;
   const context = await browser.newContext({
     baseURL: process.env.TEST_APP_URL,
     viewport: REGULAR_VIEWPORT,
@@ -57,10 +60,11 @@ export async function openApp(
   const page = await context.newPage();
   page.on('pageerror', (error) => consoleMessages.push(error.stack ?? error.message));
   page.on('console', (message) => {
-    if (['warning', 'error'].includes(message.type()) && !NETWORK_MESSAGE.test(message.text())) {
+    if (['warning', 'error'].includes(message.type()) && !EXPECTED_MESSAGE.test(message.text())) {
       consoleMessages.push(message.text());
     }
   });
+  await preparePage?.(page);
   await page.goto(path);
   return page;
 }

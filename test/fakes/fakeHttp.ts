@@ -6,6 +6,7 @@ export type RecordedRequest = {
   params: Record<string, unknown>;
   body: unknown;
   headers: Record<string, unknown>;
+  timeoutMs: number | undefined;
 };
 
 /** Response bodies by route. A function computes the body from the request and may be async. */
@@ -44,6 +45,7 @@ export function installFakeHttp(responses: FakeResponses) {
       params: config.params ?? {},
       body: typeof config.data === 'string' ? JSON.parse(config.data) : config.data,
       headers: config.headers.toJSON(),
+      timeoutMs: config.timeout,
     };
     requests.push(request);
 

@@ -4,6 +4,8 @@ import { connect, type AddressInfo } from 'node:net';
 import { pipeline, type Duplex } from 'node:stream';
 import { URL } from 'node:url';
 
+type Fault = { pattern: RegExp; lostPart: 'request' | 'response'; staysOffline?: boolean };
+
 function ignoreError() {}
 
 /** Starts a proxy between the app and `serverUrl` through which a test breaks the connection. */
@@ -13,22 +15,23 @@ export async function startNetworkProxy(serverUrl: string) {
   const requestLines: string[] = [];
   let isOffline = false;
   let isSocketBlocked = false;
-  let lostResponsePattern: RegExp | undefined;
+  let nextFault: Fault | undefined;
 
   const proxy = createServer((request, response) => {
-    if (isOffline) {
+    const { method, url: path, headers } = request;
+    const requestLine = `${method} ${path}`;
+    const fault = nextFault?.pattern.test(requestLine) ? nextFault : undefined;
+    if (fault) {
+      nextFault = undefined;
+    }
+    if (isOffline || fault?.lostPart === 'request') {
       response.destroy();
       return;
     }
-    const { method, url: path, headers } = request;
-    const requestLine = `${method} ${path}`;
-    const isResponseLost = lostResponsePattern?.test(requestLine);
+    isOffline = fault?.staysOffline ?? false;
     requestLines.push(requestLine);
-    if (isResponseLost) {
-      lostResponsePattern = undefined;
-    }
     const upstreamRequest = sendHttpRequest({ hostname, port, method, path, headers }, (upstream) => {
-      if (isResponseLost) {
+      if (fault) {
         upstream.resume();
         response.destroy();
       } else {
@@ -69,8 +72,11 @@ export async function startNetworkProxy(serverUrl: string) {
       dropSockets();
     },
     /** The server handles the next matching request, but the app gets a network error. */
-    loseNextResponse(pattern: RegExp) {
-      lostResponsePattern = pattern;
+    loseNextResponse(pattern: RegExp, { staysOffline = false } = {}) {
+      nextFault = { pattern, lostPart: 'response', staysOffline };
+    },
+    loseNextRequest(pattern: RegExp) {
+      nextFault = { pattern, lostPart: 'request' };
     },
     stop() {
       dropSockets();

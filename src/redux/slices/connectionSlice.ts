@@ -7,7 +7,9 @@ export const connectionSlice = createSlice({
     reachabilityChanged(state, action: PayloadAction<boolean>) {
       state.isApiReachable = action.payload;
     },
-    socketOpened: () => ({ isApiReachable: true, isSocketDown: false }),
+    socketOpened(state) {
+      state.isSocketDown = false;
+    },
     socketClosed(state) {
       state.isSocketDown = true;
     },
