@@ -50,6 +50,7 @@ function drawLabels(
   colors: MapColors,
 ): void {
   context.font = `10px "${typography.caption.fontFamily}"`;
+  context.textRendering = 'geometricPrecision';
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   context.fillStyle = colors.label;

@@ -30,7 +30,7 @@ export const ride = {
     rideTo: 'Ride to {{label}}',
     saveAddress: {
       title: 'Save an address',
-      subtitle: 'Get there in two taps',
+      subtitle: 'Add home or work, and ride there in two taps.',
     },
     arrivesIn: '{{name}} arrives in {{duration}}',
     loadFailed: "We couldn't load your trips and saved addresses.",
@@ -149,6 +149,5 @@ export const ride = {
     payment: 'Cash payment',
     timeline: 'Timeline',
     bookAgain: 'Book again',
-    sendAgain: 'Send again',
   },
 } as const;

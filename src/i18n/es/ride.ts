@@ -33,7 +33,7 @@ export const ride: Translation<typeof source> = {
     rideTo: 'Viajar a {{label}}',
     saveAddress: {
       title: 'Guardá una dirección',
-      subtitle: 'Y pedí en dos toques',
+      subtitle: 'Agregá tu casa o tu trabajo y pedí en dos toques.',
     },
     arrivesIn: '{{name}} llega en {{duration}}',
     loadFailed: 'No pudimos cargar tus viajes y direcciones.',
@@ -153,6 +153,5 @@ export const ride: Translation<typeof source> = {
     payment: 'Pago en efectivo',
     timeline: 'Cronología',
     bookAgain: 'Repetir viaje',
-    sendAgain: 'Repetir envío',
   },
 };

@@ -8,13 +8,12 @@ import {
   Gradient,
   Notice,
   OfflineBanner,
-  SkeletonRows,
   useRefreshControl,
 } from '../../components';
 import { ActiveJobBanner } from '../../features/home/components/ActiveJobBanner';
 import { DestinationButton } from '../../features/home/components/DestinationButton';
 import { HomeGreeting } from '../../features/home/components/HomeGreeting';
-import { SavedAddressShortcuts } from '../../features/home/components/SavedAddressShortcuts';
+import { RideShortcuts } from '../../features/home/components/RideShortcuts';
 import { ServiceGrid } from '../../features/home/components/ServiceGrid';
 import { t } from '../../i18n';
 import { useListJobsQuery, useListSavedAddressesQuery } from '../../redux/api';
@@ -50,11 +49,9 @@ export function CustomerHomeScreen(): ReactElement {
               message={t('ride.home.loadFailed')}
               action={{ label: t('common.retry'), onPress: refetchAll }}
             />
-          ) : null}
-          {savedAddresses.isLoading ? <SkeletonRows count={1} /> : null}
-          {savedAddresses.data ? (
-            <SavedAddressShortcuts addresses={savedAddresses.data.items} />
-          ) : null}
+          ) : (
+            <RideShortcuts />
+          )}
         </Column>
       </ScrollView>
     </View>

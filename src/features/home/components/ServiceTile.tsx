@@ -41,7 +41,7 @@ export function ServiceTile({ service, onPress }: Props): ReactElement {
           </AppText>
         ) : null}
         <View style={styles.illustration}>
-          <Illustration name={ILLUSTRATIONS[service]} size={isTallWindow ? 84 : 48} />
+          <Illustration name={ILLUSTRATIONS[service]} size={isTallWindow ? 94 : 48} />
         </View>
       </Gradient>
     </Touchable>
