@@ -1,0 +1,79 @@
+import { openAsBlob } from 'node:fs';
+
+import type { UploadedFile } from '../../src/redux/api';
+import { acceptOffer, placeOrder, requestParcel } from '../../test/api/jobs';
+import { createOnlineDriver, createRestaurantOwner } from '../../test/api/roles';
+import { expect, test } from '../fixtures';
+import { clickButton } from '../support/clickButton';
+import {
+  createResident,
+  DRIVER_POSITION,
+  DROP_FIELDS,
+  TRIP_FIELDS,
+} from '../support/montevideoTrip';
+
+function createCourier() {
+  return createOnlineDriver({
+    kind: 'partner',
+    name: 'Nico Pereira',
+    position: DRIVER_POSITION,
+    vehicle: { make: 'Yamaha', model: 'Ray', plate: 'SMK 302', seats: 1, rideClass: 'bike' },
+  });
+}
+
+test('a parcel', async ({ openApp, captureScreen }) => {
+  const customer = await createResident();
+  const courier = await createCourier();
+  const path = `/jobs/${(await requestParcel(customer, TRIP_FIELDS)).id}`;
+  await acceptOffer(courier);
+  const page = await openApp({ account: customer, path });
+  await expect(page.getByRole('heading', { name: 'Nico is on the way' })).toBeVisible();
+  await captureScreen(page, 'ride/parcel-accepted', { small: true });
+
+  const photo = new FormData();
+  photo.append('file', await openAsBlob('assets/brand/icon.png'), 'photo.png');
+  const { url } = await courier.api.post<UploadedFile>('/files', photo);
+  await courier.api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
+  await courier.api.post(`${path}/pick-up`, { pickupPhotoUrl: url });
+  await page.getByRole('img', { name: 'Pickup photo' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ride/parcel-picked-up');
+});
+
+test('a food order and its receipts', async ({ openApp, captureScreen }) => {
+  const customer = await createResident();
+  const owner = await createRestaurantOwner({
+    name: 'Horno del Sur',
+    items: [
+      { name: 'Margherita', price: 34000 },
+      { name: 'Flan with dulce de leche', price: 18000 },
+    ],
+  });
+  const { id, dropCode } = await placeOrder(customer, owner, DROP_FIELDS);
+  const path = `/jobs/${id}`;
+  const page = await openApp({ account: customer, path });
+  await expect(page.getByRole('heading', { name: 'Order sent' })).toBeVisible();
+  await captureScreen(page, 'ride/order-placed');
+
+  const courier = await createCourier();
+  await owner.api.post(`/orders/${id}/accept`);
+  await acceptOffer(courier);
+  await expect(page.getByText('Nico Pereira')).toBeVisible();
+  await captureScreen(page, 'ride/order-accepted');
+
+  await courier.api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
+  await courier.api.post(`${path}/pick-up`, {});
+  await expect(page.getByRole('heading', { name: 'Your order is on its way' })).toBeVisible();
+  await captureScreen(page, 'ride/order-picked-up');
+
+  await courier.api.post(`${path}/complete`, { dropCode });
+  await expect(page.getByRole('heading', { name: 'Enjoy your meal' })).toBeVisible();
+  await captureScreen(page, 'ride/order-completed');
+
+  await clickButton(page, 'View receipt');
+  await expect(page.getByRole('button', { name: 'Order again' })).toBeVisible();
+  await captureScreen(page, 'ride/receipt-order');
+
+  const restaurantPage = await openApp({ account: owner, role: 'restaurant', path });
+  await expect(restaurantPage.getByText('Timeline')).toBeVisible();
+  await captureScreen(restaurantPage, 'ride/receipt-restaurant');
+});
