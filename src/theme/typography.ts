@@ -19,9 +19,9 @@ export const fontSources = {
 export const typography = {
   display: { fontFamily: EXTRA_BOLD, fontSize: 40, lineHeight: 48, letterSpacing: -1 },
   amount: { fontFamily: EXTRA_BOLD, fontSize: 32, lineHeight: 39, letterSpacing: -0.7 },
-  title: { fontFamily: EXTRA_BOLD, fontSize: 26, lineHeight: 33, letterSpacing: -0.5 },
-  sheetTitle: { fontFamily: EXTRA_BOLD, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
-  section: { fontFamily: EXTRA_BOLD, fontSize: 17, lineHeight: 23, letterSpacing: -0.1 },
+  title: { fontFamily: EXTRA_BOLD, fontSize: 26, lineHeight: 33, letterSpacing: -0.3 },
+  sheetTitle: { fontFamily: EXTRA_BOLD, fontSize: 22, lineHeight: 28, letterSpacing: -0.2 },
+  section: { fontFamily: EXTRA_BOLD, fontSize: 17, lineHeight: 23 },
   button: { fontFamily: EXTRA_BOLD, fontSize: 16, lineHeight: 21 },
   row: { fontFamily: BOLD, fontSize: 15, lineHeight: 20 },
   body: { fontFamily: MEDIUM, fontSize: 14, lineHeight: 20 },

@@ -34,6 +34,7 @@ export function SkeletonGroup({ style, children }: GroupProps): ReactElement {
   return (
     <Animated.View
       accessible
+      tabIndex={0}
       role="progressbar"
       aria-label={t('common.loading')}
       style={[styles.group, style, pulseStyle]}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 
-import { createThemedStyles } from '../../theme';
+import { createThemedStyles, radii } from '../../theme';
 import { AppText } from '../display/AppText';
 import { Row } from '../layout/Flex';
 import { FieldFrame, type FieldProps } from './FieldFrame';
@@ -72,7 +72,7 @@ export function CodeBoxes({
           inputMode="numeric"
           autoComplete={isOneTimeCode ? 'one-time-code' : 'off'}
           caretHidden
-          style={styles.input}
+          style={[fieldStyles.input, styles.input]}
         />
       </View>
     </FieldFrame>
@@ -81,7 +81,13 @@ export function CodeBoxes({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   disabled: { opacity: 0.5 },
-  box: { flex: 1, minHeight: 62, justifyContent: 'center', paddingHorizontal: 0 },
+  box: {
+    flex: 1,
+    minHeight: 62,
+    justifyContent: 'center',
+    paddingHorizontal: 0,
+    borderRadius: radii.control,
+  },
   invalid: { borderColor: colors.danger },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: {

@@ -21,6 +21,7 @@ type Props<Item> = {
   empty: ReactElement;
   skeleton?: ReactElement;
   header?: ReactNode;
+  footer?: ReactNode;
   onLoadMore?: () => unknown;
   isLoadingMore?: boolean;
   /** Consecutive items with the same title form a section. */
@@ -37,6 +38,7 @@ export function PagedList<Item>({
   empty,
   skeleton = <SkeletonRows />,
   header,
+  footer,
   onLoadMore,
   isLoadingMore = false,
   getSectionTitle,
@@ -65,11 +67,14 @@ export function PagedList<Item>({
       renderItem={renderRow}
       keyExtractor={keyExtractor}
       ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}
-      ListEmptyComponent={items ? empty : placeholder}
+      ListEmptyComponent={<Column style={styles.placeholder}>{items ? empty : placeholder}</Column>}
       ListFooterComponent={
-        isLoadingMore ? (
-          <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
-        ) : null
+        <Column>
+          {isLoadingMore && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          )}
+          {footer}
+        </Column>
       }
       onEndReached={isLoadingMore || !items?.length ? undefined : () => onLoadMore?.()}
       refreshControl={refreshControl}
@@ -83,5 +88,6 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg },
+  placeholder: { flexGrow: 1 },
   row: { paddingBottom: spacing.md },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -23,23 +23,28 @@ export function MapPanel({
   maxHeightRatio = 0.62,
   ...bodyProps
 }: Props): ReactElement {
-  const styles = useSheetStyles();
+  const sheetStyles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const maxHeight = useWindowDimensions().height * maxHeightRatio;
+  const windowHeight = useWindowDimensions().height;
+  const maxHeight = windowHeight * maxHeightRatio;
   const progress = useEntranceProgress();
   const entranceStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: (1 - progress.get()) * START_OFFSET }],
   }));
   return (
-    <KeyboardSafeView style={[styles.overlay, { paddingTop: insets.top }]}>
+    <KeyboardSafeView style={[styles.anchor, { maxHeight: windowHeight - insets.top }]}>
       <Animated.View
         onLayout={(event) => onHeightChange?.(event.nativeEvent.layout.height)}
-        style={[styles.sheet, { maxHeight, paddingBottom }, entranceStyle]}
+        style={[sheetStyles.sheet, { maxHeight, paddingBottom }, entranceStyle]}
       >
-        <View style={styles.handle} />
+        <View style={sheetStyles.handle} />
         <SheetBody {...bodyProps} />
       </Animated.View>
     </KeyboardSafeView>
   );
 }
+
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', right: 0, bottom: 0, left: 0 },
+});

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { Modal, Pressable, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -42,7 +42,6 @@ export function ModalSheet({
       onRequestClose={onClose}
     >
       <GestureHandlerRootView>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />
         {/* The modal covers the tab bar, so its content needs the home indicator padding. */}
         <BottomTabBarHeightContext value={undefined}>
           <SheetContent {...contentProps} />
@@ -66,7 +65,8 @@ function SheetContent({
   const paddingBottom = useBottomPadding();
   const { dragGesture, motionStyle } = useSheetMotion(onClose);
   return (
-    <KeyboardSafeView style={[sheetStyles.overlay, { paddingTop: insets.top + spacing.xl }]}>
+    <KeyboardSafeView style={[styles.overlay, { paddingTop: insets.top + spacing.xl }]}>
+      <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View
         onAccessibilityEscape={onClose}
         style={[
@@ -103,7 +103,7 @@ function SheetContent({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  overlay: { justifyContent: 'flex-end', overflow: 'hidden', backgroundColor: colors.backdrop },
   tallSheet: { flexGrow: 1 },
   header: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
 }));

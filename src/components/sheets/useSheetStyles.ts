@@ -1,16 +1,6 @@
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 export const useSheetStyles = createThemedStyles(({ colors, shadows }) => ({
-  overlay: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    bottom: 0,
-    left: 0,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    pointerEvents: 'box-none',
-  },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
