@@ -122,6 +122,20 @@ describe('live tracking', () => {
       { target: 'driver', stars: 4 },
     ]);
   });
+
+  it('sends the chosen stars when the customer presses Done', async () => {
+    const { customer, driver, job } = await createAcceptedRide();
+    await renderJob(customer, job);
+    await findHeading('Diego is on the way');
+    await completeRide({ driver, job });
+
+    await pressControl('radio', '5 stars');
+    await pressButton('Done');
+
+    await waitFor(async () =>
+      expect(await customer.api.get(`/jobs/${job.id}`)).toMatchObject({ ratings: [{ stars: 5 }] }),
+    );
+  });
 });
 
 describe('cancellation', () => {

@@ -2,19 +2,16 @@ import { divIcon } from 'leaflet';
 import { useState, type ReactElement } from 'react';
 import { createPortal } from 'react-dom';
 import { Marker } from 'react-leaflet';
-import { View } from 'react-native';
 
-import { AppText } from '../../../src/components';
 import {
   MARKER_ANIMATION_MS,
   MARKER_SIZE,
   type MapMarkerProps,
 } from '../../../src/services/mapAdapter';
-import { createThemedStyles, radii, spacing, useTheme } from '../../../src/theme';
+import { useTheme } from '../../../src/theme';
 import { createMarkerSvg } from '../../markers/markerSvg';
+import { MarkerCaption } from './MarkerCaption';
 import { useInterpolatedPosition } from './useInterpolatedPosition';
-
-const CAPTION_WIDTH = 124;
 
 export function PreviewMarker({
   kind,
@@ -25,7 +22,6 @@ export function PreviewMarker({
   accessibilityLabel,
   onPress,
 }: MapMarkerProps): ReactElement {
-  const styles = useStyles();
   const { hue } = useTheme();
   const [element] = useState(() => document.createElement('div'));
   const [icon] = useState(() =>
@@ -49,32 +45,10 @@ export function PreviewMarker({
             src={`data:image/svg+xml,${encodeURIComponent(createMarkerSvg(kind, hue))}`}
             style={{ display: 'block', opacity, rotate: `${heading}deg` }}
           />
-          {caption ? (
-            <View style={styles.captionFrame}>
-              <AppText variant="pill" color="onInverse" numberOfLines={1} style={styles.caption}>
-                {caption}
-              </AppText>
-            </View>
-          ) : null}
+          {caption ? <MarkerCaption text={caption} position={position} /> : null}
         </>,
         element,
       )}
     </Marker>
   );
 }
-
-const useStyles = createThemedStyles(({ colors }) => ({
-  captionFrame: {
-    position: 'absolute',
-    top: MARKER_SIZE - spacing.sm,
-    left: (MARKER_SIZE - CAPTION_WIDTH) / 2,
-    width: CAPTION_WIDTH,
-    alignItems: 'center',
-  },
-  caption: {
-    paddingHorizontal: 10,
-    paddingVertical: spacing.xs,
-    borderRadius: radii.small,
-    backgroundColor: colors.inverse,
-  },
-}));

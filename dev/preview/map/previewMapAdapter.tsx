@@ -6,7 +6,14 @@ import { PreviewMapView } from './PreviewMapView';
 import { PreviewMarker } from './PreviewMarker';
 
 function PreviewLine({ points, color, width }: MapLineProps): ReactElement {
-  return <Polyline positions={points} pathOptions={{ color, weight: width }} interactive={false} />;
+  return (
+    <Polyline
+      positions={points}
+      pathOptions={{ color, weight: width }}
+      smoothFactor={0.6}
+      interactive={false}
+    />
+  );
 }
 
 export const previewMapAdapter: MapAdapter = {

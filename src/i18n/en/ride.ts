@@ -76,6 +76,7 @@ export const ride = {
     headingToRestaurant: '{{name}} is heading to the restaurant',
     minuteUnit: 'min',
     eta: 'Arrives in {{duration}}',
+    noSignal: 'No signal',
     reconnecting: 'Reconnecting…',
     payment: {
       ride: 'pay in cash',

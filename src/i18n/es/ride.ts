@@ -79,6 +79,7 @@ export const ride: Translation<typeof source> = {
     headingToRestaurant: '{{name}} va hacia el restaurante',
     minuteUnit: 'min',
     eta: 'Llega en {{duration}}',
+    noSignal: 'Sin señal',
     reconnecting: 'Reconectando…',
     payment: {
       ride: 'en efectivo',

@@ -16,6 +16,7 @@ import { CenterPin } from '../../features/address/components/CenterPin';
 import { usePinAddress } from '../../features/address/usePinAddress';
 import { useDevicePosition } from '../../features/location/useDevicePosition';
 import { MapCanvas } from '../../features/map/components/MapCanvas';
+import { useMapTopInset } from '../../features/map/useMapTopInset';
 import { useHostConfig } from '../../features/session/useHostConfig';
 import { t } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -36,6 +37,7 @@ export function AddressPinScreen({ route, navigation }: ScreenProps<'AddressPin'
   const [editedText, setEditedText] = useState<string>();
   // Only the first height is kept: a later change would move the pin across the map.
   const [panelHeight, setPanelHeight] = useState(0);
+  const topInset = useMapTopInset();
   const text = editedText?.trim() || pin.address?.text || '';
 
   function confirmPin(): void {
@@ -46,8 +48,13 @@ export function AddressPinScreen({ route, navigation }: ScreenProps<'AddressPin'
   return (
     <AccentProvider accent={getFieldAccent(field)}>
       <Column flex>
-        <MapCanvas fitPoints={[start]} bottomInset={panelHeight} onCenterChange={pin.movePin} />
-        <CenterPin bottomInset={panelHeight} />
+        <MapCanvas
+          fitPoints={[start]}
+          topInset={topInset}
+          bottomInset={panelHeight}
+          onCenterChange={pin.movePin}
+        />
+        <CenterPin topInset={topInset} bottomInset={panelHeight} />
         <MapTopBar>
           <BackButton variant="floating" />
         </MapTopBar>

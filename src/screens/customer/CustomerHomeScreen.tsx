@@ -33,7 +33,8 @@ export function CustomerHomeScreen(): ReactElement {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar style="light" />
       <OfflineBanner />
-      <ScrollView style={styles.scrollView} refreshControl={refreshControl}>
+      <View style={styles.bottomBackdrop} />
+      <ScrollView contentContainerStyle={styles.scrollContent} refreshControl={refreshControl}>
         <Gradient colors={gradients.home} direction="vertical" style={styles.header}>
           <HomeGreeting />
           <DestinationButton />
@@ -60,7 +61,14 @@ export function CustomerHomeScreen(): ReactElement {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: gradients.home[0] },
-  scrollView: { backgroundColor: colors.background },
+  // Overscroll on iOS reveals `screen` above the content and this below it.
+  bottomBackdrop: {
+    position: 'absolute',
+    inset: 0,
+    top: '60%',
+    backgroundColor: colors.background,
+  },
+  scrollContent: { flexGrow: 1, backgroundColor: colors.background },
   header: {
     gap: spacing.lg,
     padding: spacing.lg,

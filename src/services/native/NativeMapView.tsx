@@ -31,9 +31,11 @@ export function NativeMapView({
   const [isMapReady, setIsMapReady] = useState(false);
   // Google Maps throws when it is padded or fitted before it exists and has a size.
   const isReady = isMapReady && layout !== undefined;
+  // It also throws when the padding leaves no area to fit the bounds in.
+  const canFit = isReady && layout.height > topInset + bottomInset + 2 * BOUNDS_PADDING.vertical;
 
   useEffect(() => {
-    if (!isReady || !bounds) return;
+    if (!canFit || !bounds) return;
     const corners = [
       { latitude: bounds.south, longitude: bounds.west },
       { latitude: bounds.north, longitude: bounds.east },
@@ -42,7 +44,7 @@ export function NativeMapView({
       edgePadding: EDGE_PADDING,
       animated: isInteractive,
     });
-  }, [isReady, bounds, topInset, bottomInset, isInteractive]);
+  }, [canFit, bounds, topInset, bottomInset, isInteractive]);
 
   async function reportCenter(): Promise<void> {
     if (!onCenterChange || !layout || !mapRef.current) return;

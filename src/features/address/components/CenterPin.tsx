@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Ellipse, Rect } from 'react-native-svg';
 
 import { useTheme } from '../../../theme';
-import { useMapTopInset } from '../../map/useMapTopInset';
 
-/** Draws a pin whose tip is at the center that a `MapCanvas` with the same `bottomInset` reports. */
-export function CenterPin({ bottomInset }: { bottomInset: number }): ReactElement {
+type Props = { topInset: number; bottomInset: number };
+
+/** Draws a pin whose tip is at the center that a `MapCanvas` with the same insets reports. */
+export function CenterPin({ topInset, bottomInset }: Props): ReactElement {
   const { colors } = useTheme();
-  const topInset = useMapTopInset();
   return (
     <View style={[styles.frame, { top: topInset, bottom: bottomInset }]}>
       <Svg width={44} height={120} viewBox="-22 -60 44 120">

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Column, Skeleton, SkeletonGroup } from '../../../components';
+import { AppText, Column, Illustration, Row, Skeleton, SkeletonGroup } from '../../../components';
 import { t } from '../../../i18n';
 import { radii } from '../../../theme';
 import { QuoteErrorNotice } from '../../job/components/QuoteErrorNotice';
+import { getRouteSummary } from '../../job/jobLabels';
 import type { RideBooking } from '../useRideBooking';
 import { RideOption } from './RideOption';
 
@@ -11,16 +12,27 @@ export function RideOptions({ booking }: { booking: RideBooking }): ReactElement
   const { quote, quoteError } = booking;
   if (quote) {
     return (
-      <Column gap="none" role="radiogroup" aria-label={t('ride.booking.options')}>
-        {quote.options.map((option) => (
-          <RideOption
-            key={option.rideClass}
-            option={option}
-            isSelected={option === booking.option}
-            onSelect={booking.selectRideClass}
-          />
-        ))}
-      </Column>
+      <>
+        <Column gap="none" role="radiogroup" aria-label={t('ride.booking.options')}>
+          {quote.options.map((option) => (
+            <RideOption
+              key={option.rideClass}
+              option={option}
+              isSelected={option === booking.option}
+              onSelect={booking.selectRideClass}
+            />
+          ))}
+        </Column>
+        <Row justify="space-between">
+          <Row gap="sm">
+            <Illustration name="cash" size={24} />
+            <AppText variant="label">{t('ride.booking.cash')}</AppText>
+          </Row>
+          <AppText variant="metadata" color="textMuted">
+            {getRouteSummary(quote)}
+          </AppText>
+        </Row>
+      </>
     );
   }
   if (quoteError) return <QuoteErrorNotice error={quoteError} onRetry={booking.refetchQuote} />;

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { AppText, Button, Illustration, Row, useIsOffline } from '../../../components';
+import { AppText, Button, useIsOffline } from '../../../components';
 import { formatMinorUnits, t } from '../../../i18n';
 import type { TripAddresses } from '../../address/useTripAddresses';
 import { PriceChangeNotice } from '../../job/components/PriceChangeNotice';
-import { getRouteSummary } from '../../job/jobLabels';
 import type { RideBooking } from '../useRideBooking';
 
 function getDisabledReason(
@@ -19,7 +18,7 @@ function getDisabledReason(
 type Props = { addresses: TripAddresses; booking: RideBooking };
 
 export function RideRequestFooter({ addresses, booking }: Props): ReactElement {
-  const { quote, option, rideClass } = booking;
+  const { option, rideClass } = booking;
   const disabledReason = getDisabledReason(addresses, useIsOffline());
   const label = option
     ? t('ride.booking.requestOption', {
@@ -35,17 +34,6 @@ export function RideRequestFooter({ addresses, booking }: Props): ReactElement {
         <AppText variant="metadata" color="textMuted" align="center">
           {disabledReason}
         </AppText>
-      ) : null}
-      {quote && !disabledReason ? (
-        <Row justify="space-between">
-          <Row gap="sm">
-            <Illustration name="cash" size={24} />
-            <AppText variant="label">{t('ride.booking.cash')}</AppText>
-          </Row>
-          <AppText variant="metadata" color="textMuted">
-            {getRouteSummary(quote)}
-          </AppText>
-        </Row>
       ) : null}
       <Button
         label={label}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button } from '../../../components';
+import { Button, useIsOffline } from '../../../components';
 import { t } from '../../../i18n';
 import { spacing } from '../../../theme';
 
@@ -12,7 +12,9 @@ const REPLY_KEYS = {
 
 type Props = { sender: keyof typeof REPLY_KEYS; onSend: (text: string) => void };
 
-export function QuickReplies({ sender, onSend }: Props): ReactElement {
+export function QuickReplies({ sender, onSend }: Props): ReactElement | null {
+  if (useIsOffline()) return null;
+
   const replies = REPLY_KEYS[sender].map((key) => t(`chat.quickReplies.${key}`));
   return (
     <ScrollView
@@ -28,7 +30,7 @@ export function QuickReplies({ sender, onSend }: Props): ReactElement {
           variant="soft"
           size="compact"
           label={reply}
-          requiresConnection
+
           onPress={() => onSend(reply)}
         />
       ))}

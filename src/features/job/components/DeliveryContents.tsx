@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { IllustrationTile, Row, Surface, TitleBlock } from '../../../components';
+import { Row, Surface, TitleBlock } from '../../../components';
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
-import { getJobIllustration } from '../jobAppearance';
 import { getParcelLabel } from '../jobLabels';
+import { JobThumbnail } from './JobThumbnail';
 import { NoteQuote } from './NoteQuote';
 import { OrderLines } from './OrderLines';
 import { PickupPhoto } from './PickupPhoto';
@@ -17,7 +17,7 @@ export function DeliveryContents({ job }: { job: Job }): ReactElement | null {
   return (
     <Surface padding="md" gap="md">
       <Row>
-        <IllustrationTile name={getJobIllustration(job)} size={44} />
+        <JobThumbnail job={job} size={44} />
         {parcel ? (
           <TitleBlock
             title={getParcelLabel(parcel)}

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText, Column, IllustrationTile, Row, Surface, TitleBlock } from '../../../components';
+import { AppText, Column, Row, Surface, TitleBlock } from '../../../components';
 import { formatMinorUnits, formatTimeOfDay, t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { AccentProvider } from '../../../theme';
 import { getViewerAmount } from '../jobAmounts';
-import { getJobIllustration } from '../jobAppearance';
 import {
   getItemCountLabel,
   getJobTimestamp,
@@ -15,6 +14,7 @@ import {
   getStatusLabel,
 } from '../jobLabels';
 import { JobStatusPill } from './JobStatusPill';
+import { JobThumbnail } from './JobThumbnail';
 
 function getRowDetail({ viewerRole, type, driver, food }: Job): string {
   if (viewerRole === 'fleet') return getPartyName(driver);
@@ -37,7 +37,7 @@ export function JobRow({ job }: { job: Job }): ReactElement {
         onPress={() => navigation.navigate(job.active ? 'JobLink' : 'Receipt', { jobId: job.id })}
       >
         <Row>
-          <IllustrationTile name={getJobIllustration(job)} />
+          <JobThumbnail job={job} size={56} />
           <TitleBlock title={title} subtitle={subtitle} numberOfLines={1} />
           <Column gap="xs" align="flex-end">
             <AppText variant="button">{amount}</AppText>

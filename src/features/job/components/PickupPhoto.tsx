@@ -12,12 +12,7 @@ export function PickupPhoto({ url }: { url: string }): ReactElement {
       <AppText variant="label" color="textMuted">
         {t('job.pickupPhoto')}
       </AppText>
-      <UploadedImage
-        url={url}
-        isPrivate
-        accessibilityLabel={t('job.pickupPhoto')}
-        style={styles.photo}
-      />
+      <UploadedImage url={url} isPrivate alt={t('job.pickupPhoto')} style={styles.photo} />
     </Column>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CircleButton } from '../../../components';
+import { CircleButton, useIsOffline } from '../../../components';
 import { t } from '../../../i18n';
 import type { Point } from '../../../redux/api';
 import { useAdapters } from '../../../services/AdaptersContext';
@@ -9,6 +9,8 @@ import { spacing } from '../../../theme';
 import { useHostConfig } from '../../session/useHostConfig';
 import { calculateBounds } from '../mapBounds';
 import { useMapTopInset } from '../useMapTopInset';
+
+const OFFLINE_BANNER_HEIGHT = 40;
 
 export type MapCanvasProps = {
   /** The camera follows these points until the user pans. Empty shows the host's map center. */
@@ -33,7 +35,7 @@ export function MapCanvas({
 }: MapCanvasProps): ReactElement {
   const { map } = useAdapters();
   const { mapCenter } = useHostConfig();
-  const defaultTopInset = useMapTopInset();
+  const defaultTopInset = useMapTopInset() + (useIsOffline() ? OFFLINE_BANNER_HEIGHT : 0);
   const [pannedKey, setPannedKey] = useState<string>();
   const isFollowing = pannedKey !== followKey;
 

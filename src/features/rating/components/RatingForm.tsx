@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { AppText, Button, Column, StarInput, Surface, TextField } from '../../../components';
 import { t } from '../../../i18n';
@@ -7,17 +8,24 @@ import { runAction } from '../../connection/runAction';
 
 const MAX_COMMENT_LENGTH = 500;
 
-type Props = { jobId: string; target: RatingTarget; name: string };
+type Props = { jobId: string; target: RatingTarget; name: string; submitsOnExit: boolean };
 
-export function RatingForm({ jobId, target, name }: Props): ReactElement {
+export function RatingForm({ jobId, target, name, submitsOnExit }: Props): ReactElement {
+  const navigation = useNavigation();
   const [stars, setStars] = useState(0);
   const [comment, setComment] = useState('');
   const [createRating, { isLoading, isSuccess }] = useCreateRatingMutation();
+  const isSubmitted = isLoading || isSuccess;
 
   function submitRating(): void {
     const rating = { target, stars, comment: comment.trim() || undefined };
     void runAction(() => createRating({ id: jobId, rating }).unwrap());
   }
+
+  const handleExit = useEffectEvent(() => {
+    if (submitsOnExit && stars > 0 && !isSubmitted) submitRating();
+  });
+  useEffect(() => navigation.addListener('beforeRemove', () => handleExit()), [navigation]);
 
   return (
     <Surface gap="md">
@@ -40,7 +48,7 @@ export function RatingForm({ jobId, target, name }: Props): ReactElement {
           <Button
             variant="soft"
             label={t('job.rating.submit')}
-            busy={isLoading || isSuccess}
+            busy={isSubmitted}
             requiresConnection
             onPress={submitRating}
           />

@@ -15,8 +15,10 @@ import {
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { JobStopList } from '../../job/components/JobStopList';
+import { RecomputedFareNotice } from '../../job/components/RecomputedFareNotice';
 import { RatingCards } from '../../rating/components/RatingCards';
-import { JobOutcome } from './JobOutcome';
+import { OutcomeCharge } from './OutcomeCharge';
+import { OutcomeHeader } from './OutcomeHeader';
 
 type Props = { job: Job; retryButton?: ReactElement };
 
@@ -29,8 +31,14 @@ export function EndedJobView({ job, retryButton }: Props): ReactElement {
       <FocusedStatusBar />
       <OfflineBanner />
       <ScrollContent>
-        <JobOutcome job={job} />
-        {job.status === 'completed' ? <RatingCards job={job} /> : <JobStopList job={job} />}
+        <OutcomeHeader job={job} />
+        <OutcomeCharge job={job} />
+        <RecomputedFareNotice job={job} />
+        {job.status === 'completed' ? (
+          <RatingCards job={job} submitsOnExit />
+        ) : (
+          <JobStopList job={job} />
+        )}
         {job.total > 0 ? (
           <ListGroup>
             <ListRow

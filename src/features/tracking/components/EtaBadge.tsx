@@ -1,18 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { AppText, IllustrationTile } from '../../../components';
+import { AppText, Icon } from '../../../components';
 import { formatDuration, t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { useDriverPosition } from '../../job/useDriverPosition';
 
-/** Shows the minutes to the next stop, or a signal illustration without a current position. */
-export function EtaBadge({ job }: { job: Job }): ReactElement {
+/** Shows the minutes to the next stop, unless the driver's position is stale or unknown. */
+export function EtaBadge({ job }: { job: Job }): ReactElement | null {
   const styles = useStyles();
   const { position, isStale } = useDriverPosition(job);
-  if (isStale || position?.etaS === undefined)
-    return <IllustrationTile name="antenna" tone="warning" />;
+  if (isStale) {
+    return (
+      <View style={[styles.badge, styles.stale]}>
+        <Icon name="wifi-off" color="warning" />
+        <AppText variant="pill" color="warning">
+          {t('ride.tracking.noSignal')}
+        </AppText>
+      </View>
+    );
+  }
+  if (position?.etaS === undefined) return null;
 
   return (
     <View
@@ -41,5 +50,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.accent,
   },
+  stale: { gap: spacing.xs, backgroundColor: colors.warningSoft },
   minutes: { lineHeight: 24 },
 }));

@@ -64,6 +64,12 @@ describe('NativeMapView', () => {
     expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
   });
 
+  it('does not fit when the insets leave no area', () => {
+    renderReadyMap({ bottomInset: 650 });
+
+    expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
+  });
+
   it('reports a drag, but not a camera animation, as a pan', () => {
     const onUserPan = jest.fn();
     renderReadyMap({ onUserPan });
