@@ -31,7 +31,8 @@ export const auth = {
     resendIn: 'New code in {{time}}',
     resent: 'We sent you a new code.',
     lockedTitle: 'Too many wrong codes',
-    lockedMessage: 'To keep the account safe, codes are paused for',
+    lockedMessage:
+      'To keep the account safe, codes for {{identifier}} are paused for a few minutes.',
   },
   setup: {
     title: 'About you',

@@ -27,7 +27,7 @@ export const common = {
   step: 'Step {{position}} of {{total}}: {{name}}',
   loadError: {
     title: "We couldn't load this",
-    message: 'Something went wrong on the way. Please try again.',
+    message: 'Something went wrong. Please try again.',
     offlineTitle: 'No connection',
     offlineMessage: 'Check your Wi-Fi or mobile data, then try again.',
   },

@@ -6,7 +6,7 @@ export const account: Translation<typeof source> = {
     title: 'Perfil',
     eyebrow: 'Cuenta y ajustes',
     notifications: 'Notificaciones',
-    notificationsOn: 'Alertas de viajes, pedidos y mensajes',
+    notificationsOn: 'Viajes, pedidos y mensajes',
     notificationsOff: 'En silencio, salvo mientras trabajás',
   },
   edit: {
@@ -20,12 +20,12 @@ export const account: Translation<typeof source> = {
     confirmed: 'Confirmado. Podés usarlo para entrar.',
     phone: {
       title: 'Confirmá tu teléfono',
-      message: 'Confirmá {{value}} para entrar con él y recibir invitaciones de flotas.',
+      message: 'Así podés entrar con él y recibir invitaciones de flotas.',
       done: 'Teléfono confirmado.',
     },
     email: {
       title: 'Confirmá tu correo',
-      message: 'Confirmá {{value}} para entrar con él.',
+      message: 'Así podés entrar con él.',
       done: 'Correo confirmado.',
     },
   },
@@ -80,7 +80,7 @@ export const account: Translation<typeof source> = {
   },
   roles: {
     title: 'Cambiar de rol',
-    current: 'Cambiá de rol o agregá otro',
+    current: 'Cambiá o sumá roles',
     yours: 'Tus roles',
     more: 'Ganá con Vaiven',
     inUse: 'En uso',
@@ -117,7 +117,7 @@ export const account: Translation<typeof source> = {
     eyebrow: 'Novedades e invitaciones',
     unreadCount: { one: '{{count}} aviso sin leer', other: '{{count}} avisos sin leer' },
     unread: 'Sin leer',
-    markAllRead: 'Marcar todo como leído',
+    markAllRead: 'Marcar leídos',
     emptyTitle: 'Todavía no hay avisos',
     emptyMessage: 'Acá vas a ver las novedades de tus viajes, pedidos e invitaciones.',
     emptyAction: 'Empezar',

@@ -34,7 +34,8 @@ export const auth: Translation<typeof source> = {
     resendIn: 'Otro código en {{time}}',
     resent: 'Te enviamos un código nuevo.',
     lockedTitle: 'Demasiados códigos incorrectos',
-    lockedMessage: 'Para proteger la cuenta, pausamos los códigos de',
+    lockedMessage:
+      'Para proteger la cuenta, pausamos los códigos de {{identifier}} por unos minutos.',
   },
   setup: {
     title: 'Sobre vos',

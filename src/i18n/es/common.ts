@@ -30,7 +30,7 @@ export const common: Translation<typeof source> = {
   step: 'Paso {{position}} de {{total}}: {{name}}',
   loadError: {
     title: 'No pudimos cargar esto',
-    message: 'Algo falló en el camino. Probá de nuevo.',
+    message: 'Algo salió mal. Probá de nuevo.',
     offlineTitle: 'Sin conexión',
     offlineMessage: 'Revisá el wifi o los datos móviles y probá de nuevo.',
   },

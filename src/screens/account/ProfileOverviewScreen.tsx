@@ -9,10 +9,12 @@ import { SignOutRow } from '../../features/account/components/SignOutRow';
 import { VerificationNotices } from '../../features/account/components/VerificationNotices';
 import { useDeviceActions } from '../../features/device/useDeviceActions';
 import { ActiveRoleCard } from '../../features/role/components/ActiveRoleCard';
+import { useProfile } from '../../features/session/useProfile';
 import { t } from '../../i18n';
 
 export function ProfileOverviewScreen(): ReactElement {
   const navigation = useNavigation();
+  const { fleetId } = useProfile();
   const { contactSupport } = useDeviceActions();
   return (
     <TabScaffold title={t('account.profile.title')} eyebrow={t('account.profile.eyebrow')}>
@@ -26,6 +28,13 @@ export function ProfileOverviewScreen(): ReactElement {
             title={t('account.addresses.title')}
             onPress={() => navigation.navigate('SavedAddresses')}
           />
+          {fleetId && (
+            <ListRow
+              icon="truck"
+              title={t('fleet.form.rename.title')}
+              onPress={() => navigation.navigate('FleetForm', { fleetId })}
+            />
+          )}
           <NotificationToggleRow />
           <LanguageRow />
         </ListGroup>

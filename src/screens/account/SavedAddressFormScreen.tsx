@@ -11,6 +11,7 @@ import {
   requireText,
 } from '../../components';
 import { DeleteAddressButton } from '../../features/account/components/DeleteAddressButton';
+import { PlacesMap } from '../../features/account/components/PlacesMap';
 import { FormAddressField } from '../../features/address/components/FormAddressField';
 import { getSavedAddressIcon } from '../../features/address/savedAddressIcon';
 import { runAction } from '../../features/connection/runAction';
@@ -25,7 +26,6 @@ import type { AddressDraft } from '../../redux/slices/addressDraftsSlice';
 import type { ScreenProps } from '../screenProps';
 
 const SUGGESTED_LABELS = ['home', 'work', 'gym', 'school'] as const;
-const iconIllustrations = { home: 'house', briefcase: 'office', star: 'star' } as const;
 
 type Values = { label: string; address: AddressDraft };
 
@@ -43,7 +43,7 @@ export function SavedAddressFormScreen({
   const { control, formState, handleSubmit, setValue } = useForm<Values>({
     defaultValues: { label: savedAddress?.label ?? '', address: savedAddress },
   });
-  const label = useWatch({ control, name: 'label' });
+  const [label, address] = useWatch({ control, name: ['label', 'address'] });
   const icon = getSavedAddressIcon(label);
   const suggestions = SUGGESTED_LABELS.map((name) => t(`account.addresses.${name}`));
 
@@ -77,11 +77,15 @@ export function SavedAddressFormScreen({
       isSubmitting={formState.isSubmitting}
       onSubmit={() => runAction(handleSubmit(saveAddress))}
     >
-      <FormIntro
-        illustration={iconIllustrations[icon]}
-        title={t('account.addresses.introTitle')}
-        message={t('account.addresses.introMessage')}
-      />
+      {address ? (
+        <PlacesMap places={[{ ...address, label }]} />
+      ) : (
+        <FormIntro
+          illustration="house"
+          title={t('account.addresses.introTitle')}
+          message={t('account.addresses.introMessage')}
+        />
+      )}
       <FormAddressField
         control={control}
         name="address"

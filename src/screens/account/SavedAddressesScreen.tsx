@@ -3,19 +3,23 @@ import type { ReactElement } from 'react';
 import {
   EmptyView,
   FloatingActionButton,
+  IllustrationTile,
   ListGroup,
   ListRow,
   PagedList,
   StackScaffold,
 } from '../../components';
+import { PlacesMap } from '../../features/account/components/PlacesMap';
 import { getSavedAddressIcon } from '../../features/address/savedAddressIcon';
 import { t } from '../../i18n';
 import { useListSavedAddressesQuery } from '../../redux/api';
 import type { ScreenProps } from '../screenProps';
 
+const iconIllustrations = { home: 'house', briefcase: 'office', star: 'star' } as const;
+
 export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses'>): ReactElement {
   const { data, isError, refetch } = useListSavedAddressesQuery();
-  const hasAddresses = Boolean(data?.items.length);
+  const hasAddresses = data !== undefined && data.items.length > 0;
   const addAction = {
     label: t('account.addresses.add'),
     onPress: (): void => navigation.navigate('SavedAddressForm', {}),
@@ -27,11 +31,14 @@ export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses
         isError={isError}
         onRefresh={refetch}
         hasFloatingButton={hasAddresses}
+        header={hasAddresses && <PlacesMap places={data.items} />}
         keyExtractor={(address) => address.id}
         renderItem={({ id, label, text }) => (
           <ListGroup>
             <ListRow
-              icon={getSavedAddressIcon(label)}
+              leading={
+                <IllustrationTile name={iconIllustrations[getSavedAddressIcon(label)]} size={52} />
+              }
               title={label}
               subtitle={text}
               onPress={() => navigation.navigate('SavedAddressForm', { addressId: id })}

@@ -22,14 +22,16 @@ import type { ScreenProps } from '../screenProps';
 
 /** Space below the focused field for its hint and the submit button. */
 const KEYBOARD_CLEARANCE = 140;
-const NARROW_WIDTH = 380;
+const NARROW_WIDTH = 388;
+const SHORT_HEIGHT = 640;
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const { WelcomeSlot } = useSlots();
-  const headlineVariant = useWindowDimensions().width < NARROW_WIDTH ? 'title' : 'display';
+  const { width, height } = useWindowDimensions();
+  const headlineVariant = width < NARROW_WIDTH ? 'title' : 'display';
   return (
     <Column flex style={[styles.screen, { paddingTop: insets.top }]}>
       <FocusedStatusBar style="light" />
@@ -61,7 +63,9 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactElem
                 {t('auth.welcome.headlineEmphasis')}
               </AppText>
             </AppText>
-            <AppText color="onGradientMuted">{t('auth.welcome.tagline')}</AppText>
+            {height >= SHORT_HEIGHT && (
+              <AppText color="onGradientMuted">{t('auth.welcome.tagline')}</AppText>
+            )}
           </Entrance>
         </Gradient>
         <Column style={[styles.sheet, { paddingBottom }]}>

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { CircleButton, EmptyView, PagedList, TabScaffold, useIsOffline } from '../../components';
+import { Button, EmptyView, PagedList, TabScaffold } from '../../components';
 import { runAction } from '../../features/connection/runAction';
 import { InviteCard } from '../../features/inbox/components/InviteCard';
 import { NotificationCard } from '../../features/inbox/components/NotificationCard';
@@ -21,7 +21,7 @@ export function InboxScreen(): ReactElement {
   const invites = invitesQuery.data?.items ?? [];
   const unreadCount = useUnreadCount();
   const [markInboxRead, { isLoading }] = useMarkInboxReadMutation();
-  const isOffline = useIsOffline();
+  const [openInviteId, setOpenInviteId] = useState<string>();
   const activeRole = useActiveRole();
   const openRoleHome = useOpenRoleHome();
 
@@ -35,11 +35,12 @@ export function InboxScreen(): ReactElement {
       }
       actions={
         unreadCount > 0 && (
-          <CircleButton
-            icon="check"
+          <Button
+            requiresConnection
+            variant="soft"
+            size="compact"
             label={t('account.inbox.markAllRead')}
             busy={isLoading}
-            disabled={isOffline}
             onPress={() => void runAction(() => markInboxRead().unwrap())}
           />
         )
@@ -50,10 +51,20 @@ export function InboxScreen(): ReactElement {
         onRefresh={() => Promise.all([notifications.onRefresh(), invitesQuery.refetch()])}
         keyExtractor={(notification) => notification.id}
         getSectionTitle={(notification) => formatDayHeading(toCalendarDate(notification.createdAt))}
-        renderItem={(notification) => <NotificationCard notification={notification} />}
+        renderItem={(notification) => (
+          <NotificationCard notification={notification} onOpenInvite={setOpenInviteId} />
+        )}
         header={
           invites.length > 0 &&
-          invites.map((invite) => <InviteCard key={invite.id} invite={invite} />)
+          invites.map((invite) => (
+            <InviteCard
+              key={invite.id}
+              invite={invite}
+              isOpen={invite.id === openInviteId}
+              onOpen={() => setOpenInviteId(invite.id)}
+              onClose={() => setOpenInviteId(undefined)}
+            />
+          ))
         }
         empty={
           <EmptyView

@@ -5,11 +5,7 @@ import { Notice } from '../../../components';
 import { t } from '../../../i18n';
 import { useRequestIdentifierCodeMutation, type CodeRequest } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
-import {
-  findUnverifiedIdentifiers,
-  formatIdentifier,
-  getSignInMethod,
-} from '../../identifier/identifier';
+import { findUnverifiedIdentifiers, getSignInMethod } from '../../identifier/identifier';
 import { useHostConfig } from '../../session/useHostConfig';
 import { useProfile } from '../../session/useProfile';
 
@@ -35,9 +31,7 @@ export function VerificationNotices(): ReactElement[] {
         tone="warning"
         icon="shield"
         title={t(`account.verification.${method}.title`)}
-        message={t(`account.verification.${method}.message`, {
-          value: formatIdentifier(identifier),
-        })}
+        message={t(`account.verification.${method}.message`)}
         action={{ label: t('auth.welcome.sendCode'), onPress: () => startVerification(identifier) }}
       />
     );

@@ -1,9 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { CodeBoxes, FormScaffold } from '../../../components';
+import {
+  CodeBoxes,
+  EmptyView,
+  FormScaffold,
+  ScrollContent,
+  StackScaffold,
+} from '../../../components';
 import { t } from '../../../i18n';
 import type { CodeRequest } from '../../../redux/api';
 import { useSlots } from '../../../services/SlotsContext';
+import { formatIdentifier } from '../identifier';
 import { useCodeEntry, type CodeActions } from '../useCodeEntry';
 import { CodeEntryHeading } from './CodeEntryHeading';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -28,6 +35,24 @@ export function CodeEntryForm({
   const { CodeSlot } = useSlots();
   const { code, error, isLocked, resendDelay, changeCode, submitCode, resendCode } =
     useCodeEntry(actions);
+  const resendButton = (
+    <ResendCodeButton delay={resendDelay} busy={isRequesting} onPress={resendCode} />
+  );
+
+  if (isLocked) {
+    return (
+      <StackScaffold title={title} footer={resendButton}>
+        <ScrollContent>
+          <EmptyView
+            illustration="lock"
+            title={t('auth.code.lockedTitle')}
+            message={t('auth.code.lockedMessage', { identifier: formatIdentifier(identifier) })}
+          />
+        </ScrollContent>
+      </StackScaffold>
+    );
+  }
+
   return (
     <FormScaffold
       title={title}
@@ -36,22 +61,20 @@ export function CodeEntryForm({
       isSubmitting={isVerifying}
       onSubmit={() => submitCode(code)}
     >
-      <CodeEntryHeading identifier={identifier} isLocked={isLocked} />
-      {!isLocked && (
-        <CodeBoxes
-          autoFocus
-          isOneTimeCode
-          length={DIGIT_COUNT}
-          label={t('auth.code.label')}
-          hint={t('auth.code.lifetime')}
-          error={error}
-          value={code}
-          onChange={changeCode}
-          onComplete={isVerifying ? undefined : submitCode}
-        />
-      )}
-      <ResendCodeButton delay={resendDelay} busy={isRequesting} onPress={resendCode} />
-      {CodeSlot && !isLocked && (
+      <CodeEntryHeading identifier={identifier} />
+      <CodeBoxes
+        autoFocus
+        isOneTimeCode
+        length={DIGIT_COUNT}
+        label={t('auth.code.label')}
+        hint={t('auth.code.lifetime')}
+        error={error}
+        value={code}
+        onChange={changeCode}
+        onComplete={isVerifying ? undefined : submitCode}
+      />
+      {resendButton}
+      {CodeSlot && (
         <CodeSlot
           key={resendDelay.startMs}
           identifier={identifier.phone ?? identifier.email ?? ''}

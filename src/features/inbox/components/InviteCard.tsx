@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   Button,
@@ -15,8 +15,10 @@ import { AccentProvider } from '../../../theme';
 import { runAction } from '../../connection/runAction';
 import { useOpenRoleHome } from '../../session/useOpenRoleHome';
 
-export function InviteCard({ invite }: { invite: FleetInvite }): ReactElement {
-  const [isConfirming, setIsConfirming] = useState(false);
+type Props = { invite: FleetInvite; isOpen: boolean; onOpen: () => void; onClose: () => void };
+
+/** A fleet's invite. While `isOpen`, a sheet explains membership and asks to join. */
+export function InviteCard({ invite, isOpen, onOpen, onClose }: Props): ReactElement {
   const [joinFleet, { isLoading }] = useJoinFleetMutation();
   const openRoleHome = useOpenRoleHome();
   const fleet = invite.fleetName;
@@ -37,15 +39,11 @@ export function InviteCard({ invite }: { invite: FleetInvite }): ReactElement {
             subtitle={t('account.invite.message')}
           />
         </Row>
-        <Button
-          size="compact"
-          label={t('account.invite.review')}
-          onPress={() => setIsConfirming(true)}
-        />
+        <Button size="compact" label={t('account.invite.review')} onPress={onOpen} />
       </Surface>
       <ConfirmSheet
         requiresConnection
-        visible={isConfirming}
+        visible={isOpen}
         illustration="people"
         title={t('account.invite.confirmTitle', { fleet })}
         message={t('account.invite.confirmMessage')}
@@ -53,7 +51,7 @@ export function InviteCard({ invite }: { invite: FleetInvite }): ReactElement {
         cancelLabel={t('account.invite.later')}
         busy={isLoading}
         onConfirm={() => runAction(acceptInvite)}
-        onClose={() => setIsConfirming(false)}
+        onClose={onClose}
       />
     </AccentProvider>
   );

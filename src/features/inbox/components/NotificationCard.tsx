@@ -29,19 +29,22 @@ const categoryIcons: Record<NotificationCategory, IconName> = {
   account: 'shield',
 };
 
-/** Pressing the card marks the notification as read and opens its job, chat or vehicle, if any. */
-export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
-  const { id, category, title, body, read, createdAt, jobId, vehicleId } = notification;
+type Props = { notification: Notification; onOpenInvite: (inviteId: string) => void };
+
+/** Pressing the card marks the notification as read and opens the record that it refers to. */
+export function NotificationCard({ notification, onOpenInvite }: Props): ReactElement {
+  const { id, category, title, body, read, createdAt, jobId, vehicleId, inviteId } = notification;
   const navigation = useNavigation();
   const [markNotificationRead] = useMarkNotificationReadMutation();
   const time = formatTimeOfDay(createdAt);
-  const isPressable = !read || Boolean(jobId ?? vehicleId);
+  const isPressable = !read || Boolean(jobId ?? vehicleId ?? inviteId);
 
   function openNotification(): void {
     // After a failure the card stays unread, which needs no toast.
     if (!read) void markNotificationRead(id);
     if (jobId) navigation.navigate(category === 'message' ? 'Chat' : 'JobLink', { jobId });
     else if (vehicleId) navigation.navigate('VehicleForm', { vehicleId });
+    else if (inviteId) onOpenInvite(inviteId);
   }
 
   return (

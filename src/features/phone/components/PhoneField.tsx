@@ -12,7 +12,7 @@ import {
 } from '../../../components';
 import { t } from '../../../i18n';
 import { createThemedStyles, MIN_TOUCH_SIZE, spacing } from '../../../theme';
-import { formatCallingCode, getCountryName } from '../countries';
+import { formatCallingCode, formatExampleNumber, getCountryName } from '../countries';
 import { updatePhoneText, type PhoneInput } from '../phoneInput';
 import { CountryList } from './CountryList';
 
@@ -48,6 +48,7 @@ export function PhoneField({ value, onChange, ...fieldProps }: PhoneFieldProps):
         inputMode="tel"
         autoComplete="tel"
         maxLength={32}
+        placeholder={formatExampleNumber(value.country)}
         leading={countryButton}
         value={value.text}
         onChangeText={(text) => onChange(updatePhoneText(value, text))}
