@@ -40,7 +40,7 @@ export function SimulationSettings({
       <ListRow
         icon="users"
         title="Simulation"
-        subtitle="Simulated people play the other roles"
+        subtitle="Plays the other roles"
         trailing={
           <Toggle
             label="Simulation"

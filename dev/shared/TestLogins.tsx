@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { AppText, Button, Column, Row, type IconName } from '../../src/components';
+import { AppText, Column, IconBadge, Row, Touchable, type IconName } from '../../src/components';
 import { runAction } from '../../src/features/connection/runAction';
 import {
   useRequestSignInCodeMutation,
@@ -9,6 +9,7 @@ import {
 } from '../../src/redux/api';
 import { useAppDispatch } from '../../src/redux/hooks';
 import { roleSelected } from '../../src/redux/slices/roleSlice';
+import { MIN_TOUCH_SIZE } from '../../src/theme';
 import { devApi, type TestLogin } from './devApi';
 
 const ROLE_BUTTONS: Record<Role, { label: string; icon: IconName }> = {
@@ -47,17 +48,26 @@ export function TestLogins(): ReactElement | null {
       <AppText variant="label" color="textMuted" align="center">
         Or try a test account
       </AppText>
-      <Row wrap gap="sm" justify="center">
-        {data.items.map((login) => (
-          <Button
-            key={login.role}
-            {...ROLE_BUTTONS[login.role]}
-            variant="soft"
-            size="compact"
-            busy={pendingRole === login.role}
-            onPress={() => void signIn(login)}
-          />
-        ))}
+      <Row gap="none" justify="space-between">
+        {data.items.map((login) => {
+          const { label, icon } = ROLE_BUTTONS[login.role];
+          return (
+            <Touchable
+              key={login.role}
+              label={label}
+              disabled={pendingRole !== undefined}
+              onPress={() => void signIn(login)}
+            >
+              <Column gap="xs" align="center">
+                <IconBadge
+                  icon={pendingRole === login.role ? 'loader' : icon}
+                  size={MIN_TOUCH_SIZE}
+                />
+                <AppText variant="caption">{label}</AppText>
+              </Column>
+            </Touchable>
+          );
+        })}
       </Row>
     </Column>
   );

@@ -1,34 +1,34 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 
 import { EmptyView, ErrorView, ScrollContent, SkeletonRows, StackScaffold } from '../../components';
+import { useOpenRoleHome } from '../../features/session/useOpenRoleHome';
 import { t } from '../../i18n';
-import { isApiError, useGetJobQuery } from '../../redux/api';
-import { useAppDispatch } from '../../redux/hooks';
-import { roleSelected } from '../../redux/slices/roleSlice';
+import { isApiError, useGetJobQuery, type Job } from '../../redux/api';
 import type { ScreenProps } from '../screenProps';
 
 /** Loads a job and replaces itself with the screen that suits the viewer's role and its status. */
 export function JobLinkScreen({ route, navigation }: ScreenProps<'JobLink'>): ReactElement {
   const { jobId } = route.params;
-  const dispatch = useAppDispatch();
+  const openRoleHome = useOpenRoleHome();
   const { currentData: job, error, isFetching, refetch } = useGetJobQuery(jobId);
   const isUnknownJob = isApiError(error) && (error.status === 404 || error.status === 400);
 
-  useEffect(() => {
-    if (!job || isUnknownJob) {
-      return;
-    }
-    if (!job.active || job.viewerRole === 'fleet') {
-      navigation.replace('Receipt', { jobId: job.id });
-    } else if (job.viewerRole === 'restaurant') {
-      dispatch(roleSelected('restaurant'));
-      navigation.popTo('RoleHome', { screen: 'Orders' });
+  const openJob = useEffectEvent(({ id, active, viewerRole }: Job) => {
+    if (!active || viewerRole === 'fleet') {
+      navigation.replace('Receipt', { jobId: id });
+    } else if (viewerRole === 'restaurant') {
+      openRoleHome('restaurant');
     } else {
-      navigation.replace(job.viewerRole === 'customer' ? 'Tracking' : 'JobInProgress', {
-        jobId: job.id,
-      });
+      // popTo returns to the screen if it is already open, and otherwise replaces this one.
+      navigation.popTo(viewerRole === 'customer' ? 'Tracking' : 'JobInProgress', { jobId: id });
     }
-  }, [dispatch, isUnknownJob, job, navigation]);
+  });
+
+  useEffect(() => {
+    if (job && !isUnknownJob) {
+      openJob(job);
+    }
+  }, [isUnknownJob, job]);
 
   function renderContent(): ReactElement {
     if (isUnknownJob) {

@@ -2,6 +2,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { NETWORK_FAILURE, type FakeResponses } from '../../../../test/fakes/fakeHttp';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { pressButton } from '../../../../test/userActions';
 import { PhotoField } from '../components/PhotoField';
 
 const UPLOADED_FILE = { url: '/files/a.jpg' };
@@ -15,10 +16,6 @@ async function renderField(uploadResponse: FakeResponses[string], value?: string
     },
   );
   return { ...rendered, onChange };
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 it('reports the URL of the uploaded photo', async () => {
