@@ -133,6 +133,11 @@ module.exports = defineConfig([
     files: ['src/theme/*.{ts,tsx}'],
     rules: { 'no-restricted-syntax': ['error', ...RESTRICTED_SYNTAX] },
   },
+  // Metro loads the preview's map data as an asset.
+  {
+    files: ['dev/preview/map/basemap.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
   // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
   { files: ['e2e/fixtures.ts'], rules: { 'no-empty-pattern': 'off' } },
   LAYERS.slice(1).flat().map(createLayerConfig),

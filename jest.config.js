@@ -14,6 +14,7 @@ function createProject(platform) {
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ESM_PACKAGES}|`),
     ),
+    testEnvironment: './test/setup/timeZoneEnvironment.js',
     setupFiles: ['react-native-gesture-handler/jestSetup', './test/setup/nativeModules.ts'],
     setupFilesAfterEnv: ['./test/setup/testHooks.ts'],
     clearMocks: true,

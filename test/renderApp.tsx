@@ -2,8 +2,8 @@ import { act, renderAsync, screen, waitFor } from '@testing-library/react-native
 
 import { App } from '../src/App';
 import { createServices } from '../src/createServices';
-import { selectIsReady } from '../src/features/session/components/StartupGate';
 import { setLanguagePreference } from '../src/i18n';
+import { RootStack } from '../src/navigation/RootStack';
 import type { Role } from '../src/redux/api';
 import { selectIsOffline } from '../src/redux/slices/connectionSlice';
 import { APP_LINK_PREFIX } from '../src/services/appLinks';
@@ -28,7 +28,9 @@ export async function renderApp({ account, role, ...fakeOptions }: Options = {})
 
   async function mountApp() {
     await renderAsync(<App services={services} />);
-    await waitFor(() => expect(selectIsReady(services.store.getState())).toBe(true));
+    await waitFor(() => screen.UNSAFE_getByType(RootStack));
+    // Flushes the navigator's effects, after which it accepts links.
+    await act(async () => undefined);
   }
 
   async function stopServices() {

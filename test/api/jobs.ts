@@ -1,8 +1,8 @@
 import type { Job, JobRequest, OfferList } from '../../src/redux/api';
 import { waitUntil } from '../waitUntil';
-import { createAccount, type Account } from './accounts';
+import type { Account } from './accounts';
 import { CITY_CENTER, offsetNorth } from './positions';
-import { createOnlineDriver, type RestaurantOwner } from './roles';
+import type { RestaurantOwner } from './roles';
 
 const DROP_POSITION = offsetNorth(CITY_CENTER, 5000);
 const PICKUP = {
@@ -64,11 +64,4 @@ export function waitForOffer(driver: Account) {
 export async function acceptOffer(driver: Account) {
   const offer = await waitForOffer(driver);
   return driver.api.post<Job>(`/offers/${offer.id}/accept`);
-}
-
-export async function createAcceptedRide() {
-  const driver = await createOnlineDriver();
-  const customer = await createAccount();
-  await requestRide(customer);
-  return { driver, customer, job: await acceptOffer(driver) };
 }

@@ -80,6 +80,8 @@ describe('with every setting', () => {
 
     expect(keys.sort()).toEqual([
       'NSCameraUsageDescription',
+      // expo-dev-client adds this key and removes it from release builds.
+      'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);

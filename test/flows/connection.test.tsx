@@ -2,8 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { NotificationList } from '../../src/redux/api';
 import { createAccount } from '../api/accounts';
-import { createAcceptedRide } from '../api/jobs';
 import { CITY_CENTER, offsetNorth } from '../api/positions';
+import { createAcceptedRide } from '../api/rides';
 import { renderApp } from '../renderApp';
 import { pressButton, pressControl } from '../userActions';
 

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import { createAccount } from '../api/accounts';
-import { createAcceptedRide, placeOrder } from '../api/jobs';
+import { placeOrder } from '../api/jobs';
+import { createAcceptedRide } from '../api/rides';
 import { createRestaurantOwner } from '../api/roles';
 import { renderApp } from '../renderApp';
 

@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { Job } from '../../src/redux/api';
 import { advanceServerClock, createAccount } from '../api/accounts';
-import { createAcceptedRide, requestRide } from '../api/jobs';
+import { requestRide } from '../api/jobs';
+import { createAcceptedRide } from '../api/rides';
 import { createOnlineDriver } from '../api/roles';
 import { registerCleanup } from '../cleanups';
 import { renderApp } from '../renderApp';
@@ -61,7 +62,9 @@ it('shows a ride as completed after the response to Complete is lost and the app
   await app.setOffline(false);
 
   expect(await screen.findByText('$122')).toBeOnTheScreen();
-  await waitFor(() => expect(screen.queryByRole('button', { name: 'Continue job' })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Continue job' })).not.toBeOnTheScreen(),
+  );
   expect(await countCompletions()).toBe(1);
 });
 

@@ -5,7 +5,7 @@ import type { RootState } from '../../redux/rootReducer';
 import { selectIsOffline } from '../../redux/slices/connectionSlice';
 import type { ServiceContext } from '../../redux/types';
 
-export const REFETCH_INTERVAL_MS = 15_000;
+const REFETCH_INTERVAL_MS = 15_000;
 
 function selectHasOpenRestaurant(state: RootState): boolean {
   const id = selectProfile(state)?.restaurantId;

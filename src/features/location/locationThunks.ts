@@ -2,7 +2,7 @@ import { locationAccessChecked } from '../../redux/slices/locationAccessSlice';
 import type { AppThunk } from '../../redux/types';
 import type { DevicePosition, LocationAccess } from '../../services/locationAdapter';
 
-export const POSITION_TIMEOUT_MS = 10_000;
+const POSITION_TIMEOUT_MS = 10_000;
 
 export function checkLocationAccess(): AppThunk<Promise<LocationAccess>> {
   return async (dispatch, _getState, { adapters }) =>

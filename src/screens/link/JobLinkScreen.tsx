@@ -19,8 +19,13 @@ export function JobLinkScreen({ route, navigation }: ScreenProps<'JobLink'>): Re
     } else if (viewerRole === 'restaurant') {
       openRoleHome('restaurant');
     } else {
-      // popTo returns to the screen if it is already open, and otherwise replaces this one.
-      navigation.popTo(viewerRole === 'customer' ? 'Tracking' : 'JobInProgress', { jobId: id });
+      const screenName = viewerRole === 'customer' ? 'Tracking' : 'JobInProgress';
+      const isAlreadyOpen = navigation
+        .getState()
+        .routes.some(
+          ({ name, params }) => name === screenName && (params as { jobId: string }).jobId === id,
+        );
+      navigation[isAlreadyOpen ? 'popTo' : 'replace'](screenName, { jobId: id });
     }
   });
 

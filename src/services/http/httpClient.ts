@@ -4,7 +4,7 @@ import { getActiveLanguage } from '../../i18n';
 import { hasUnknownOutcome, toApiError, type ApiError } from './apiError';
 import { createIdempotencyKeys } from './idempotencyKeys';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 export type HttpRequest = {
   url: string;

@@ -13,7 +13,7 @@ it('shows the message of a 4xx in a toast without Retry', async () => {
   expect(await runAction(() => Promise.reject(CONFLICT))).toBe(false);
 
   expect(await screen.findByText(CONFLICT.message)).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
 });
 
 it('passes an error to the inline handler of its code', async () => {

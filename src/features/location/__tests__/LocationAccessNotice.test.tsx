@@ -21,5 +21,5 @@ it.each([
 it('renders nothing when access is granted', async () => {
   await renderWithProviders(<LocationAccessNotice purpose="driver" />);
 
-  expect(screen.queryByText('Open settings')).toBeNull();
+  expect(screen.queryByText('Open settings')).not.toBeOnTheScreen();
 });

@@ -1,4 +1,3 @@
-/** @jest-environment ./test/setup/timeZoneEnvironment.js */
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 

@@ -30,7 +30,7 @@ it('sends the user id and no other personal data', async () => {
   reporter.reportError(new Error('render failed'));
   await Sentry.flush();
 
-  const [_envelopeHeader, [[_itemHeader, event]]] = mockSendEnvelope.mock.lastCall[0];
+  const [, [[, event]]] = mockSendEnvelope.mock.lastCall[0];
   expect(event.exception.values).toMatchObject([{ value: 'render failed' }]);
   expect(event.user).toEqual({ id: 'profile-1' });
   expect(event.breadcrumbs).toBeUndefined();
