@@ -43,7 +43,7 @@ export const food = {
     closedTitle: 'Closed right now',
     closedMessage: 'You can look at the menu and order when it opens.',
     outOfRangeTitle: 'Too far to deliver',
-    outOfRangeMessage: 'This restaurant doesn’t deliver to your address.',
+    outOfRangeMessage: "This restaurant doesn't deliver to your address.",
     emptyTitle: 'No dishes yet',
     emptyMessage: 'This restaurant is still writing its menu.',
     otherRestaurants: 'See other restaurants',
@@ -51,7 +51,7 @@ export const food = {
   clearCart: {
     title: 'Clear your cart?',
     message:
-      'Your cart has dishes from another restaurant. To order from {{name}}, we’ll remove them.',
+      "Your cart has dishes from another restaurant. To order from {{name}}, we'll remove them.",
     replaceMessage: 'This order will replace the dishes that are in your cart now.',
     confirm: 'Clear cart and add',
     keep: 'Keep my cart',
@@ -60,7 +60,7 @@ export const food = {
     title: 'Your order',
     addMore: 'Add more dishes',
     note: 'Note for the restaurant',
-    notePlaceholder: 'Allergies, doorbell, no onions…',
+    notePlaceholder: 'Allergies, no onions…',
     subtotal: 'Subtotal',
     deliveryFee: 'Delivery fee · {{distance}}',
     payCash: 'Pay in cash',

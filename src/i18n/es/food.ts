@@ -63,7 +63,7 @@ export const food: Translation<typeof source> = {
     title: 'Tu pedido',
     addMore: 'Agregar más platos',
     note: 'Nota para el restaurante',
-    notePlaceholder: 'Alergias, timbre, sin cebolla…',
+    notePlaceholder: 'Alergias, sin cebolla…',
     subtotal: 'Subtotal',
     deliveryFee: 'Envío · {{distance}}',
     payCash: 'Pago en efectivo',

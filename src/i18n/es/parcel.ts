@@ -18,7 +18,7 @@ export const parcel: Translation<typeof source> = {
   note: 'Nota para el repartidor',
   notePlaceholder: 'Apartamento, timbre, frágil…',
   recipientPays: 'Quien recibe paga en efectivo',
-  noRoute: 'Indicá las dos direcciones para ver el precio',
+  noRoute: 'Indicá el retiro y la entrega',
   request: 'Solicitar',
   sendAgain: 'Enviar de nuevo',
   requestWithPrice: 'Solicitar · {{price}}',

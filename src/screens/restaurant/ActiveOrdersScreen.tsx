@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { PagedList, TabScaffold } from '../../components';
+import { PagedList, SkeletonRows, TabScaffold } from '../../components';
 import { ActiveOrderCard } from '../../features/orders/components/ActiveOrderCard';
+import { CancelledOrderAlert } from '../../features/orders/components/CancelledOrderAlert';
 import { DeclineOrderSheet } from '../../features/orders/components/DeclineOrderSheet';
 import { NoOrdersView } from '../../features/orders/components/NoOrdersView';
 import { OpenToggle } from '../../features/orders/components/OpenToggle';
-import { OrdersListHeader } from '../../features/orders/components/OrdersListHeader';
+import { ShiftOverview } from '../../features/orders/components/ShiftOverview';
 import { filterByStage, getOrderStage, sortByStage } from '../../features/orders/orderStages';
 import { useActiveOrders } from '../../features/orders/useActiveOrders';
 import { useOwnRestaurantId } from '../../features/restaurant/useOwnRestaurantId';
@@ -20,6 +21,11 @@ export function ActiveOrdersScreen(): ReactElement {
   const [declinedOrderId, setDeclinedOrderId] = useState<string>();
   const declinedOrder = orders?.find((order) => order.id === declinedOrderId);
   const restaurant = restaurantQuery.data;
+  const alerts = summaryQuery.data?.alerts ?? [];
+  const hasOrders = Boolean(orders?.length);
+  const overview = (
+    <ShiftOverview summary={summaryQuery.data} isOpen={restaurant?.isOpen === true} />
+  );
 
   function getStageTitle(order: Job): string {
     const stage = getOrderStage(order);
@@ -46,13 +52,17 @@ export function ActiveOrdersScreen(): ReactElement {
           />
         )}
         header={
-          <OrdersListHeader
-            summary={summaryQuery.data}
-            isOpen={restaurant?.isOpen === true}
-            hasNewOrders={newOrders.length > 0}
-          />
+          (alerts.length > 0 || !hasOrders) && (
+            <>
+              {alerts.map((order) => (
+                <CancelledOrderAlert key={order.id} order={order} />
+              ))}
+              {!hasOrders && overview}
+            </>
+          )
         }
-        empty={<>{restaurant && <NoOrdersView restaurant={restaurant} />}</>}
+        footer={hasOrders && overview}
+        empty={restaurant ? <NoOrdersView restaurant={restaurant} /> : <SkeletonRows />}
         isError={isError || restaurantQuery.isError}
         onRefresh={() =>
           Promise.all([refetch(), restaurantQuery.refetch(), summaryQuery.refetch()])

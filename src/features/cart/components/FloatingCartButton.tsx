@@ -9,6 +9,7 @@ import { useAppSelector } from '../../../redux/hooks';
 import { selectCartLines, selectCartRestaurant } from '../../../redux/slices/cartSlice';
 import { CONTROL_HEIGHT, createThemedStyles, radii, spacing } from '../../../theme';
 import { calculateSubtotal, countItems } from '../../job/orderLines';
+import { BackgroundFade } from '../../restaurant/components/BackgroundFade';
 
 /** Bottom padding, above the safe area, that keeps scrolled content clear of the button. */
 export const CART_BUTTON_INSET = CONTROL_HEIGHT + spacing.xl;
@@ -31,23 +32,26 @@ export function FloatingCartButton({
   const count = countItems(lines);
   const subtotal = formatMinorUnits(calculateSubtotal(lines));
   return (
-    <Touchable
-      label={[t('food.menu.viewCart'), t('job.itemCount', { count }), subtotal].join(', ')}
-      style={[styles.button, { bottom: insets.bottom + spacing.lg }]}
-      onPress={() => navigation.navigate('Checkout', undefined, { pop: true })}
-    >
-      <View style={styles.count}>
-        <AppText variant="button" color="accent">
-          {count}
+    <>
+      <BackgroundFade edge="bottom" height={insets.bottom + CART_BUTTON_INSET + spacing.lg} />
+      <Touchable
+        label={[t('food.menu.viewCart'), t('job.itemCount', { count }), subtotal].join(', ')}
+        style={[styles.button, { bottom: insets.bottom + spacing.lg }]}
+        onPress={() => navigation.navigate('Checkout', undefined, { pop: true })}
+      >
+        <View style={styles.count}>
+          <AppText variant="button" color="accent">
+            {count}
+          </AppText>
+        </View>
+        <AppText variant="button" color="onAccent" style={styles.label}>
+          {t('food.menu.viewCart')}
         </AppText>
-      </View>
-      <AppText variant="button" color="onAccent" style={styles.label}>
-        {t('food.menu.viewCart')}
-      </AppText>
-      <AppText variant="button" color="onAccent">
-        {subtotal}
-      </AppText>
-    </Touchable>
+        <AppText variant="button" color="onAccent">
+          {subtotal}
+        </AppText>
+      </Touchable>
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { AppText, CircleButton, Column, QuantityStepper, Row } from '../../../co
 import { formatMinorUnits, t } from '../../../i18n';
 import type { OrderLine } from '../../../redux/api';
 import { DishImage } from '../../restaurant/components/DishImage';
+import { useIsNarrowLayout } from '../../restaurant/useIsNarrowLayout';
 
 type Props = {
   line: OrderLine;
@@ -21,10 +22,11 @@ export function CartLineRow({
   isUnavailable,
   onQuantityChange,
 }: Props): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const { nameSnapshot: name, priceSnapshot, qty } = line;
   return (
     <Row>
-      <DishImage url={imageUrl} size={52} isDimmed={isUnavailable} />
+      {!isNarrow && <DishImage url={imageUrl} size={52} isDimmed={isUnavailable} />}
       <Column flex gap="none">
         <AppText variant="row" numberOfLines={3}>
           {name}

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 
 import { Button, Surface } from '../../../components';
 import { t } from '../../../i18n';
-import { useGetMenuQuery } from '../../../redux/api';
 import { useAppDispatch } from '../../../redux/hooks';
 import { cartLineSet, type CartRestaurant } from '../../../redux/slices/cartSlice';
+import { useMenuItems } from '../useMenuItems';
 import type { OrderCheckout } from '../useOrderCheckout';
 import { CartLineRow } from './CartLineRow';
 
@@ -14,9 +14,7 @@ type Props = { restaurant: CartRestaurant; checkout: OrderCheckout };
 export function CartLinesCard({ restaurant, checkout }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  // The refetch keeps a Menu screen below this one consistent with the quote.
-  const { data: menu } = useGetMenuQuery(restaurant.id, { refetchOnMountOrArgChange: true });
-  const items = menu?.categories.flatMap((category) => category.items);
+  const items = useMenuItems(restaurant.id, checkout);
   const { lines, priceChanges, unavailableLines } = checkout;
 
   return (
@@ -25,7 +23,7 @@ export function CartLinesCard({ restaurant, checkout }: Props): ReactElement {
         <CartLineRow
           key={line.menuItemId}
           line={line}
-          imageUrl={items?.find(({ id }) => id === line.menuItemId)?.imageUrl}
+          imageUrl={items.get(line.menuItemId)?.imageUrl}
           newPrice={priceChanges.find(({ menuItemId }) => menuItemId === line.menuItemId)?.newPrice}
           isUnavailable={unavailableLines.includes(line)}
           onQuantityChange={(qty) => dispatch(cartLineSet({ restaurant, line: { ...line, qty } }))}

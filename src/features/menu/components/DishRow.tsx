@@ -6,6 +6,7 @@ import { formatMinorUnits } from '../../../i18n';
 import type { MenuItem } from '../../../redux/api';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { DishImage } from '../../restaurant/components/DishImage';
+import { useIsNarrowLayout } from '../../restaurant/useIsNarrowLayout';
 import { DISH_TEXT_LINE_COUNT } from '../menuLayout';
 import type { QuantityHandler } from '../useMenuCart';
 import { DishQuantity } from './DishQuantity';
@@ -23,11 +24,19 @@ export const DishRow = memo(function DishRow({
   onPress,
   onQuantityChange,
 }: Props): ReactElement {
+  const imageSize = useIsNarrowLayout() ? 64 : 92;
+  const price = formatMinorUnits(item.price);
   const textColor = item.available ? 'text' : 'textMuted';
   return (
     <View style={[styles.row, { height }]}>
-      <Surface padding="none" style={styles.card} onPress={() => onPress(item)}>
-        <DishImage url={item.imageUrl} size={92} isDimmed={!item.available} />
+      <Surface
+        padding="md"
+        gap="md"
+        style={styles.card}
+        label={[item.name, price, item.description].filter(Boolean).join(', ')}
+        onPress={() => onPress(item)}
+      >
+        <DishImage url={item.imageUrl} size={imageSize} isDimmed={!item.available} />
         <View style={styles.text}>
           <AppText variant="metadata" color="textMuted" numberOfLines={DISH_TEXT_LINE_COUNT}>
             <AppText variant="row" color={textColor}>
@@ -36,7 +45,7 @@ export const DishRow = memo(function DishRow({
             {item.description && `\n${item.description}`}
           </AppText>
           <AppText variant="button" color={textColor}>
-            {formatMinorUnits(item.price)}
+            {price}
           </AppText>
         </View>
       </Surface>
@@ -54,15 +63,12 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.md,
   },
   text: {
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'space-between',
-    paddingTop: spacing.md,
-    paddingBottom: spacing.lg,
+    paddingBottom: spacing.xs,
   },
   quantity: {
     position: 'absolute',

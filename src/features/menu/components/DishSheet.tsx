@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
-import { AppText, Button, Column, ModalSheet, Row } from '../../../components';
+import { AppText, Button, ModalSheet, Row } from '../../../components';
 import { formatMinorUnits, t } from '../../../i18n';
 import type { MenuItem } from '../../../redux/api';
 import { DishImage } from '../../restaurant/components/DishImage';
@@ -15,6 +16,7 @@ type Props = {
 };
 
 export function DishSheet({ item, onQuantityChange, onClose, children }: Props): ReactElement {
+  const { height } = useWindowDimensions();
   return (
     <ModalSheet
       visible
@@ -22,9 +24,7 @@ export function DishSheet({ item, onQuantityChange, onClose, children }: Props):
       onClose={onClose}
       footer={<Button variant="neutral" label={t('common.done')} onPress={onClose} />}
     >
-      <Column align="center">
-        <DishImage url={item.imageUrl} size={200} />
-      </Column>
+      <DishImage url={item.imageUrl} size={height * 0.32} width="100%" />
       {Boolean(item.description) && <AppText color="textMuted">{item.description}</AppText>}
       <Row justify="space-between">
         <AppText variant="amount">{formatMinorUnits(item.price)}</AppText>

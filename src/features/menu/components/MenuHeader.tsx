@@ -10,13 +10,18 @@ import { RestaurantMetadata } from '../../restaurant/components/RestaurantMetada
 import { getOrderRestriction } from '../orderRestriction';
 import { COVER_OVERFLOW } from './MenuTopBar';
 
+const MAX_LARGE_TITLE_LENGTH = 28;
+
 export function MenuHeader({ restaurant }: { restaurant: Restaurant }): ReactElement {
   const restriction = getOrderRestriction(restaurant);
   return (
     <Column gap="md" style={styles.header}>
       <Surface gap="xs">
         <Row>
-          <TitleBlock title={restaurant.name} variant="sheetTitle" numberOfLines={4} />
+          <TitleBlock
+            title={restaurant.name}
+            variant={restaurant.name.length > MAX_LARGE_TITLE_LENGTH ? 'section' : 'sheetTitle'}
+          />
           <OpenPill isOpen={restaurant.isOpen} />
         </Row>
         <RestaurantMetadata restaurant={restaurant} />

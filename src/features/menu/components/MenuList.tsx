@@ -87,6 +87,7 @@ export function MenuList({
   return (
     <FlatList<ListEntry>
       ref={listRef}
+      testID="menu-list"
       data={entries.length === 0 ? [] : [CATEGORY_BAR, ...entries]}
       keyExtractor={getEntryKey}
       renderItem={({ item }) => renderEntry(item)}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, BackButton, Row } from '../../../components';
 import type { Restaurant } from '../../../redux/api';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
+import { BackgroundFade } from '../../restaurant/components/BackgroundFade';
 import { RestaurantCover } from '../../restaurant/components/RestaurantCover';
 
 /** Height of the part of the cover that extends below the bar, behind the list. */
@@ -34,6 +35,8 @@ export function MenuTopBar({ restaurant, scrollOffset }: Props): ReactElement {
           height={insets.top + BAR_HEIGHT + COVER_OVERFLOW}
         />
       </Animated.View>
+      {/* Keeps the status bar legible over any photo. */}
+      <BackgroundFade edge="top" height={insets.top + spacing.xxl} />
       <Row style={styles.bar}>
         <BackButton variant="floating" />
         <Animated.View aria-hidden style={[styles.title, titleStyle]}>

@@ -31,6 +31,7 @@ export function DishFields({ control, categories, onUploadingChange }: Props): R
       <PhotoField
         label={t('restaurant.dish.photo')}
         value={photo.value ?? undefined}
+        height={photo.value ? 248 : undefined}
         onChange={(url) => photo.onChange(url ?? null)}
         onUploadingChange={onUploadingChange}
       />

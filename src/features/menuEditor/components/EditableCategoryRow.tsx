@@ -27,7 +27,7 @@ export function EditableCategoryRow({
 
   return (
     <>
-      <Row gap="xs" style={styles.row}>
+      <Row gap="sm" style={styles.row}>
         <TitleBlock
           variant="section"
           title={name}

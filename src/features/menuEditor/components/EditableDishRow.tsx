@@ -8,12 +8,14 @@ import { useUpdateMenuItemMutation, type MenuItem, type MenuItemUpdate } from '.
 import { spacing } from '../../../theme';
 import { runAction } from '../../connection/runAction';
 import { DishImage } from '../../restaurant/components/DishImage';
+import { useIsNarrowLayout } from '../../restaurant/useIsNarrowLayout';
 import { MoveButtons } from './MoveButtons';
 
 type Props = { item: MenuItem; index: number; siblingCount: number; isReordering: boolean };
 
 export function EditableDishRow({ item, index, siblingCount, isReordering }: Props): ReactElement {
   const navigation = useNavigation();
+  const imageSize = useIsNarrowLayout() ? 40 : 56;
   const isOffline = useIsOffline();
   const [updateMenuItem, { isLoading }] = useUpdateMenuItemMutation();
   const { id, categoryId, name, available } = item;
@@ -32,7 +34,7 @@ export function EditableDishRow({ item, index, siblingCount, isReordering }: Pro
           style={styles.link}
           onPress={() => navigation.navigate('MenuItemForm', { categoryId, itemId: id })}
         >
-          <DishImage url={item.imageUrl} size={56} isDimmed={!available} />
+          <DishImage url={item.imageUrl} size={imageSize} isDimmed={!available} />
           <TitleBlock title={name} subtitle={subtitle} numberOfLines={2} />
         </Touchable>
         {isReordering ? (

@@ -6,10 +6,10 @@ import type { Job } from '../../../redux/api';
 import { CallButton } from '../../job/components/CallButton';
 import { NoteQuote } from '../../job/components/NoteQuote';
 import { OrderLines } from '../../job/components/OrderLines';
-import { describeOrder } from '../orderLabels';
 import { AcceptCountdown } from './AcceptCountdown';
 import { CourierStatusPill } from './CourierStatusPill';
 import { OrderActions } from './OrderActions';
+import { OrderHeading } from './OrderHeading';
 
 type Props = { order: Job; receivedAtMs: number; onDecline: () => void };
 
@@ -17,8 +17,8 @@ export function ActiveOrderCard({ order, receivedAtMs, onDecline }: Props): Reac
   const { food, driver, status } = order;
   return (
     <Surface variant={status === 'placed' ? 'highlighted' : 'outlined'} gap="md">
-      <Row gap="sm">
-        <TitleBlock {...describeOrder(order)} variant="section" />
+      <Row wrap gap="sm" justify="space-between">
+        <OrderHeading order={order} />
         {food?.acceptWithinMs === undefined ? (
           <CourierStatusPill order={order} />
         ) : (

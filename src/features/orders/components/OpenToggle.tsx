@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { AppText, Row, Toggle, useIsOffline } from '../../../components';
 import { t } from '../../../i18n';
 import type { Restaurant } from '../../../redux/api';
+import { getOpenLabel } from '../../restaurant/restaurantLabels';
 import { useOpenSwitch } from '../useOpenSwitch';
 
 export function OpenToggle({ restaurant }: { restaurant: Restaurant }): ReactElement {
@@ -12,7 +13,7 @@ export function OpenToggle({ restaurant }: { restaurant: Restaurant }): ReactEle
   return (
     <Row gap="sm">
       <AppText variant="row" color={isOpen ? 'success' : 'textMuted'}>
-        {isOpen ? t('food.open') : t('food.closed')}
+        {getOpenLabel(isOpen)}
       </AppText>
       <Toggle
         label={t('restaurant.orders.openToggle')}

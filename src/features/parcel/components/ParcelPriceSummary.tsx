@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Illustration, Row, TitleBlock } from '../../../components';
 import { t } from '../../../i18n';
@@ -7,7 +8,8 @@ import { QuoteErrorNotice } from '../../job/components/QuoteErrorNotice';
 import { getRouteSummary } from '../../job/jobLabels';
 import type { ParcelBooking } from '../useParcelBooking';
 
-export function ParcelPriceSummary({ booking }: { booking: ParcelBooking }): ReactElement {
+export function ParcelPriceSummary({ booking }: { booking: ParcelBooking }): ReactElement | null {
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const { quote, total, quoteError, refetchQuote, hasPriceChanged } = booking;
   if (quoteError && !quote) {
     return <QuoteErrorNotice error={quoteError} onRetry={refetchQuote} />;
@@ -15,6 +17,8 @@ export function ParcelPriceSummary({ booking }: { booking: ParcelBooking }): Rea
   if (hasPriceChanged && total !== undefined) {
     return <PriceChangeNotice total={total} />;
   }
+  // Leaves room for the focused field on a small screen.
+  if (isKeyboardVisible) return null;
   return (
     <Row>
       <Illustration name="cash" size={32} />

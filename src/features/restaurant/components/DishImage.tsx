@@ -1,19 +1,18 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { Illustration } from '../../../components';
 import { createThemedStyles, radii } from '../../../theme';
 import { UploadedImage } from '../../photo/components/UploadedImage';
 
-type Props = { url?: string; size: number; isDimmed?: boolean };
+type Props = { url?: string; size: number; width?: DimensionValue; isDimmed?: boolean };
 
-export function DishImage({ url, size, isDimmed = false }: Props): ReactElement {
+export function DishImage({ url, size, width = size, isDimmed = false }: Props): ReactElement {
   const styles = useStyles();
-  const square = { width: size, height: size };
   return (
-    <View style={[styles.frame, square, isDimmed && styles.dimmed]}>
+    <View style={[styles.frame, { width, height: size }, isDimmed && styles.dimmed]}>
       {url ? (
-        <UploadedImage url={url} style={square} />
+        <UploadedImage url={url} style={StyleSheet.absoluteFill} />
       ) : (
         <Illustration name="plate" size={size * 0.64} />
       )}

@@ -1,12 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { Pill } from '../../../components';
-import { t } from '../../../i18n';
+import { getOpenLabel } from '../restaurantLabels';
 
 export function OpenPill({ isOpen }: { isOpen: boolean }): ReactElement {
-  return isOpen ? (
-    <Pill tone="success" label={t('food.open')} />
-  ) : (
-    <Pill tone="neutral" label={t('food.closed')} />
-  );
+  return <Pill tone={isOpen ? 'success' : 'neutral'} label={getOpenLabel(isOpen)} />;
 }

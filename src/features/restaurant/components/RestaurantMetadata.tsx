@@ -2,25 +2,18 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText, RatingSummary, Row } from '../../../components';
-import { formatMeters, formatMinorUnits, t } from '../../../i18n';
 import type { Restaurant } from '../../../redux/api';
+import { getRestaurantSubtitle } from '../restaurantLabels';
 
 type Props = { restaurant: Restaurant };
 
 export function RestaurantMetadata({ restaurant }: Props): ReactElement {
-  const { rating, cuisine, distanceM, deliveryFee } = restaurant;
-  const parts = [cuisine];
-  if (distanceM !== undefined) {
-    parts.push(formatMeters(distanceM));
-  }
-  if (deliveryFee !== undefined) {
-    parts.push(t('food.deliveryFeeAmount', { fee: formatMinorUnits(deliveryFee) }));
-  }
+  const { rating } = restaurant;
   return (
     <Row gap="xs" align="flex-start">
-      <RatingSummary average={rating.average} count={rating.count} showCount />
+      <RatingSummary average={rating.average} count={rating.count} />
       <AppText variant="metadata" color="textMuted" style={styles.text}>
-        · {parts.join(' · ')}
+        · {getRestaurantSubtitle(restaurant)}
       </AppText>
     </Row>
   );

@@ -6,6 +6,7 @@ import { AppText, Column, Row, Surface, TitleBlock } from '../../../components';
 import { t } from '../../../i18n';
 import type { Restaurant } from '../../../redux/api';
 import { spacing } from '../../../theme';
+import { getRestaurantAccessibleName } from '../restaurantLabels';
 import { OpenPill } from './OpenPill';
 import { RestaurantCover } from './RestaurantCover';
 import { RestaurantMetadata } from './RestaurantMetadata';
@@ -17,6 +18,7 @@ export function RestaurantTile({ restaurant }: { restaurant: Restaurant }): Reac
   return (
     <Surface
       padding="none"
+      label={getRestaurantAccessibleName(restaurant)}
       onPress={() => navigation.navigate('Menu', { restaurantId: restaurant.id })}
     >
       <View style={!restaurant.isOpen && styles.closed}>

@@ -1,0 +1,35 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildFoodOrder, buildJob } from '../../../../test/buildJob';
+import { profileRenders } from '../../../../test/profileRenders';
+import { renderWithProviders } from '../../../../test/renderWithProviders';
+import { ActiveOrderCard } from '../components/ActiveOrderCard';
+
+function renderNewOrder(receivedAtMs: number) {
+  const order = buildJob({ status: 'placed', food: buildFoodOrder({ acceptWithinMs: 300_000 }) });
+  return renderWithProviders(
+    <ActiveOrderCard order={order} receivedAtMs={receivedAtMs} onDecline={jest.fn()} />,
+  );
+}
+
+describe('accept countdown', () => {
+  beforeEach(() => jest.useFakeTimers());
+
+  afterEach(() => jest.useRealTimers());
+
+  it('subtracts the time since the response arrived', async () => {
+    await renderNewOrder(performance.now() - 48_000);
+
+    expect(screen.getByText('4:12 to accept')).toBeOnTheScreen();
+  });
+
+  it('re-renders only its own text on a tick', async () => {
+    const renderedIds = profileRenders();
+    await renderNewOrder(performance.now());
+    renderedIds.clear();
+
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    expect([...renderedIds]).toEqual(['text 4:59 to accept']);
+  });
+});
