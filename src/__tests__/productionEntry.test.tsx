@@ -15,11 +15,6 @@ jest.mock('expo', () => ({
 }));
 jest.mock('expo-constants', () => ({ expoConfig: { extra: { apiUrl: 'https://api.test' } } }));
 jest.mock('expo-secure-store');
-jest.mock('expo-notifications', () => ({
-  ...jest.createMockFromModule<object>('expo-notifications'),
-  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
-}));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('@sentry/react-native', () => ({ setUser: jest.fn(), captureException: console.error }));
 jest.mock('react-native-maps', () => ({}));
 jest.mock(

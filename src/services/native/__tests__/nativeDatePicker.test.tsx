@@ -5,8 +5,6 @@ import { nativeDatePicker } from '../nativeDatePicker';
 
 declare function setTimeZone(timeZone: string): void;
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 function renderPicker(value: string) {
   const onChange = jest.fn();
   render(<nativeDatePicker.View value={value} onChange={onChange} onDismiss={jest.fn()} />);

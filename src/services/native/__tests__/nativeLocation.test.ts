@@ -5,7 +5,6 @@ import { registerCleanup } from '../../../../test/cleanups';
 import { nativeLocation } from '../nativeLocation';
 
 jest.mock('expo-location');
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 const location = jest.mocked(Location);
 

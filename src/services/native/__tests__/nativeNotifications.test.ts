@@ -3,9 +3,6 @@ import { Platform } from 'react-native';
 
 import { nativeNotifications } from '../nativeNotifications';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
-
 const notifications = jest.mocked(Notifications);
 
 const RESPONSE = {
