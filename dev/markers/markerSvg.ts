@@ -26,16 +26,11 @@ function drawCar(color: string): string {
     <path d="M-6.4-14.8L-4-16.2M6.4-14.8L4-16.2" stroke="${outline}" stroke-width="1.5" stroke-linecap="round"/>`;
 }
 
-function drawScooter(color: string): string {
+function drawCourier(color: string): string {
   return `
-    <g fill="${color}" stroke="${outline}" stroke-width="1.4" stroke-linejoin="round" filter="url(#shadow)">
-      <rect x="-3.8" y="-19" width="7.6" height="30" rx="3.8"/>
-      <rect x="-10.5" y="-12.5" width="21" height="4.4" rx="2.2"/>
-      <path d="M-9-8.5H-4.5L-4-4H4L4.5-8.5H9V0Q9 6 0 6T-9 0Z"/>
-      <rect x="-8" y="5.5" width="16" height="13.5" rx="3"/>
-    </g>
-    <circle cy="-1.8" r="4.6" fill="${glass}"/>
-    <path d="M-3.5 12.2H3.5" stroke="${glass}" stroke-width="1.8" stroke-linecap="round"/>`;
+    <circle r="22" fill="${color}" opacity=".16"/>
+    <circle r="15" fill="${color}" stroke="${outline}" stroke-width="2.5" filter="url(#shadow)"/>
+    <path d="M0-8L6 6L0 3L-6 6Z" fill="${outline}" stroke="${outline}" stroke-width="1.5" stroke-linejoin="round"/>`;
 }
 
 /** Returns a square SVG document. Vehicles point north; `hue` colors the pickup only. */
@@ -46,8 +41,8 @@ export function createMarkerSvg(kind: MarkerKind, hue: Hue): string {
     drop: drawDrop(),
     car: drawCar(body),
     ownCar: drawCar(ownColor),
-    scooter: drawScooter(body),
-    ownScooter: drawScooter(ownColor),
+    courier: drawCourier(body),
+    ownCourier: drawCourier(ownColor),
   };
   return `<svg xmlns="http://www.w3.org/2000/svg" width="48" height="48" viewBox="-24 -24 48 48">
     <filter id="shadow" x="-50%" y="-50%" width="200%" height="200%">

@@ -6,7 +6,7 @@ import { createMarkerSvg } from './markerSvg';
 const SVG_DENSITY = 72;
 const PIXEL_RATIOS = [1, 2, 3];
 const PICKUP_HUES = ['violet', 'blue', 'orange', 'green', 'teal'] as const;
-const FIXED_COLOR_KINDS = ['drop', 'car', 'ownCar', 'scooter', 'ownScooter'] as const;
+const FIXED_COLOR_KINDS = ['drop', 'car', 'ownCar', 'courier', 'ownCourier'] as const;
 
 async function writeImages(name: string, svg: string): Promise<void> {
   for (const pixelRatio of PIXEL_RATIOS) {

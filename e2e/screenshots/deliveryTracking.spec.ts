@@ -60,6 +60,10 @@ test('a food order and its receipts', async ({ openApp, captureScreen }) => {
   await expect(page.getByText('Nico Pereira')).toBeVisible();
   await captureScreen(page, 'ride/order-accepted');
 
+  const spanishPage = await openApp({ account: customer, path, language: 'es' });
+  await expect(spanishPage.getByText('Código de entrega')).toBeVisible();
+  await captureScreen(spanishPage, 'ride/order-es', { small: true });
+
   await courier.api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
   await courier.api.post(`${path}/pick-up`, {});
   await expect(page.getByRole('heading', { name: 'Your order is on its way' })).toBeVisible();

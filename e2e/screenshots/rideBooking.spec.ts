@@ -1,3 +1,6 @@
+import type { Page } from '@playwright/test';
+
+import type { Quote } from '../../src/redux/api';
 import { createAccount } from '../../test/api/accounts';
 import { requestRide } from '../../test/api/jobs';
 import { createOnlineDriver } from '../../test/api/roles';
@@ -5,6 +8,21 @@ import { expect, test } from '../fixtures';
 import { captureLoadingStates } from '../support/captureLoadingStates';
 import { clickButton } from '../support/clickButton';
 import { createResident, DRIVER_POSITION, TRIP_FIELDS } from '../support/montevideoTrip';
+
+/** Answers as the server does after a restart with a higher Economy fare. */
+async function raiseFares(page: Page, total: number) {
+  await page.route(/\/jobs$/, (route) =>
+    route.fulfill({
+      status: 409,
+      json: { code: 'total_changed', message: 'The price changed.', details: { total } },
+    }),
+  );
+  await page.route(/\/quotes$/, async (route) => {
+    const quote: Quote = await (await route.fetch()).json();
+    const [economy, ...otherOptions] = quote.options;
+    await route.fulfill({ json: { ...quote, options: [{ ...economy, total }, ...otherOptions] } });
+  });
+}
 
 test('home and search of a new customer without location access', async ({
   openApp,
@@ -46,6 +64,15 @@ test('address search and pin', async ({ openApp, captureScreen }) => {
   await clickButton(page, 'Set on the map');
   await expect(page.getByRole('button', { name: 'Confirm location' })).toBeEnabled();
   await captureScreen(page, 'ride/pin', { small: true });
+
+  const description = page.getByRole('textbox', { name: 'Address or description' });
+  const initialDescription = await description.inputValue();
+  await page.mouse.move(300, 200);
+  await page.mouse.down();
+  await page.mouse.move(140, 300, { steps: 4 });
+  await page.mouse.up();
+  await expect(description).not.toHaveValue(initialDescription);
+  await captureScreen(page, 'ride/pin-moved');
 });
 
 test('ride options', async ({ openApp, captureScreen }) => {
@@ -72,7 +99,23 @@ test('ride options', async ({ openApp, captureScreen }) => {
   await expect(page.getByRole('radio')).toHaveCount(3);
   await captureScreen(page, 'ride/booking-options', { small: true });
 
+  await raiseFares(page, 13000);
+  await clickButton(page, /^Request Economy/);
+  await expect(page.getByText('The price changed')).toBeVisible();
+  await captureScreen(page, 'ride/booking-price-changed');
+
+  await page.unrouteAll();
   await page.context().setOffline(true);
   await expect(page.getByText('Connect to the internet to request a ride.')).toBeVisible();
   await captureScreen(page, 'ride/booking-offline');
+});
+
+test('home when its data fails to load', async ({ openApp, captureScreen }) => {
+  const page = await openApp({
+    account: await createAccount(),
+    preparePage: (newPage) =>
+      newPage.route(/\/me\/addresses$/, (route) => route.fulfill({ status: 500 })),
+  });
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(page, 'ride/home-error');
 });

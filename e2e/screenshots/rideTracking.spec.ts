@@ -1,19 +1,28 @@
+import type { Page } from '@playwright/test';
+
 import { advanceServerClock } from '../../test/api/accounts';
-import { requestRide } from '../../test/api/jobs';
+import { acceptOffer, requestRide } from '../../test/api/jobs';
 import { completeRide } from '../../test/api/rides';
 import { createOnlineDriver } from '../../test/api/roles';
 import { expect, test } from '../fixtures';
 import { captureLoadingStates } from '../support/captureLoadingStates';
 import { clickButton } from '../support/clickButton';
 import { createAcceptedTrip, createResident, TRIP_FIELDS } from '../support/montevideoTrip';
+import type { OpenAppOptions } from '../support/openApp';
 
-test('a ride that nobody accepts', async ({ openApp, captureScreen }) => {
+/** The app opens before the request, because an offer lasts only 20 s. */
+async function openRequestedRide(openApp: (options: OpenAppOptions) => Promise<Page>) {
   const customer = await createResident();
   const driver = await createOnlineDriver();
   const page = await openApp({ account: customer });
   await expect(page.getByText('Where to today?')).toBeVisible();
   await requestRide(customer, TRIP_FIELDS);
   await clickButton(page, /^Finding your driver/);
+  return { page, driver };
+}
+
+test('a ride that nobody accepts', async ({ openApp, captureScreen }) => {
+  const { page, driver } = await openRequestedRide(openApp);
   await expect(page.getByRole('heading', { name: 'Finding your driver' })).toBeVisible();
   await captureScreen(page, 'ride/tracking-requested');
 
@@ -76,6 +85,18 @@ test('a ride that loses its signal and is cancelled', async ({ openApp, captureS
   await clickButton(page, /^Cancel and pay/);
   await expect(page.getByRole('heading', { name: 'Ride cancelled' })).toBeVisible();
   await captureScreen(page, 'ride/cancelled');
+});
+
+test('a cancellation fee that starts while the sheet is open', async ({
+  openApp,
+  captureScreen,
+}) => {
+  const { page, driver } = await openRequestedRide(openApp);
+  await clickButton(page, 'Cancel ride');
+  await acceptOffer(driver);
+  await clickButton(page, 'Yes, cancel');
+  await expect(page.getByText(/^The fee changed/)).toBeVisible();
+  await captureScreen(page, 'ride/cancel-fee-changed', { small: true });
 });
 
 test('chat', async ({ openApp, captureScreen }) => {

@@ -20,7 +20,7 @@ export type MapViewProps = {
   children?: ReactNode;
 };
 
-export type MarkerKind = 'pickup' | 'drop' | 'car' | 'ownCar' | 'scooter' | 'ownScooter';
+export type MarkerKind = 'pickup' | 'drop' | 'car' | 'ownCar' | 'courier' | 'ownCourier';
 
 export type MapMarkerProps = {
   kind: MarkerKind;

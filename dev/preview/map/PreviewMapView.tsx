@@ -4,6 +4,7 @@ import type { LatLngBoundsLiteral, Map as LeafletMap } from 'leaflet';
 import { useEffect, useState, type ReactElement } from 'react';
 import { MapContainer } from 'react-leaflet';
 import { StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import {
   BOUNDS_PADDING,
@@ -34,6 +35,7 @@ export function PreviewMapView({
   const [map, setMap] = useState<LeafletMap | null>(null);
   // The height is 0 while another screen of the stack covers the map.
   const [height, setHeight] = useState(0);
+  const isAnimated = !useReducedMotion() && isInteractive;
 
   useEffect(() => {
     if (!map) return undefined;
@@ -45,12 +47,13 @@ export function PreviewMapView({
     if (!map || height === 0) return;
     map.invalidateSize({ pan: false });
     if (!bounds) return;
-    map.fitBounds(toLeafletBounds(bounds), {
+    map.flyToBounds(toLeafletBounds(bounds), {
       paddingTopLeft: [BOUNDS_PADDING.horizontal, topInset + BOUNDS_PADDING.vertical],
       paddingBottomRight: [BOUNDS_PADDING.horizontal, bottomInset + BOUNDS_PADDING.vertical],
-      animate: false,
+      animate: isAnimated,
+      duration: 0.5,
     });
-  }, [map, height, bounds, topInset, bottomInset]);
+  }, [map, height, bounds, topInset, bottomInset, isAnimated]);
 
   useEffect(() => {
     if (!map) return undefined;
@@ -59,7 +62,9 @@ export function PreviewMapView({
       dblclick: onUserPan,
       moveend: (): void => {
         const { x, y } = map.getSize();
-        const { lat, lng } = map.containerPointToLatLng([x / 2, (y + topInset - bottomInset) / 2]);
+        const { lat, lng } = map
+          .containerPointToLatLng([x / 2, (y + topInset - bottomInset) / 2])
+          .wrap();
         onCenterChange?.({ lat, lng });
       },
     };

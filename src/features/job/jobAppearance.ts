@@ -17,7 +17,7 @@ export function getJobIllustration({
     case 'parcel':
       return parcel?.itemType ?? itemType ?? 'package';
     case 'food':
-      return 'takeout';
+      return 'burger';
   }
 }
 

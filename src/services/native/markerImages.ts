@@ -15,8 +15,8 @@ const fixedColorImages: Record<Exclude<MarkerKind, 'pickup'>, ImageRequireSource
   drop: require('../../../assets/markers/drop.png'),
   car: require('../../../assets/markers/car.png'),
   ownCar: require('../../../assets/markers/ownCar.png'),
-  scooter: require('../../../assets/markers/scooter.png'),
-  ownScooter: require('../../../assets/markers/ownScooter.png'),
+  courier: require('../../../assets/markers/courier.png'),
+  ownCourier: require('../../../assets/markers/ownCourier.png'),
 };
 
 export function getMarkerImage(kind: MarkerKind, hue: Theme['hue']): ImageRequireSource {

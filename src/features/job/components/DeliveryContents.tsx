@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Row, Surface, TitleBlock } from '../../../components';
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
-import { getParcelLabel } from '../jobLabels';
+import { getItemCountLabel, getJobTitle, getParcelLabel } from '../jobLabels';
 import { JobThumbnail } from './JobThumbnail';
 import { NoteQuote } from './NoteQuote';
 import { OrderLines } from './OrderLines';
@@ -27,12 +27,10 @@ export function DeliveryContents({ job }: { job: Job }): ReactElement | null {
                 : undefined
             }
           />
-        ) : (
-          <TitleBlock
-            title={food?.restaurantName || t('job.type.food')}
-            subtitle={`#${job.reference}`}
-          />
-        )}
+        ) : null}
+        {food ? (
+          <TitleBlock title={getJobTitle(job)} subtitle={getItemCountLabel(food.lines)} />
+        ) : null}
       </Row>
       {food ? <OrderLines lines={food.lines} /> : null}
       <NoteQuote note={(parcel ?? food)?.note} />

@@ -31,7 +31,7 @@ export function JobMap({ job, topInset, bottomInset }: Props): ReactElement {
       <StopMarker
         kind="pickup"
         position={pickup}
-        caption={nextStop === pickup ? pickup.text : undefined}
+        caption={nextStop === pickup ? (job.food?.restaurantName ?? pickup.text) : undefined}
       />
       <StopMarker kind="drop" position={drop} caption={nextStop === drop ? drop.text : undefined} />
       <DriverMarker job={job} routePoints={routePoints} />

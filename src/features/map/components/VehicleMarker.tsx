@@ -5,7 +5,7 @@ import { useAdapters } from '../../../services/AdaptersContext';
 
 const MARKER_KINDS = {
   driver: { own: 'ownCar', other: 'car' },
-  partner: { own: 'ownScooter', other: 'scooter' },
+  partner: { own: 'ownCourier', other: 'courier' },
 } as const;
 
 const STALE_OPACITY = 0.45;

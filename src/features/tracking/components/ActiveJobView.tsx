@@ -35,10 +35,7 @@ export function ActiveJobView({ job }: { job: Job }): ReactElement {
         <ReconnectingLabel />
         {allowedActions.includes('share') ? <ShareTripButton jobId={job.id} /> : null}
       </MapTopBar>
-      <MapPanel
-        onHeightChange={setPanelHeight}
-        footer={allowedActions.includes('cancel') ? <CancelJobButton job={job} /> : null}
-      >
+      <MapPanel onHeightChange={setPanelHeight}>
         <TrackingHeadline job={job} />
         <StepProgress {...getProgressSteps(job)} />
         {dropCode && type !== 'ride' ? <DropCodeCard code={dropCode} type={type} /> : null}
@@ -52,6 +49,7 @@ export function ActiveJobView({ job }: { job: Job }): ReactElement {
           <AppText variant="section">{formatMinorUnits(job.total)}</AppText>
         </Row>
         <DeliveryContents job={job} />
+        {allowedActions.includes('cancel') ? <CancelJobButton job={job} /> : null}
       </MapPanel>
     </Column>
   );
