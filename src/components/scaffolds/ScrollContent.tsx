@@ -26,6 +26,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       bottomOffset={footerHeight + CONTROL_HEIGHT}
       keyboardShouldPersistTaps="handled"
+      tabIndex={0}
       refreshControl={refreshControl}
       contentContainerStyle={[styles.content, { gap: spacing[gap], paddingBottom }]}
     >
