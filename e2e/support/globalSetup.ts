@@ -12,13 +12,9 @@ async function servePreview() {
   if (process.env.TEST_APP_URL) {
     return undefined;
   }
-  await promisify(execFile)(
-    'npx',
-    ['expo', 'export', 'dev/preview', '--platform', 'web', '--no-minify'],
-    {
-      env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-    },
-  );
+  await promisify(execFile)('npx', ['expo', 'export', 'dev/preview', '--platform', 'web'], {
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  });
   const serveFile = sirv('dev/preview/dist', {
     single: true,
     // sirv declares a .gz file as gzip-encoded, but the map decompresses its data itself.
