@@ -111,7 +111,7 @@ test('inbox', async ({ openApp, captureScreen }) => {
   await driver.api.post(`/jobs/${job.id}/arrive`);
   await account.api.post('/me/notifications/read');
   await driver.api.post(`/jobs/${job.id}/start`);
-  await driver.api.post(`/jobs/${job.id}/complete`);
+  await driver.api.post(`/jobs/${job.id}/complete`, {});
   const page = await openApp({ account });
   await page.getByRole('tab', { name: 'Inbox' }).click();
   await expect(page.getByRole('progressbar')).toBeHidden();

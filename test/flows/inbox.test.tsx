@@ -52,13 +52,26 @@ it('marks all notifications as read', async () => {
   expect(screen.queryByRole('button', { name: /^Unread/ })).not.toBeOnTheScreen();
 });
 
-it('joins a fleet from its invite and opens the driver home', async () => {
+async function renderInboxWithInvite() {
   const account = await createAccount();
   const { api, fleet } = await createFleetOwner();
   await api.post(`/fleets/${fleet.id}/drivers`, { phone: account.phone });
   await renderApp({ account });
-
   await pressControl('tab', 'Inbox, 1 unread');
+  return { account, fleet };
+}
+
+it('opens an invite from its notification', async () => {
+  await renderInboxWithInvite();
+
+  await pressButton(/^Unread/);
+
+  expect(await screen.findByText('Join Taxis del Sur?')).toBeOnTheScreen();
+});
+
+it('joins a fleet from its invite and opens the driver home', async () => {
+  const { account, fleet } = await renderInboxWithInvite();
+
   await pressButton('View invite');
   await pressButton('Join fleet');
 

@@ -32,7 +32,7 @@ export const auth = {
     resent: 'We sent you a new code.',
     lockedTitle: 'Too many wrong codes',
     lockedMessage:
-      'To keep the account safe, codes for {{identifier}} are paused for a few minutes.',
+      'To keep the account safe, codes are paused for a few minutes. Then you can ask for a new one.',
   },
   setup: {
     title: 'About you',

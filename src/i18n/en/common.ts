@@ -33,7 +33,7 @@ export const common = {
   },
   discard: {
     title: 'Discard changes?',
-    message: "What you've entered hasn't been saved and will be lost.",
+    message: 'If you leave now, you lose what you entered.',
     confirm: 'Discard',
     cancel: 'Keep editing',
   },

@@ -35,7 +35,7 @@ export const auth: Translation<typeof source> = {
     resent: 'Te enviamos un código nuevo.',
     lockedTitle: 'Demasiados códigos incorrectos',
     lockedMessage:
-      'Para proteger la cuenta, pausamos los códigos de {{identifier}} por unos minutos.',
+      'Para proteger la cuenta, pausamos los códigos por unos minutos. Después podés pedir otro.',
   },
   setup: {
     title: 'Sobre vos',

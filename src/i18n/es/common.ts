@@ -36,7 +36,7 @@ export const common: Translation<typeof source> = {
   },
   discard: {
     title: '¿Descartar los cambios?',
-    message: 'Lo que ingresaste no se guardó y se va a perder.',
+    message: 'Si salís ahora, perdés lo que ingresaste.',
     confirm: 'Descartar',
     cancel: 'Seguir editando',
   },

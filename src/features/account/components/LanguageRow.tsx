@@ -23,7 +23,7 @@ export function LanguageRow(): ReactElement {
       <ListRow
         icon="globe"
         title={title}
-        value={t(`account.language.${currentPreference}`)}
+        subtitle={t(`account.language.${currentPreference}`)}
         onPress={() => setIsSheetVisible(true)}
       />
       <ModalSheet visible={isSheetVisible} title={title} onClose={() => setIsSheetVisible(false)}>

@@ -10,7 +10,6 @@ import {
 import { t } from '../../../i18n';
 import type { CodeRequest } from '../../../redux/api';
 import { useSlots } from '../../../services/SlotsContext';
-import { formatIdentifier } from '../identifier';
 import { useCodeEntry, type CodeActions } from '../useCodeEntry';
 import { CodeEntryHeading } from './CodeEntryHeading';
 import { ResendCodeButton } from './ResendCodeButton';
@@ -46,7 +45,7 @@ export function CodeEntryForm({
           <EmptyView
             illustration="lock"
             title={t('auth.code.lockedTitle')}
-            message={t('auth.code.lockedMessage', { identifier: formatIdentifier(identifier) })}
+            message={t('auth.code.lockedMessage')}
           />
         </ScrollContent>
       </StackScaffold>

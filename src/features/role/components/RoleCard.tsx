@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Icon, IllustrationTile, Pill, Row, Surface, TitleBlock } from '../../../components';
+import { Circle, Icon, IllustrationTile, Row, Surface, TitleBlock } from '../../../components';
 import { t } from '../../../i18n';
 import type { Role } from '../../../redux/api';
 import { AccentProvider } from '../../../theme';
@@ -24,7 +24,9 @@ export function RoleCard({ accountRole, isActive, onPress }: Props): ReactElemen
           <IllustrationTile name={illustration} />
           <TitleBlock title={name} subtitle={t(`account.roles.${accountRole}.description`)} />
           {isActive ? (
-            <Pill label={activeLabel} icon="check" />
+            <Circle size={28} color="accent">
+              <Icon name="check" size={16} color="onAccent" />
+            </Circle>
           ) : (
             <Icon name="chevron-right" color="textMuted" />
           )}
