@@ -10,7 +10,7 @@ import (
 	"vaiven/api"
 )
 
-func TestCheckout_PlacesOrderAndAnnouncesItToRestaurant(t *testing.T) {
+func TestCheckout_PlacesOrderAndPublishesItToRestaurant(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
 	restaurant := server.createOrderableRestaurant()

@@ -13,6 +13,7 @@ import (
 	"vaiven/internal/admin"
 	"vaiven/internal/app"
 	"vaiven/internal/apperror"
+	"vaiven/internal/geo"
 	"vaiven/internal/i18n"
 )
 
@@ -73,7 +74,9 @@ func runAdminAction[Result any](ctx context.Context, command *cli.Command, actio
 	if err != nil {
 		return err
 	}
-	application, err := app.New(ctx, settings, app.Dependencies{})
+	// No support command looks up an address, and indexing the addresses takes seconds.
+	emptyGeocoder := geo.NewLocalGeocoder(geo.StraightLineRouter{})
+	application, err := app.New(ctx, settings, app.Dependencies{Geocoder: emptyGeocoder})
 	if err != nil {
 		return err
 	}

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"path/filepath"
 	"testing"
 	"time"
 
@@ -38,4 +39,15 @@ func TestAdmin_PrintsUsageWithoutArgument(t *testing.T) {
 	_, err := executeCommand(t, "admin", "reset-drop-code")
 
 	assert.ErrorContains(t, err, "usage: vaiven admin reset-drop-code JOB_ID")
+}
+
+func TestAdmin_CreatesNoUploadDirectory(t *testing.T) {
+	selectDatabase(t, testdb.CreateMigrated(t))
+	uploadDirectory := filepath.Join(t.TempDir(), "uploads")
+	t.Setenv("UPLOAD_DIRECTORY", uploadDirectory)
+
+	_, err := executeCommand(t, "admin", "find-job", "K7Q2")
+
+	require.ErrorContains(t, err, "not_found")
+	assert.NoDirExists(t, uploadDirectory)
 }

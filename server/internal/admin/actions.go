@@ -33,7 +33,7 @@ func (s *Service) SuspendAccount(ctx context.Context, profileID uuid.UUID) (Audi
 		if err := s.setSuspendedAt(ctx, tx, profileID, new(s.Clock.Now()), "account_suspended"); err != nil {
 			return err
 		}
-		return s.Restaurants.CloseOwnedRestaurant(ctx, tx, profileID)
+		return tx.CloseOwnedRestaurant(ctx, profileID)
 	})
 	if err != nil {
 		return record, err

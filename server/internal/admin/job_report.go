@@ -32,16 +32,16 @@ type JobReport struct {
 
 // EventReport is one status change. ActorID is nil for the server and the host.
 type EventReport struct {
-	Status  string     `json:"status"`
-	At      time.Time  `json:"at"`
-	ActorID *uuid.UUID `json:"actorId"`
-	Reason  *string    `json:"reason,omitempty"`
+	Status  api.JobStatus `json:"status"`
+	At      time.Time     `json:"at"`
+	ActorID *uuid.UUID    `json:"actorId"`
+	Reason  *string       `json:"reason,omitempty"`
 }
 
 func (s *Service) buildJobReports(ctx context.Context, jobs []db.Job) ([]JobReport, error) {
 	reports := make([]JobReport, len(jobs))
 	for index, job := range jobs {
-		events, err := s.Store.ListJobEventsForSupport(ctx, job.ID)
+		events, err := s.Store.ListEventsOfJobs(ctx, []uuid.UUID{job.ID})
 		if err != nil {
 			return nil, fmt.Errorf("list events of job %s: %w", job.ID, err)
 		}
@@ -62,7 +62,9 @@ func (s *Service) buildJobReports(ctx context.Context, jobs []db.Job) ([]JobRepo
 			CancellationFee: job.CancellationFee,
 		}
 		for _, event := range events {
-			reports[index].Events = append(reports[index].Events, EventReport(event))
+			reports[index].Events = append(reports[index].Events, EventReport{
+				Status: event.Status, At: event.At, ActorID: event.ActorID, Reason: event.Reason,
+			})
 		}
 	}
 	return reports, nil

@@ -47,7 +47,6 @@ type App struct {
 	logger       *slog.Logger
 	metrics      *metrics.Metrics
 	publisher    *realtime.Publisher
-	workers      *river.Workers
 	queue        *river.Client[pgx.Tx]
 	tasks        []*scheduledTask
 }
@@ -71,27 +70,6 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 		return nil, err
 	}
 	return a, nil
-}
-
-// wireServices creates each service after those that it calls.
-func (a *App) wireServices(ctx context.Context) error {
-	if err := a.Store.CheckSchemaVersion(ctx); err != nil {
-		return err
-	}
-	if err := a.wireGeo(ctx); err != nil {
-		return err
-	}
-	for _, wireDomain := range []func() error{
-		a.wireQueue, a.wireRealtime, a.wireMedia,
-		a.wireJob, a.wireRestaurant, a.wireDriver, a.wireFleet,
-		a.wireChat, a.wireRating, a.wireShare,
-		a.wireAccount, a.wireRetention,
-	} {
-		if err := wireDomain(); err != nil {
-			return err
-		}
-	}
-	return nil
 }
 
 // Close sends the queued events and closes the database connections.

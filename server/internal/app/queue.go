@@ -5,6 +5,9 @@ import (
 	"fmt"
 	"time"
 
+	"vaiven/internal/job"
+	"vaiven/internal/retention"
+
 	"github.com/riverqueue/river"
 	"github.com/riverqueue/river/riverdriver/riverpgxv5"
 	"github.com/riverqueue/river/rivertype"
@@ -13,18 +16,26 @@ import (
 const queueWorkerCount = 10
 
 func (a *App) wireQueue() (err error) {
-	a.workers = river.NewWorkers()
+	workers := river.NewWorkers()
+	river.AddWorker(workers, &retention.Worker{Store: a.Store, Clock: a.clock})
+	river.AddWorker(workers, river.WorkFunc(func(ctx context.Context, deadline *river.Job[job.DeadlineArgs]) error {
+		return a.Jobs.ProcessDeadline(ctx, deadline.Args.JobID)
+	}))
 	a.queue, err = river.NewClient(riverpgxv5.New(a.Store.Pool), &river.Config{
 		Logger:                      a.logger,
-		Workers:                     a.workers,
+		Workers:                     workers,
 		Queues:                      map[string]river.QueueConfig{river.QueueDefault: {MaxWorkers: queueWorkerCount}},
 		CompletedJobRetentionPeriod: time.Hour,
 	})
 	if err != nil {
 		return fmt.Errorf("create River client: %w", err)
 	}
-	a.schedule("measure queue lag", 15*time.Second, a.measureQueueLag)
 	return nil
+}
+
+func (a *App) enqueueRetention(ctx context.Context) error {
+	_, err := a.queue.Insert(ctx, retention.Args{}, &river.InsertOpts{MaxAttempts: 1})
+	return err
 }
 
 // measureQueueLag uses the system time, as River does.

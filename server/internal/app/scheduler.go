@@ -39,8 +39,8 @@ func (t *scheduledTask) runOnce(ctx context.Context) error {
 	return nil
 }
 
-// schedule registers work to run at every multiple of interval while the server runs.
-func (a *App) schedule(name string, interval time.Duration, work func(context.Context) error) {
+// scheduleTask registers work to run at every multiple of interval while the server runs.
+func (a *App) scheduleTask(name string, interval time.Duration, work func(context.Context) error) {
 	a.tasks = append(a.tasks, &scheduledTask{name: name, interval: interval, work: work})
 }
 

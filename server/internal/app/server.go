@@ -35,6 +35,9 @@ func (a *App) Run(ctx context.Context) error {
 // It then lets running requests finish before it stops the background work and closes the sockets.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	defer listener.Close()
+	if err := a.Media.CreateDirectory(); err != nil {
+		return err
+	}
 	handler, err := a.buildHandler()
 	if err != nil {
 		return err

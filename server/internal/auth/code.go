@@ -3,19 +3,21 @@ package auth
 import (
 	"context"
 	"crypto/hmac"
-	"crypto/rand"
 	"crypto/sha256"
 	"fmt"
-	"math/big"
 	"strings"
 	"time"
 
 	"vaiven/api"
 	"vaiven/internal/db"
 	"vaiven/internal/i18n"
+	"vaiven/internal/passcode"
 )
 
-const deliveryTimeout = 10 * time.Second
+const (
+	codeDigitCount  = 6
+	deliveryTimeout = 10 * time.Second
+)
 
 // issueCode stores a new code, which replaces any earlier one, and sends it. scope names its only use.
 func (s *Service) issueCode(ctx context.Context, scope string, request api.CodeRequest) error {
@@ -26,11 +28,10 @@ func (s *Service) issueCode(ctx context.Context, scope string, request api.CodeR
 	if (recipient.phone != nil && s.SMSSender == nil) || (recipient.email != nil && s.MailSender == nil) {
 		return ErrMethodUnavailable
 	}
-	number, err := rand.Int(rand.Reader, big.NewInt(1_000_000))
+	code, err := passcode.Generate(codeDigitCount)
 	if err != nil {
-		return fmt.Errorf("generate code: %w", err)
+		return err
 	}
-	code := fmt.Sprintf("%06d", number)
 
 	err = s.Store.WithTx(ctx, func(tx *db.Tx) error {
 		state, err := tx.LockOrCreateVerificationCode(ctx, s.calculateHash(recipient.String()))
@@ -73,7 +74,7 @@ func (s *Service) consumeCode(ctx context.Context, scope string, request api.Cod
 	if err != nil {
 		return err
 	}
-	guess := strings.Join(strings.Fields(request.Code), "")
+	guess := passcode.Normalize(request.Code)
 
 	// A wrong guess must commit, so its error is returned outside the transaction.
 	var guessErr error

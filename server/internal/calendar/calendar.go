@@ -78,3 +78,12 @@ func (r Range) ListDates() []time.Time {
 	}
 	return dates
 }
+
+// ListStartTimes returns the first instant of every date of r, oldest first.
+func (r Range) ListStartTimes() []time.Time {
+	var startTimes []time.Time
+	for _, date := range r.ListDates() {
+		startTimes = append(startTimes, GetStartTime(date, r.Start.Location()))
+	}
+	return startTimes
+}

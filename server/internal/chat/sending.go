@@ -55,7 +55,7 @@ func (s *Service) CreateMessage(ctx context.Context, senderID, jobID uuid.UUID, 
 		}
 		return s.notifyRecipient(ctx, tx, view, row)
 	})
-	return convertMessage(row), err
+	return toAPIMessage(row), err
 }
 
 // notifyRecipient replaces the conversation's inbox row, so that a chat occupies one row.

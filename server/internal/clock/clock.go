@@ -15,3 +15,8 @@ type System struct{}
 func (System) Now() time.Time {
 	return time.Now().UTC()
 }
+
+// CountMilliseconds returns the time from start to end, or 0 if end is earlier.
+func CountMilliseconds(start, end time.Time) int {
+	return int(max(end.Sub(start), 0).Milliseconds())
+}

@@ -103,6 +103,12 @@ func IsConstraintViolation(err error, constraintName string) bool {
 	return isPostgresError && postgresError.ConstraintName == constraintName
 }
 
+// HasErrorCode reports whether err is a PostgreSQL error with code, a constant of package pgerrcode.
+func HasErrorCode(err error, code string) bool {
+	postgresError, isPostgresError := errors.AsType[*pgconn.PgError](err)
+	return isPostgresError && postgresError.Code == code
+}
+
 // ReplaceNoRows returns replacement if err is pgx.ErrNoRows, and otherwise err.
 func ReplaceNoRows(err, replacement error) error {
 	if errors.Is(err, pgx.ErrNoRows) {

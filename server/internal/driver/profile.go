@@ -59,13 +59,10 @@ func (s *Service) replaceOwnVehicle(ctx context.Context, tx *db.Tx, profileID uu
 	if input, err = vehicle.NormalizeInput(input); err != nil {
 		return err
 	}
-	params := db.UpsertOwnVehicleParams{
-		OwnerID: profileID, Plate: input.Plate, Make: input.Make, Model: input.Model, Seats: input.Seats, RideClass: string(input.RideClass),
-	}
-	if input.DocExpiry != nil {
-		params.DocExpiry = &input.DocExpiry.Time
-	}
-	vehicleID, err := tx.UpsertOwnVehicle(ctx, params)
+	vehicleID, err := tx.UpsertOwnVehicle(ctx, db.UpsertOwnVehicleParams{
+		OwnerID: profileID, Plate: input.Plate, Make: input.Make, Model: input.Model, Seats: input.Seats,
+		RideClass: string(input.RideClass), DocExpiry: vehicle.ToColumnDate(input.DocExpiry),
+	})
 	if err != nil {
 		return fmt.Errorf("save own vehicle of driver %s: %w", profileID, err)
 	}

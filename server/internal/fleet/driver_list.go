@@ -4,12 +4,12 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 
 	"vaiven/api"
 	"vaiven/internal/apperror"
+	"vaiven/internal/clock"
 	"vaiven/internal/db"
 	"vaiven/internal/job"
 	"vaiven/internal/pagination"
@@ -81,7 +81,7 @@ func (s *Service) ListPositions(ctx context.Context, ownerID, fleetID uuid.UUID)
 			Lat:      row.Lat,
 			Lng:      row.Lng,
 			Heading:  row.Heading,
-			AgeMs:    s.calculateAgeMs(row.ReportedAt),
+			AgeMs:    clock.CountMilliseconds(row.ReportedAt, s.Clock.Now()),
 		}
 	}
 	return api.FleetPositionList{Items: positions}, nil
@@ -125,11 +125,7 @@ func (s *Service) toAPIDriver(row db.FleetDriver) api.FleetInvite {
 		driver.Rating = new(job.SummarizeRatings(row.RatingSum, row.RatingCount))
 	}
 	if row.LastSeenAt != nil {
-		driver.LastSeenAgeMs = new(s.calculateAgeMs(*row.LastSeenAt))
+		driver.LastSeenAgeMs = new(clock.CountMilliseconds(*row.LastSeenAt, s.Clock.Now()))
 	}
 	return driver
-}
-
-func (s *Service) calculateAgeMs(reportedAt time.Time) int {
-	return int(max(s.Clock.Now().Sub(reportedAt).Milliseconds(), 0))
 }

@@ -65,7 +65,7 @@ func (s *Service) assignVehicle(ctx context.Context, tx *db.Tx, fleet api.Fleet,
 	if err != nil {
 		return err
 	}
-	return s.announceMemberChange(ctx, tx, fleet, invite, "vehicle_assigned")
+	return s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "vehicle_assigned")
 }
 
 func (s *Service) unassignVehicle(ctx context.Context, tx *db.Tx, fleet api.Fleet, inviteID uuid.UUID) error {
@@ -76,7 +76,7 @@ func (s *Service) unassignVehicle(ctx context.Context, tx *db.Tx, fleet api.Flee
 	if err := tx.SetInviteVehicle(ctx, db.SetInviteVehicleParams{ID: invite.ID}); err != nil {
 		return err
 	}
-	return s.announceMemberChange(ctx, tx, fleet, invite, "vehicle_unassigned")
+	return s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "vehicle_unassigned")
 }
 
 func (s *Service) changeStatus(ctx context.Context, tx *db.Tx, fleet api.Fleet, inviteID uuid.UUID, status api.InviteStatus) error {
@@ -95,13 +95,13 @@ func (s *Service) changeStatus(ctx context.Context, tx *db.Tx, fleet api.Fleet, 
 		return err
 	}
 	if status == api.InviteStatusSuspended {
-		return s.announceMemberChange(ctx, tx, fleet, invite, "fleet_suspended")
+		return s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "fleet_suspended")
 	}
-	return s.announceMemberChange(ctx, tx, fleet, invite, "fleet_reinstated")
+	return s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "fleet_reinstated")
 }
 
-// announceMemberChange notifies the driver of invite and stops their offers, if they have joined.
-func (s *Service) announceMemberChange(ctx context.Context, tx *db.Tx, fleet api.Fleet, invite db.FleetInvite, kind string) error {
+// notifyMemberAndStopOffers notifies the driver of invite and stops their offers, if they have joined.
+func (s *Service) notifyMemberAndStopOffers(ctx context.Context, tx *db.Tx, fleet api.Fleet, invite db.FleetInvite, kind string) error {
 	if invite.DriverProfileID == nil {
 		return nil
 	}

@@ -9,7 +9,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"vaiven/internal/calendar"
 	"vaiven/internal/db"
 	"vaiven/internal/i18n"
 )
@@ -61,10 +60,7 @@ func (s *Service) ExportEarnings(ctx context.Context, ownerID, fleetID uuid.UUID
 	if err != nil {
 		return nil, err
 	}
-	var dayStarts []time.Time
-	for _, date := range filter.Range.ListDates() {
-		dayStarts = append(dayStarts, calendar.GetStartTime(date, s.Config.TimeZone))
-	}
+	dayStarts := filter.Range.ListStartTimes()
 	rows, err := s.Store.SumFleetFaresByDayAndDriver(ctx, db.SumFleetFaresByDayAndDriverParams{
 		FleetID: fleetID, DriverID: filter.DriverID, StartTime: filter.Range.Start, EndTime: filter.Range.End, DayStarts: dayStarts,
 	})

@@ -40,20 +40,16 @@ func (s *Service) RenameFleet(ctx context.Context, ownerID, fleetID uuid.UUID, i
 	return toAPIFleet(row), db.ReplaceNoRows(err, apperror.ErrNotFound)
 }
 
-// EraseAccount deletes the invites to the account's phone and releases its fleet's drivers.
-// Deleting the profile then removes its own membership, its fleet and its vehicles.
-func (s *Service) EraseAccount(ctx context.Context, tx *db.Tx, profileID uuid.UUID) error {
-	if err := tx.DeleteInvitesToProfile(ctx, profileID); err != nil {
-		return fmt.Errorf("delete invites to profile %s: %w", profileID, err)
-	}
-	driverIDs, err := tx.DeleteOwnedFleetMembers(ctx, profileID)
+// ReleaseMembers ends every membership of the fleet that ownerID owns, before the owner's deletion.
+func (s *Service) ReleaseMembers(ctx context.Context, tx *db.Tx, ownerID uuid.UUID) error {
+	driverIDs, err := tx.DeleteOwnedFleetMembers(ctx, ownerID)
 	if err != nil {
-		return fmt.Errorf("delete fleet members of owner %s: %w", profileID, err)
+		return fmt.Errorf("delete fleet members of owner %s: %w", ownerID, err)
 	}
 	s.stopOffersAfterCommit(tx, driverIDs...)
 	for _, driverID := range driverIDs {
-		closure := notification.Notification{ProfileID: driverID, Category: api.NotificationCategoryFleet, Kind: "fleet_closed"}
-		if err := s.Notifications.Notify(ctx, tx, closure); err != nil {
+		message := notification.Notification{ProfileID: driverID, Category: api.NotificationCategoryFleet, Kind: "fleet_closed"}
+		if err := s.Notifications.Notify(ctx, tx, message); err != nil {
 			return err
 		}
 	}

@@ -60,6 +60,6 @@ func (s *Service) RemoveDriver(ctx context.Context, ownerID, fleetID, inviteID u
 		if err != nil {
 			return db.ReplaceNoRows(err, apperror.ErrNotFound)
 		}
-		return s.announceMemberChange(ctx, tx, fleet, invite, "fleet_removed")
+		return s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "fleet_removed")
 	})
 }

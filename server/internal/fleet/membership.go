@@ -66,7 +66,7 @@ func (s *Service) LeaveFleet(ctx context.Context, profileID, sessionID uuid.UUID
 // changeMembership calls change in a transaction that excludes the profile's other membership changes.
 func (s *Service) changeMembership(ctx context.Context, profileID uuid.UUID, change func(tx *db.Tx, profile db.Profile) error) error {
 	return s.Store.WithTx(ctx, func(tx *db.Tx) error {
-		profile, err := tx.LockMemberProfile(ctx, profileID)
+		profile, err := tx.LockProfile(ctx, profileID)
 		if err != nil {
 			return db.ReplaceNoRows(err, apperror.ErrUnauthenticated)
 		}

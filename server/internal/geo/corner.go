@@ -19,7 +19,7 @@ func (s *searchIndex) findCorners(query string, origin Point) []match {
 		crossStreets := s.findStreets(query[connector[1]:], origin)
 		for _, street := range s.findStreets(query[:connector[0]], origin) {
 			for _, crossStreet := range crossStreets {
-				if point, doMeet := locateCorner(street, crossStreet); doMeet && street != crossStreet {
+				if point, isFound := locateCorner(street, crossStreet); isFound && street != crossStreet {
 					corner := &place{kind: kindStreet, name: street.name + " & " + crossStreet.name, point: point}
 					corners = append(corners, match{place: corner})
 				}
@@ -44,7 +44,7 @@ func (s *searchIndex) findStreets(query string, origin Point) []*place {
 }
 
 // locateCorner returns the position of the house of street that is closest to crossStreet's houses.
-func locateCorner(street, crossStreet *place) (corner Point, doMeet bool) {
+func locateCorner(street, crossStreet *place) (corner Point, isFound bool) {
 	entries := make([]labeledPoint, len(street.houses))
 	for index, building := range street.houses {
 		entries[index].point = building.point
@@ -54,8 +54,8 @@ func locateCorner(street, crossStreet *place) (corner Point, doMeet bool) {
 	gapM := float64(maxCornerGapM)
 	for _, building := range crossStreet.houses {
 		if nearest, isNearer := houses.findNearest(building.point, gapM); isNearer {
-			corner, gapM, doMeet = nearest.point, CalculateDistanceM(nearest.point, building.point), true
+			corner, gapM, isFound = nearest.point, CalculateDistanceM(nearest.point, building.point), true
 		}
 	}
-	return corner, doMeet
+	return corner, isFound
 }

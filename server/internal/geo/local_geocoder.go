@@ -24,29 +24,28 @@ func buildDataset(version int64, addresses []db.Address) *dataset {
 // LocalGeocoder is the Geocoder on the imported addresses. Lookups never query the database.
 type LocalGeocoder struct {
 	Router
-	store   *db.Store
 	dataset atomic.Pointer[dataset]
 }
 
 // NewLocalGeocoder returns a geocoder that has no addresses until ReloadAddresses is called.
-func NewLocalGeocoder(store *db.Store, router Router) *LocalGeocoder {
-	geocoder := &LocalGeocoder{Router: router, store: store}
+func NewLocalGeocoder(router Router) *LocalGeocoder {
+	geocoder := &LocalGeocoder{Router: router}
 	geocoder.dataset.Store(buildDataset(0, nil))
 	return geocoder
 }
 
 // ReloadAddresses rebuilds the indexes if an import has committed since the last call.
 // Lookups use the previous indexes until then.
-func (g *LocalGeocoder) ReloadAddresses(ctx context.Context) error {
+func (g *LocalGeocoder) ReloadAddresses(ctx context.Context, store *db.Store) error {
 	// The version is read first: an import between the two queries then causes one more reload.
-	version, err := g.store.GetAddressVersion(ctx)
+	version, err := store.GetAddressVersion(ctx)
 	if err != nil {
 		return fmt.Errorf("get address version: %w", err)
 	}
 	if version == g.dataset.Load().version {
 		return nil
 	}
-	addresses, err := g.store.ListAddresses(ctx)
+	addresses, err := store.ListAddresses(ctx)
 	if err != nil {
 		return fmt.Errorf("list addresses of version %d: %w", version, err)
 	}

@@ -18,7 +18,7 @@ const (
 )
 
 const (
-	// minQueryCoverage is the share of a query, weighted by rarity, that a result must explain.
+	// minQueryCoverage is the share of a query, weighted by IDF, that a result must cover.
 	minQueryCoverage = 0.42
 	// contextFactor discounts a term that matches the street or neighbourhood instead of the name.
 	contextFactor = 0.8
@@ -38,14 +38,14 @@ type match struct {
 	place *place
 	// house is set when the query has a house number and place is a street.
 	house *house
-	// queryCoverage is the share of the query that the match explains, from 0 to 1.
+	// queryCoverage is the share of the query that the match covers, from 0 to 1.
 	queryCoverage float64
 	// relevance measures the text match. score adds prominence and distance to it.
 	relevance float64
 	score     float64
 }
 
-func (m match) explainsQuery() bool {
+func (m match) coversQuery() bool {
 	return m.queryCoverage >= abbreviationSimilarity
 }
 
@@ -56,7 +56,7 @@ func (m match) getPoint() Point {
 	return m.place.point
 }
 
-// matchName scores name against terms. It returns false if name explains too little of them.
+// matchName scores name against terms. It returns false if name covers too little of them.
 func (s *searchIndex) matchName(name indexedName, terms []term, origin Point) (match, bool) {
 	var buffer [maxTermCount]float64
 	similarities := buffer[:len(terms)]
@@ -85,10 +85,10 @@ func (s *searchIndex) matchName(name indexedName, terms []term, origin Point) (m
 }
 
 // alignTerms pairs the words of name with terms, most similar pairs first, and stores each term's
-// similarity. It returns the share of name, weighted by rarity, that was typed.
+// similarity. It returns the share of name, weighted by IDF, that was typed.
 func (s *searchIndex) alignTerms(name indexedName, terms []term, similarities []float64) float64 {
 	unpairedWordIDs := append(make([]int, 0, maxTermCount), name.wordIDs...)
-	totalRarity := s.sumRarities(unpairedWordIDs)
+	totalIDF := s.sumIDFs(unpairedWordIDs)
 	for {
 		var bestSimilarity float32
 		var bestTermIndex, bestWordIndex int
@@ -100,16 +100,16 @@ func (s *searchIndex) alignTerms(name indexedName, terms []term, similarities []
 			}
 		}
 		if bestSimilarity == 0 {
-			return 1 - s.sumRarities(unpairedWordIDs)/totalRarity
+			return 1 - s.sumIDFs(unpairedWordIDs)/totalIDF
 		}
 		similarities[bestTermIndex] = float64(bestSimilarity)
 		unpairedWordIDs = slices.Delete(unpairedWordIDs, bestWordIndex, bestWordIndex+1)
 	}
 }
 
-func (s *searchIndex) sumRarities(wordIDs []int) (sum float64) {
+func (s *searchIndex) sumIDFs(wordIDs []int) (sum float64) {
 	for _, wordID := range wordIDs {
-		sum += s.words[wordID].rarity
+		sum += s.words[wordID].idf
 	}
 	return sum
 }
@@ -124,15 +124,15 @@ func findHouseNumberIndex(terms []term, similarities []float64) int {
 	return -1
 }
 
-// calculateQueryCoverage returns the share of terms, weighted by rarity, that candidate explains.
+// calculateQueryCoverage returns the share of terms, weighted by IDF, that candidate covers.
 // The house number at houseIndex and its suffix do not count.
 func calculateQueryCoverage(candidate *place, terms []term, similarities []float64, houseIndex int) float64 {
 	hasHouse := houseIndex >= 0
 	isStreetFirst := houseIndex > 0 && slices.Max(similarities[:houseIndex]) > 0
 
-	var explainedWeight, totalWeight float64
+	var matchedWeight, totalWeight float64
 	for index, similarity := range similarities {
-		weight := terms[index].rarity
+		weight := terms[index].idf
 		if similarity == 0 {
 			if index == houseIndex || (hasHouse && index == houseIndex+1 && len(terms[index].text) <= maxSuffixLength) {
 				continue
@@ -144,10 +144,10 @@ func calculateQueryCoverage(candidate *place, terms []term, similarities []float
 				similarity = max(similarity, contextFactor*float64(terms[index].similarities[wordID]))
 			}
 		}
-		explainedWeight += weight * similarity
+		matchedWeight += weight * similarity
 		totalWeight += weight
 	}
-	return explainedWeight / totalWeight
+	return matchedWeight / totalWeight
 }
 
 // resolveHouse selects the house for terms, which start with its number.

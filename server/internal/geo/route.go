@@ -4,6 +4,8 @@ import (
 	"cmp"
 	"context"
 	"math"
+
+	"vaiven/api"
 )
 
 const (
@@ -34,6 +36,15 @@ type Route struct {
 	Points []Point
 }
 
+// ToAPI converts r to its API model.
+func (r Route) ToAPI() api.Route {
+	points := make([]api.Point, len(r.Points))
+	for index, point := range r.Points {
+		points[index] = api.Point(point)
+	}
+	return api.Route{DistanceM: r.DistanceM, DurationS: r.DurationS, Points: points}
+}
+
 // StraightLineRouter is the default Router: the great-circle distance at 25 km/h.
 type StraightLineRouter struct{}
 
@@ -43,13 +54,15 @@ func (StraightLineRouter) CalculateRoute(_ context.Context, from, to Point) (Rou
 	if err := validateEndpoints(from, to); err != nil {
 		return Route{}, err
 	}
+	route := MeasureStraightLine(from, to)
+	route.Points = buildArc(from, to)
+	return route, nil
+}
+
+// MeasureStraightLine returns the great-circle distance and its duration, without Points.
+func MeasureStraightLine(from, to Point) Route {
 	distanceM := math.Round(CalculateDistanceM(from, to))
-	return Route{
-		DistanceM: int(distanceM),
-		DurationS: EstimateDurationS(distanceM),
-		Metric:    MetricStraightLine,
-		Points:    buildArc(from, to),
-	}, nil
+	return Route{DistanceM: int(distanceM), DurationS: EstimateDurationS(distanceM), Metric: MetricStraightLine}
 }
 
 // EstimateDurationS returns the time to cover a straight-line distance at 25 km/h.

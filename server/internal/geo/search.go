@@ -26,7 +26,7 @@ type term struct {
 	isNumber bool
 	// similarities is indexed by word id.
 	similarities []float32
-	rarity       float64
+	idf          float64
 }
 
 func (s *searchIndex) searchAddresses(query string, origin Point) []Address {
@@ -34,7 +34,7 @@ func (s *searchIndex) searchAddresses(query string, origin Point) []Address {
 	if len(matches) == 0 {
 		matches = s.findMatches(s.correctSpacing(query), origin)
 	}
-	if !slices.ContainsFunc(matches, match.explainsQuery) {
+	if !slices.ContainsFunc(matches, match.coversQuery) {
 		matches = append(s.findCorners(query, origin), matches...)
 	}
 
@@ -101,7 +101,7 @@ func (s *searchIndex) parseQuery(query string) (terms []term, isCandidate []bool
 		}
 		number, err := strconv.Atoi(text)
 		terms = append(terms, term{
-			text: text, number: number, isNumber: err == nil, similarities: similarities, rarity: s.calculateRarity(nameCount),
+			text: text, number: number, isNumber: err == nil, similarities: similarities, idf: s.calculateIDF(nameCount),
 		})
 	}
 	return terms, isCandidate

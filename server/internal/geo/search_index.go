@@ -33,7 +33,8 @@ type indexedWord struct {
 	letters []rune
 	// nameIDs are the names that contain the word.
 	nameIDs []int
-	rarity  float64
+	// idf is the inverse document frequency, which is higher for a rarer word.
+	idf float64
 }
 
 // searchIndex is an inverted index of names. House numbers are resolved after their street has
@@ -76,7 +77,7 @@ func buildSearchIndex(addresses []db.Address) *searchIndex {
 	for wordID, word := range index.words {
 		letters = append(letters, word.letters...)
 		index.words[wordID].letters = letters[len(letters)-len(word.letters):]
-		index.words[wordID].rarity = index.calculateRarity(len(word.nameIDs))
+		index.words[wordID].idf = index.calculateIDF(len(word.nameIDs))
 	}
 	return index
 }
@@ -105,8 +106,8 @@ func (s *searchIndex) addWords(text string) []int {
 	return wordIDs
 }
 
-// calculateRarity returns the inverse document frequency of a word that occurs in nameCount names.
-func (s *searchIndex) calculateRarity(nameCount int) float64 {
+// calculateIDF returns the inverse document frequency of a word that occurs in nameCount names.
+func (s *searchIndex) calculateIDF(nameCount int) float64 {
 	return math.Log1p(float64(len(s.names)) / float64(max(nameCount, 1)))
 }
 

@@ -45,16 +45,3 @@ func (s *Service) GetPinAddress(ctx context.Context, pin Point) (api.PinAddress,
 	}
 	return api.PinAddress{Text: address.Text, Lat: pin.Lat, Lng: pin.Lng, Matched: isMatched}, nil
 }
-
-// GetRoute returns the route between two positions.
-func (s *Service) GetRoute(ctx context.Context, from, to Point) (api.Route, error) {
-	route, err := s.Geocoder.CalculateRoute(ctx, from, to)
-	if err != nil {
-		return api.Route{}, err
-	}
-	points := make([]api.Point, len(route.Points))
-	for index, point := range route.Points {
-		points[index] = api.Point(point)
-	}
-	return api.Route{DistanceM: route.DistanceM, DurationS: route.DurationS, Points: points}, nil
-}

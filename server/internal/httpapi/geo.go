@@ -22,6 +22,6 @@ func (h *Handler) GetPinAddress(ctx context.Context, request api.GetPinAddressRe
 func (h *Handler) GetRoute(ctx context.Context, request api.GetRouteRequestObject) (api.GetRouteResponseObject, error) {
 	from := geo.Point{Lat: request.Params.FromLat, Lng: request.Params.FromLng}
 	to := geo.Point{Lat: request.Params.ToLat, Lng: request.Params.ToLng}
-	route, err := h.Geo.GetRoute(ctx, from, to)
-	return api.GetRoute200JSONResponse(route), err
+	route, err := h.Geocoder.CalculateRoute(ctx, from, to)
+	return api.GetRoute200JSONResponse(route.ToAPI()), err
 }

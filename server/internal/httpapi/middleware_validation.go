@@ -14,6 +14,7 @@ import (
 	"github.com/go-chi/chi/v5"
 
 	"vaiven/internal/i18n"
+	"vaiven/internal/text"
 )
 
 const (
@@ -50,7 +51,7 @@ func (h *Handler) validateRequest(operation operation) middlewareFunc {
 				h.writeRequestError(w, r, err)
 				return
 			}
-			if !isValidURLText(r.URL) || !isValidJSONText(body) {
+			if !isValidURLText(r.URL) || !text.IsStorableJSON(body) {
 				h.writeError(w, r, errInvalidCharacters)
 				return
 			}
@@ -101,13 +102,6 @@ func getPathParams(r *http.Request) map[string]string {
 // isValidURLText reports whether the decoded path and query are UTF-8 without NUL, as PostgreSQL requires.
 func isValidURLText(requestURL *url.URL) bool {
 	query, err := url.QueryUnescape(requestURL.RawQuery)
-	text := requestURL.Path + "?" + query
-	return err == nil && utf8.ValidString(text) && !strings.ContainsRune(text, 0)
-}
-
-// isValidJSONText reports whether body is UTF-8 without an escaped NUL.
-func isValidJSONText(body []byte) bool {
-	// In `\\u0000` the backslash is itself escaped, and the rest is ordinary text.
-	withoutEscapedBackslashes := bytes.ReplaceAll(body, []byte(`\\`), nil)
-	return utf8.Valid(body) && !bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`))
+	decoded := requestURL.Path + "?" + query
+	return err == nil && utf8.ValidString(decoded) && !strings.ContainsRune(decoded, 0)
 }

@@ -32,7 +32,7 @@ func TestTranslate_KeepsPlaceholderInsideValueAsText(t *testing.T) {
 	assert.Equal(t, "“{limit}” can have at most 5 characters.", text)
 }
 
-func TestMatchLanguage(t *testing.T) {
+func TestMatchLanguage_SelectsBestSupportedLanguage(t *testing.T) {
 	t.Parallel()
 	for header, expectedLanguage := range map[string]Language{
 		"":                   English,

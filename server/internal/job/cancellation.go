@@ -7,8 +7,10 @@ import (
 	"github.com/google/uuid"
 
 	"vaiven/api"
+	"vaiven/internal/clock"
 	"vaiven/internal/db"
 	"vaiven/internal/pricing"
+	"vaiven/internal/text"
 )
 
 // noShowDelay is the time after arrival from which a driver may report a no-show.
@@ -27,7 +29,7 @@ func calculateNoShowWaitMs(job db.Job, now time.Time) *int {
 	if job.Status != api.JobStatusArrived {
 		return nil
 	}
-	return new(countMilliseconds(now, job.UpdatedAt.Add(noShowDelay)))
+	return new(clock.CountMilliseconds(now, job.UpdatedAt.Add(noShowDelay)))
 }
 
 // CancelJob cancels a job as its customer or its restaurant. It returns ErrFeeChanged if the fee
@@ -39,7 +41,7 @@ func (s *Service) CancelJob(ctx context.Context, profileID, jobID uuid.UUID, req
 		if request.ExpectedFee != nil && fee > *request.ExpectedFee {
 			return ErrFeeChanged.WithDetails(api.ErrorDetails{Fee: &fee})
 		}
-		job.CancellationFee, job.transitionReason = fee, trimOptionalText(request.Reason)
+		job.CancellationFee, job.transitionReason = fee, text.TrimOptional(request.Reason)
 		return s.applyTransition(ctx, tx, job, actor, api.JobActionCancel)
 	})
 }
@@ -48,7 +50,7 @@ func (s *Service) CancelJob(ctx context.Context, profileID, jobID uuid.UUID, req
 // After pickup, or for a no-show, it cancels the job.
 func (s *Service) WithdrawFromJob(ctx context.Context, driverID, jobID uuid.UUID, request api.WithdrawalRequest) (api.Job, error) {
 	return s.updateJob(ctx, driverID, jobID, driverRoles, func(tx *db.Tx, job *record, actor Viewer) error {
-		job.transitionReason = trimOptionalText(request.Reason)
+		job.transitionReason = text.TrimOptional(request.Reason)
 		if request.NoShow == nil || !*request.NoShow {
 			return s.applyTransition(ctx, tx, job, actor, api.JobActionWithdraw)
 		}
@@ -65,6 +67,6 @@ func (s *Service) CancelAsHost(ctx context.Context, tx *db.Tx, jobID uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	job.transitionReason = trimOptionalText(&reason)
+	job.transitionReason = text.TrimOptional(&reason)
 	return s.applyTransition(ctx, tx, job, Viewer{Role: roleHost}, api.JobActionCancel)
 }

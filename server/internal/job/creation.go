@@ -13,6 +13,8 @@ import (
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/db"
+	"vaiven/internal/passcode"
+	"vaiven/internal/text"
 )
 
 const maxActiveJobCount = 5
@@ -93,14 +95,14 @@ func (s *Service) buildInsertParams(request api.JobRequest, priced pricedJob) (d
 	if request.Type == api.JobTypeRide {
 		return params, nil
 	}
-	dropCode, err := generateDropCode()
+	dropCode, err := passcode.Generate(dropCodeDigitCount)
 	params.DropCode = &dropCode
 	return params, err
 }
 
 // checkCustomerLimits locks the customer's profile and checks that another job of jobType is allowed.
 func checkCustomerLimits(ctx context.Context, tx *db.Tx, customerID uuid.UUID, jobType api.JobType) error {
-	suspendedAt, err := tx.LockJobCustomer(ctx, customerID)
+	customer, err := tx.LockProfile(ctx, customerID)
 	if err != nil {
 		return fmt.Errorf("lock customer %s: %w", customerID, db.ReplaceNoRows(err, apperror.ErrUnauthenticated))
 	}
@@ -108,7 +110,7 @@ func checkCustomerLimits(ctx context.Context, tx *db.Tx, customerID uuid.UUID, j
 	switch {
 	case err != nil:
 		return fmt.Errorf("list active jobs of customer %s: %w", customerID, err)
-	case suspendedAt != nil:
+	case customer.SuspendedAt != nil:
 		return apperror.ErrAccountSuspended
 	case jobType == api.JobTypeRide && slices.Contains(activeTypes, api.JobTypeRide):
 		return ErrActiveRideExists
@@ -134,10 +136,10 @@ func (s *Service) insertJob(ctx context.Context, tx *db.Tx, params db.InsertJobP
 			Size:           string(request.Parcel.Size),
 			RecipientName:  request.Parcel.RecipientName,
 			RecipientPhone: request.Parcel.RecipientPhone,
-			Note:           trimOptionalText(request.Parcel.Note),
+			Note:           text.TrimOptional(request.Parcel.Note),
 		})
 	case api.JobTypeFood:
-		return job, s.placeOrder(ctx, tx, job, *food, trimOptionalText(request.Food.Note))
+		return job, s.placeOrder(ctx, tx, job, *food, text.TrimOptional(request.Food.Note))
 	default:
 		return job, nil
 	}

@@ -2,10 +2,7 @@ package job
 
 import (
 	"context"
-	"crypto/rand"
 	"fmt"
-	"math/big"
-	"strings"
 
 	"github.com/google/uuid"
 
@@ -13,17 +10,14 @@ import (
 	"vaiven/internal/apperror"
 	"vaiven/internal/db"
 	"vaiven/internal/i18n"
+	"vaiven/internal/passcode"
+	"vaiven/internal/text"
 )
 
-const maxDropCodeAttemptCount = 3
-
-func generateDropCode() (string, error) {
-	number, err := rand.Int(rand.Reader, big.NewInt(10_000))
-	if err != nil {
-		return "", fmt.Errorf("generate drop-off code: %w", err)
-	}
-	return fmt.Sprintf("%04d", number), nil
-}
+const (
+	dropCodeDigitCount      = 4
+	maxDropCodeAttemptCount = 3
+)
 
 // checkDropCode compares input with the code of the locked job. It records a wrong code and returns
 // wrongCodeErr, which the caller must return only after the commit.
@@ -38,10 +32,10 @@ func (s *Service) checkDropCode(
 	if failedAttemptCount >= maxDropCodeAttemptCount {
 		return nil, ErrDropCodeBlocked.WithParams(supportParams).WithDetails(api.ErrorDetails{RemainingAttemptCount: new(0)})
 	}
-	if trimOptionalText(input) == nil {
+	if text.TrimOptional(input) == nil {
 		return nil, apperror.NewFieldError("dropCode")
 	}
-	enteredCode := strings.Join(strings.Fields(*input), "")
+	enteredCode := passcode.Normalize(*input)
 	if enteredCode == *job.DropCode {
 		return nil, nil
 	}

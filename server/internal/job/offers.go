@@ -11,6 +11,7 @@ import (
 
 	"vaiven/api"
 	"vaiven/internal/apperror"
+	"vaiven/internal/clock"
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 )
@@ -21,8 +22,6 @@ const (
 	offerDeclined = "declined"
 	offerExpired  = "expired"
 )
-
-const offerRetention = 30 * 24 * time.Hour
 
 // ListOffers returns the driver's pending offer, if there is one.
 func (s *Service) ListOffers(ctx context.Context, driverID uuid.UUID) (api.OfferList, error) {
@@ -46,7 +45,7 @@ func buildOffer(row db.ListPendingOffersRow, routeToPickup geo.Route, now time.T
 	return api.Offer{
 		ID:              row.ID,
 		JobID:           job.ID,
-		ExpiresInMs:     countMilliseconds(now, row.ExpiresAt),
+		ExpiresInMs:     clock.CountMilliseconds(now, row.ExpiresAt),
 		TimeoutMs:       int(offerTimeout.Milliseconds()),
 		Type:            job.Type,
 		RideClass:       job.RideClass,
@@ -79,7 +78,7 @@ func (s *Service) AcceptOffer(ctx context.Context, driverID, offerID uuid.UUID) 
 		if _, err := tx.ShareLockProfile(ctx, driverID); err != nil {
 			return Viewer{}, fmt.Errorf("lock profile %s: %w", driverID, db.ReplaceNoRows(err, apperror.ErrUnauthenticated))
 		}
-		job, err := s.answerOffer(ctx, tx, offer, offerAccepted)
+		job, err := s.resolveOffer(ctx, tx, offer, offerAccepted)
 		if err != nil {
 			return Viewer{}, err
 		}
@@ -100,7 +99,7 @@ func (s *Service) DeclineOffer(ctx context.Context, driverID, offerID uuid.UUID)
 		return err
 	}
 	return s.Store.WithTx(ctx, func(tx *db.Tx) error {
-		job, err := s.answerOffer(ctx, tx, offer, offerDeclined)
+		job, err := s.resolveOffer(ctx, tx, offer, offerDeclined)
 		if err != nil {
 			return err
 		}
@@ -121,18 +120,13 @@ func (s *Service) DeclinePendingOffer(ctx context.Context, driverID uuid.UUID) e
 	return nil
 }
 
-// DeleteOldOffers deletes the offers that expired more than 30 days ago.
-func (s *Service) DeleteOldOffers(ctx context.Context) error {
-	return s.Store.DeleteOldOffers(ctx, s.Clock.Now().Add(-offerRetention))
-}
-
 func (s *Service) getOffer(ctx context.Context, driverID, offerID uuid.UUID) (db.Offer, error) {
 	offer, err := s.Store.GetDriverOffer(ctx, db.GetDriverOfferParams{ID: offerID, DriverID: driverID})
 	return offer, db.ReplaceNoRows(err, apperror.ErrNotFound)
 }
 
-// answerOffer locks the offer's job and ends the offer with result, or returns ErrOfferExpired.
-func (s *Service) answerOffer(ctx context.Context, tx *db.Tx, offer db.Offer, result string) (*record, error) {
+// resolveOffer locks the offer's job and ends the offer with result, or returns ErrOfferExpired.
+func (s *Service) resolveOffer(ctx context.Context, tx *db.Tx, offer db.Offer, result string) (*record, error) {
 	job, err := lockJob(ctx, tx, offer.JobID)
 	if err != nil {
 		return nil, err

@@ -10,9 +10,10 @@ import (
 	"vaiven/internal/apperror"
 	"vaiven/internal/calendar"
 	"vaiven/internal/db"
+	"vaiven/internal/text"
 )
 
-// placeOrder inserts the order of a new food job and announces it to the restaurant.
+// placeOrder inserts the order of a new food job and publishes it to the restaurant.
 func (s *Service) placeOrder(ctx context.Context, tx *db.Tx, job *record, food api.FoodQuote, note *string) error {
 	ownerID, err := tx.LockOpenRestaurantOwner(ctx, *job.RestaurantID)
 	if err != nil {
@@ -55,7 +56,7 @@ func (s *Service) AcceptOrder(ctx context.Context, ownerID, jobID uuid.UUID) (ap
 // RejectOrder cancels a placed order.
 func (s *Service) RejectOrder(ctx context.Context, ownerID, jobID uuid.UUID, request api.RejectionRequest) (api.Job, error) {
 	return s.updateJob(ctx, ownerID, jobID, roles{api.RoleRestaurant}, func(tx *db.Tx, job *record, actor Viewer) error {
-		job.transitionReason = trimOptionalText(request.Reason)
+		job.transitionReason = text.TrimOptional(request.Reason)
 		if err := s.applyTransition(ctx, tx, job, actor, api.JobActionRejectOrder); err != nil {
 			return err
 		}

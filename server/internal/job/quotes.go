@@ -50,14 +50,10 @@ func (s *Service) GetQuote(ctx context.Context, customerID uuid.UUID, request ap
 			return api.Quote{}, err
 		}
 	}
-	points := make([]api.Point, len(priced.route.Points))
-	for index, point := range priced.route.Points {
-		points[index] = api.Point(point)
-	}
 	return api.Quote{
 		DistanceM: priced.route.DistanceM,
 		DurationS: priced.route.DurationS,
-		Points:    points,
+		Points:    priced.route.ToAPI().Points,
 		Options:   priced.options,
 		Food:      priced.food,
 	}, nil

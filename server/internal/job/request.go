@@ -6,11 +6,12 @@ import (
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/contact"
+	"vaiven/internal/text"
 )
 
 // normalizeRequest trims the texts of request and checks the fields that do not affect the price.
 func normalizeRequest(request *api.JobRequest, phoneRegion string) error {
-	request.PickupText = trimOptionalText(request.PickupText)
+	request.PickupText = text.TrimOptional(request.PickupText)
 	request.DropText = strings.TrimSpace(request.DropText)
 	switch {
 	case request.Type != api.JobTypeFood && request.PickupText == nil:
@@ -27,9 +28,8 @@ func normalizeRequest(request *api.JobRequest, phoneRegion string) error {
 }
 
 func normalizeRecipient(parcel *api.ParcelInput, phoneRegion string) error {
-	parcel.RecipientName = strings.TrimSpace(parcel.RecipientName)
-	if parcel.RecipientName == "" {
-		return apperror.NewFieldError("parcel.recipientName")
+	if err := text.TrimRequired("parcel.recipientName", &parcel.RecipientName); err != nil {
+		return err
 	}
 	phone, err := contact.NormalizePhone(parcel.RecipientPhone, phoneRegion)
 	if err != nil {

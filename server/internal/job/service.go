@@ -6,7 +6,6 @@ package job
 
 import (
 	"log/slog"
-	"strings"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/riverqueue/river"
@@ -33,12 +32,4 @@ type Service struct {
 	Notifications *notification.Service
 	Media         *media.Service
 	Metrics       *metrics.Metrics
-}
-
-// trimOptionalText returns text without surrounding spaces, or nil if nothing remains.
-func trimOptionalText(text *string) *string {
-	if text == nil || strings.TrimSpace(*text) == "" {
-		return nil
-	}
-	return new(strings.TrimSpace(*text))
 }

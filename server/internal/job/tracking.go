@@ -2,11 +2,11 @@ package job
 
 import (
 	"context"
-	"math"
 	"sync"
 	"time"
 
 	"vaiven/api"
+	"vaiven/internal/clock"
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 	"vaiven/internal/realtime"
@@ -25,7 +25,7 @@ func (s *Service) PublishPositions(ctx context.Context, rows []db.UpdateDriverPo
 		views[index] = buildBaseView(row.Job)
 		views[index].DriverPosition = &api.DriverPosition{
 			JobID: row.Job.ID, Lat: row.Lat, Lng: row.Lng, Heading: row.Heading,
-			AgeMs: countMilliseconds(row.ReportedAt, s.Clock.Now()),
+			AgeMs: clock.CountMilliseconds(row.ReportedAt, s.Clock.Now()),
 		}
 	}
 	s.addETAs(ctx, views...)
@@ -64,11 +64,5 @@ func (s *Service) estimateRoute(ctx context.Context, from, to geo.Point) geo.Rou
 	if route, err := s.Router.CalculateRoute(ctx, from, to); err == nil {
 		return route
 	}
-	distanceM := geo.CalculateDistanceM(from, to)
-	return geo.Route{DistanceM: int(math.Round(distanceM)), DurationS: geo.EstimateDurationS(distanceM)}
-}
-
-// countMilliseconds returns the time from start to end, or 0 if end is earlier.
-func countMilliseconds(start, end time.Time) int {
-	return int(max(end.Sub(start), 0).Milliseconds())
+	return geo.MeasureStraightLine(from, to)
 }

@@ -47,12 +47,13 @@ func (s *Service) ListTrips(ctx context.Context, viewer Viewer, filter TripFilte
 // GetEarnings totals the final fares that filter selects, for every day of its range.
 func (s *Service) GetEarnings(ctx context.Context, filter TripFilter) (api.Earnings, error) {
 	earnings := api.Earnings{From: types.Date{Time: filter.Range.From}, To: types.Date{Time: filter.Range.To}}
-	params := db.SumFaresByDayParams{FleetID: filter.FleetID, DriverID: filter.DriverID, StartTime: filter.Range.Start, EndTime: filter.Range.End}
 	for _, date := range filter.Range.ListDates() {
 		earnings.ByDay = append(earnings.ByDay, api.DayEarnings{Date: types.Date{Time: date}})
-		params.DayStartTimes = append(params.DayStartTimes, calendar.GetStartTime(date, s.Config.TimeZone))
 	}
-	rows, err := s.Store.SumFaresByDay(ctx, params)
+	rows, err := s.Store.SumFaresByDay(ctx, db.SumFaresByDayParams{
+		FleetID: filter.FleetID, DriverID: filter.DriverID,
+		StartTime: filter.Range.Start, EndTime: filter.Range.End, DayStartTimes: filter.Range.ListStartTimes(),
+	})
 	if err != nil {
 		return api.Earnings{}, fmt.Errorf("sum fares by day: %w", err)
 	}

@@ -2,10 +2,10 @@ package job
 
 import (
 	"cmp"
-	"math"
 	"time"
 
 	"vaiven/api"
+	"vaiven/internal/clock"
 	"vaiven/internal/db"
 )
 
@@ -29,14 +29,6 @@ func resolveAccess(row db.ListJobDetailsRow, viewer Viewer) (viewerAccess, bool)
 		return viewerAccess{role: viewer.Role}, true
 	}
 	return viewerAccess{role: api.RoleFleet}, row.FleetOwnerID != nil && *row.FleetOwnerID == viewer.ProfileID
-}
-
-// SummarizeRatings returns the count and the average, to two decimals, of ratings whose stars total starSum.
-func SummarizeRatings(starSum, count int) api.RatingSummary {
-	if count == 0 {
-		return api.RatingSummary{}
-	}
-	return api.RatingSummary{Count: count, Average: new(math.Round(100*float64(starSum)/float64(count)) / 100)}
 }
 
 // buildBaseView returns the columns of job that every viewer sees.
@@ -118,7 +110,7 @@ func buildFoodOrder(row db.ListJobDetailsRow, lines []api.OrderLine, deliveryFee
 		Total:              row.Subtotal + deliveryFee,
 	}
 	if row.Job.Status == api.JobStatusPlaced {
-		order.AcceptWithinMs = new(countMilliseconds(now, *row.Job.DeadlineAt))
+		order.AcceptWithinMs = new(clock.CountMilliseconds(now, *row.Job.DeadlineAt))
 	}
 	return order
 }
@@ -156,7 +148,7 @@ func addActiveJobFields(view *api.Job, row db.ListJobDetailsRow, related related
 	}
 	if row.ReportedAt != nil {
 		view.DriverPosition = &api.DriverPosition{
-			JobID: job.ID, Lat: *row.Lat, Lng: *row.Lng, Heading: row.Heading, AgeMs: countMilliseconds(*row.ReportedAt, now),
+			JobID: job.ID, Lat: *row.Lat, Lng: *row.Lng, Heading: row.Heading, AgeMs: clock.CountMilliseconds(*row.ReportedAt, now),
 		}
 	}
 	if job.DropCode != nil {

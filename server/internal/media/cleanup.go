@@ -8,8 +8,6 @@ import (
 	"os"
 	"time"
 
-	"github.com/google/uuid"
-
 	"vaiven/internal/db"
 )
 
@@ -32,15 +30,4 @@ func (s *Service) RemoveUnreferencedUploads(ctx context.Context) error {
 		}
 		return nil
 	})
-}
-
-// EraseAccount removes the account's uploads and the pickup photos of its jobs, once tx has
-// committed the removal of their references. If that fails, the scheduled cleanup removes them.
-func (s *Service) EraseAccount(_ context.Context, tx *db.Tx, profileID uuid.UUID) error {
-	tx.AfterCommit(func(ctx context.Context) {
-		if err := s.RemoveUnreferencedUploads(ctx); err != nil {
-			s.logger.ErrorContext(ctx, "remove uploads of deleted account", "profile_id", profileID, "error", err)
-		}
-	})
-	return nil
 }

@@ -4,7 +4,6 @@ package media
 import (
 	"context"
 	"fmt"
-	"log/slog"
 	"os"
 	"path"
 	"path/filepath"
@@ -26,18 +25,21 @@ const (
 type Service struct {
 	store       *db.Store
 	clock       clock.Clock
-	logger      *slog.Logger
 	directory   string
 	conversions *semaphore.Weighted
 }
 
-// NewService creates directory if it is missing. Replicas must share it.
-func NewService(store *db.Store, clock clock.Clock, logger *slog.Logger, directory string) (*Service, error) {
-	if err := os.MkdirAll(directory, 0o750); err != nil {
-		return nil, fmt.Errorf("create UPLOAD_DIRECTORY: %w", err)
+// NewService returns a Service that keeps its files in directory. Replicas must share it.
+func NewService(store *db.Store, clock clock.Clock, directory string) *Service {
+	return &Service{store: store, clock: clock, directory: directory, conversions: semaphore.NewWeighted(maxConversionCount)}
+}
+
+// CreateDirectory creates the upload directory if it is missing.
+func (s *Service) CreateDirectory() error {
+	if err := os.MkdirAll(s.directory, 0o750); err != nil {
+		return fmt.Errorf("create UPLOAD_DIRECTORY: %w", err)
 	}
-	conversions := semaphore.NewWeighted(maxConversionCount)
-	return &Service{store: store, clock: clock, logger: logger, directory: directory, conversions: conversions}, nil
+	return nil
 }
 
 // ClaimUpload lets a record of tx reference url. It returns ErrUnknownUpload unless ownerID uploaded it.

@@ -2,7 +2,6 @@
 package pagination
 
 import (
-	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -11,6 +10,7 @@ import (
 	"github.com/google/uuid"
 
 	"vaiven/internal/apperror"
+	"vaiven/internal/text"
 )
 
 const defaultPageSize = 30
@@ -40,8 +40,8 @@ func Parse[Key any](cursor *string, limit *int, firstKey Key) (Page[Key], error)
 		return page, nil
 	}
 	keyJSON, err := base64.RawURLEncoding.DecodeString(*cursor)
-	// PostgreSQL rejects NUL in text, and request validation cannot see inside the cursor.
-	if err != nil || bytes.Contains(keyJSON, []byte(`\u0000`)) || json.Unmarshal(keyJSON, &page.After) != nil {
+	// Request validation cannot see inside the cursor.
+	if err != nil || !text.IsStorableJSON(keyJSON) || json.Unmarshal(keyJSON, &page.After) != nil {
 		return page, apperror.NewFieldError("cursor")
 	}
 	return page, nil

@@ -30,7 +30,7 @@ func (s *Service) ListSavedAddresses(ctx context.Context, profileID uuid.UUID) (
 	}
 	items := make([]api.SavedAddress, len(rows))
 	for index, row := range rows {
-		items[index] = convertSavedAddress(row)
+		items[index] = toAPISavedAddress(row)
 	}
 	return api.SavedAddressList{Items: items}, nil
 }
@@ -57,7 +57,7 @@ func (s *Service) CreateSavedAddress(ctx context.Context, profileID uuid.UUID, i
 		})
 		return err
 	})
-	return convertSavedAddress(row), err
+	return toAPISavedAddress(row), err
 }
 
 // UpdateSavedAddress replaces one of the profile's addresses.
@@ -68,7 +68,7 @@ func (s *Service) UpdateSavedAddress(ctx context.Context, profileID, addressID u
 	row, err := s.Store.UpdateSavedAddress(ctx, db.UpdateSavedAddressParams{
 		ID: addressID, ProfileID: profileID, Label: input.Label, Text: input.Text, Lat: input.Lat, Lng: input.Lng,
 	})
-	return convertSavedAddress(row), db.ReplaceNoRows(err, apperror.ErrNotFound)
+	return toAPISavedAddress(row), db.ReplaceNoRows(err, apperror.ErrNotFound)
 }
 
 // DeleteSavedAddress deletes one of the profile's addresses.
@@ -85,6 +85,6 @@ func normalizeSavedAddress(input *api.SavedAddressInput) error {
 	)
 }
 
-func convertSavedAddress(row db.SavedAddress) api.SavedAddress {
+func toAPISavedAddress(row db.SavedAddress) api.SavedAddress {
 	return api.SavedAddress{ID: row.ID, Label: row.Label, Text: row.Text, Lat: row.Lat, Lng: row.Lng}
 }

@@ -4,6 +4,7 @@ package profile
 import (
 	"context"
 	"fmt"
+	"log/slog"
 
 	"github.com/google/uuid"
 
@@ -13,27 +14,22 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/driver"
 	"vaiven/internal/fleet"
-	"vaiven/internal/job"
 	"vaiven/internal/media"
-	"vaiven/internal/rating"
 	"vaiven/internal/realtime"
-	"vaiven/internal/restaurant"
 	"vaiven/internal/text"
 )
 
 // Service reads and changes profiles.
 type Service struct {
 	Store       *db.Store
+	Logger      *slog.Logger
 	Publisher   *realtime.Publisher
 	PhoneRegion string
 
 	// Account deletion calls these services.
-	Ratings     *rating.Service
-	Fleets      *fleet.Service
-	Drivers     *driver.Service
-	Restaurants *restaurant.Service
-	Jobs        *job.Service
-	Media       *media.Service
+	Fleets  *fleet.Service
+	Drivers *driver.Service
+	Media   *media.Service
 }
 
 // GetProfile returns the profile with the ids of the restaurant and fleet that it owns.

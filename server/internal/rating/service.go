@@ -56,11 +56,6 @@ func (s *Service) CreateRating(ctx context.Context, authorID, jobID uuid.UUID, r
 	})
 }
 
-// EraseAccount removes the comments by and about profileID. The stars remain, so that no average changes.
-func (s *Service) EraseAccount(ctx context.Context, tx *db.Tx, profileID uuid.UUID) error {
-	return tx.EraseRatingComments(ctx, profileID)
-}
-
 func checkRatingAllowed(view api.Job, target api.RatingTarget) error {
 	switch {
 	case slices.Contains(view.AllowedActions, actionByTarget[target]):

@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"context"
 	"fmt"
-	"math"
 
 	"github.com/google/uuid"
 
@@ -107,11 +106,11 @@ func (s *Service) getVisibleRestaurant(ctx context.Context, viewerID, restaurant
 // describeDelivery adds the straight-line distance to destination and its delivery fee. With road
 // routes this fee is a lower bound; the quote at checkout is exact.
 func (s *Service) describeDelivery(row db.Restaurant, destination geo.Point) api.Restaurant {
-	distanceM := int(math.Round(geo.CalculateDistanceM(geo.Point{Lat: row.Lat, Lng: row.Lng}, destination)))
+	route := geo.MeasureStraightLine(geo.Point{Lat: row.Lat, Lng: row.Lng}, destination)
 	restaurant := toAPIRestaurant(row)
-	restaurant.DistanceM = &distanceM
-	if distanceM <= job.MaxDeliveryDistanceM {
-		restaurant.DeliveryFee = new(pricing.CalculateFare(s.DeliveryRate, s.Currency, distanceM, geo.EstimateDurationS(float64(distanceM))))
+	restaurant.DistanceM = &route.DistanceM
+	if route.DistanceM <= job.MaxDeliveryDistanceM {
+		restaurant.DeliveryFee = new(pricing.CalculateFare(s.DeliveryRate, s.Currency, route.DistanceM, route.DurationS))
 	}
 	return restaurant
 }

@@ -1,4 +1,4 @@
-// Package retention deletes account records that are no longer needed.
+// Package retention deletes records that are no longer needed.
 package retention
 
 import (
@@ -16,6 +16,7 @@ const (
 	// expiredCodeRetention exceeds the sign-in lock and the request window, which the same row stores.
 	expiredCodeRetention       = time.Hour
 	idempotencyRecordRetention = 24 * time.Hour
+	offerRetention             = 30 * 24 * time.Hour
 	notificationRetention      = 90 * 24 * time.Hour
 )
 
@@ -39,6 +40,7 @@ func (w *Worker) Work(ctx context.Context, _ *river.Job[Args]) error {
 		w.Store.DeleteOldSessions(ctx, now),
 		w.Store.DeleteOldVerificationCodes(ctx, now.Add(-expiredCodeRetention)),
 		w.Store.DeleteOldIdempotencyRecords(ctx, now.Add(-idempotencyRecordRetention)),
+		w.Store.DeleteOldOffers(ctx, now.Add(-offerRetention)),
 		w.Store.DeleteOldNotifications(ctx, now.Add(-notificationRetention)),
 	)
 }

@@ -2,7 +2,9 @@
 package text
 
 import (
+	"bytes"
 	"strings"
+	"unicode/utf8"
 
 	"vaiven/internal/apperror"
 )
@@ -30,4 +32,19 @@ func GetTrimmed(value *string) string {
 		return ""
 	}
 	return strings.TrimSpace(*value)
+}
+
+// TrimOptional returns value without its surrounding white space, or nil if nothing remains.
+func TrimOptional(value *string) *string {
+	if trimmed := GetTrimmed(value); trimmed != "" {
+		return &trimmed
+	}
+	return nil
+}
+
+// IsStorableJSON reports whether document is UTF-8 without an escaped NUL, as PostgreSQL requires of text.
+func IsStorableJSON(document []byte) bool {
+	// In `\\u0000` the backslash is itself escaped, and the rest is ordinary text.
+	withoutEscapedBackslashes := bytes.ReplaceAll(document, []byte(`\\`), nil)
+	return utf8.Valid(document) && !bytes.Contains(withoutEscapedBackslashes, []byte(`\u0000`))
 }

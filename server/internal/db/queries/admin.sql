@@ -9,6 +9,3 @@ SELECT * FROM jobs
 WHERE customer_id = @profile_id::uuid OR driver_id = @profile_id::uuid OR restaurant_id = sqlc.narg(restaurant_id)
 ORDER BY active DESC, created_at DESC
 LIMIT 10;
-
--- name: ListJobEventsForSupport :many
-SELECT status::text, at, actor_id, reason FROM job_events WHERE job_id = $1 ORDER BY sequence_number;

@@ -56,10 +56,6 @@ WHERE fleet_drivers.status = 'invited'
 ORDER BY fleet_drivers.created_at DESC
 LIMIT 100;
 
--- name: LockMemberProfile :one
--- Unlike LockProfile, this does not block the job transactions that reference the profile.
-SELECT * FROM profiles WHERE id = @id FOR NO KEY UPDATE;
-
 -- name: FindAutomaticInvite :one
 -- Returns the oldest invite that signing in activates.
 SELECT invite.id FROM fleet_invites AS invite
@@ -82,10 +78,6 @@ DELETE FROM fleet_invites WHERE driver_profile_id = @profile_id::uuid RETURNING 
 
 -- name: RecordFleetDeparture :exec
 INSERT INTO fleet_departures (profile_id, fleet_id) VALUES (@profile_id, @fleet_id) ON CONFLICT DO NOTHING;
-
--- name: DeleteInvitesToProfile :exec
-DELETE FROM fleet_invites
-WHERE status = 'invited' AND fleet_invites.phone = (SELECT verified_phone FROM profiles WHERE profiles.id = @profile_id);
 
 -- name: DeleteOwnedFleetMembers :many
 DELETE FROM fleet_invites

@@ -1,7 +1,3 @@
--- name: LockJobCustomer :one
--- Serializes one customer's requests, so that the limits on active jobs hold.
-SELECT suspended_at FROM profiles WHERE id = @id FOR NO KEY UPDATE;
-
 -- name: ListActiveJobTypes :many
 SELECT type FROM jobs WHERE customer_id = @customer_id::uuid AND active;
 
@@ -57,41 +53,3 @@ SELECT count(*)::integer FROM drop_code_attempts WHERE job_id = @job_id;
 
 -- name: DeleteDropCodeAttempts :exec
 DELETE FROM drop_code_attempts WHERE job_id = @job_id;
-
--- name: HasActiveJobInAnyRole :one
-SELECT EXISTS (
-    SELECT FROM jobs
-    WHERE active AND (
-        customer_id = @profile_id::uuid OR driver_id = @profile_id::uuid
-        OR restaurant_id = (SELECT restaurants.id FROM restaurants WHERE restaurants.owner_id = @profile_id::uuid)
-        OR fleet_id = (SELECT fleets.id FROM fleets WHERE fleets.owner_id = @profile_id::uuid)
-    )
-);
-
--- name: AnonymizeCustomerJobs :exec
--- The pickup of a food order is the restaurant's address, which the customer did not supply.
-WITH anonymized_jobs AS (
-    UPDATE jobs
-    SET pickup_text = CASE WHEN type = 'food' THEN pickup_text ELSE '' END,
-        pickup_lat = CASE WHEN type = 'food' THEN pickup_lat ELSE 0 END,
-        pickup_lng = CASE WHEN type = 'food' THEN pickup_lng ELSE 0 END,
-        drop_text = '', drop_lat = 0, drop_lng = 0, cancel_reason = NULL, pickup_photo_url = NULL, idempotency_key = NULL
-    WHERE customer_id = @profile_id::uuid
-    RETURNING id
-), anonymized_events AS (
-    UPDATE job_events SET reason = NULL WHERE job_events.job_id IN (SELECT id FROM anonymized_jobs) AND reason IS NOT NULL
-), anonymized_parcels AS (
-    UPDATE parcel_details SET recipient_name = '', recipient_phone = '', note = NULL
-    WHERE parcel_details.job_id IN (SELECT id FROM anonymized_jobs)
-)
-UPDATE food_orders SET note = NULL WHERE food_orders.job_id IN (SELECT id FROM anonymized_jobs);
-
--- name: AnonymizeDriverJobs :exec
-UPDATE jobs SET cancel_reason = NULL, pickup_photo_url = NULL WHERE driver_id = @profile_id::uuid;
-
--- name: AnonymizeActorEvents :exec
-UPDATE job_events SET reason = NULL WHERE actor_id = @profile_id::uuid AND reason IS NOT NULL;
-
--- name: AnonymizeRestaurantJobs :exec
-UPDATE jobs SET pickup_text = '', pickup_lat = 0, pickup_lng = 0, cancel_reason = NULL
-WHERE restaurant_id = (SELECT restaurants.id FROM restaurants WHERE owner_id = @profile_id::uuid);

@@ -5,7 +5,8 @@ SELECT * FROM profiles WHERE id = $1;
 SELECT * FROM profiles WHERE verified_phone = @identifier::text OR verified_email = @identifier::text;
 
 -- name: LockProfile :one
-SELECT * FROM profiles WHERE id = $1 FOR UPDATE;
+-- Serializes the account's changes that check a limit. Other transactions can still reference the profile.
+SELECT * FROM profiles WHERE id = $1 FOR NO KEY UPDATE;
 
 -- name: ShareLockProfile :one
 -- Blocks the account's deletion until the transaction ends.
@@ -44,6 +45,3 @@ WHERE profiles.id = $1;
 
 -- name: SetProfileSuspendedAt :one
 UPDATE profiles SET suspended_at = $2 WHERE id = $1 RETURNING id;
-
--- name: DeleteProfile :exec
-DELETE FROM profiles WHERE id = $1;

@@ -10,12 +10,3 @@ UPDATE restaurants SET rating_sum = rating_sum + @stars, rating_count = rating_c
 
 -- name: AddCustomerRating :exec
 UPDATE profiles SET rating_sum = rating_sum + @stars, rating_count = rating_count + 1 WHERE id = @id;
-
--- name: EraseRatingComments :exec
-UPDATE job_ratings SET comment = NULL
-WHERE comment IS NOT NULL AND job_id IN (
-    SELECT jobs.id FROM jobs
-    WHERE jobs.customer_id = sqlc.arg(profile_id)::uuid
-        OR jobs.driver_id = sqlc.arg(profile_id)::uuid
-        OR jobs.restaurant_id = (SELECT restaurants.id FROM restaurants WHERE owner_id = sqlc.arg(profile_id)::uuid)
-);

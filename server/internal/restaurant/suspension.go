@@ -30,13 +30,3 @@ func (s *Service) SetSuspended(ctx context.Context, tx *db.Tx, restaurantID uuid
 		Params:    i18n.Params{"supportContact": s.SupportContact},
 	})
 }
-
-// CloseOwnedRestaurant closes the restaurant of ownerID, if it has one.
-func (s *Service) CloseOwnedRestaurant(ctx context.Context, tx *db.Tx, ownerID uuid.UUID) error {
-	return tx.CloseOwnedRestaurant(ctx, ownerID)
-}
-
-// EraseAccount closes the account's restaurant and erases its details and menu.
-func (s *Service) EraseAccount(ctx context.Context, tx *db.Tx, profileID uuid.UUID) error {
-	return tx.EraseOwnedRestaurant(ctx, profileID)
-}
