@@ -15,9 +15,7 @@ export type CaptureOptions = { small?: boolean };
 async function saveStableImage(page: Page, name: string) {
   await page.evaluate(() =>
     Promise.allSettled(
-      Array.from(document.images)
-        .filter((image) => image.loading !== 'lazy')
-        .map((image) => image.decode()),
+      Array.from(document.images, (image) => Object.assign(image, { loading: 'eager' }).decode()),
     ),
   );
   let image = await page.screenshot();

@@ -8,7 +8,4 @@ export const appForegrounded = createAction('app/foregrounded');
 /** The location task ran. Android pauses timers in the background, so this replaces them there. */
 export const trackingTicked = createAction('app/trackingTicked');
 
-/** The system reported a change of connectivity. */
-export const networkChanged = createAction('app/networkChanged');
-
 export const socketEventReceived = createAction<SocketEvent>('app/socketEventReceived');

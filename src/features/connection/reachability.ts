@@ -1,8 +1,9 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { sendRequest } from '../../redux/api/sendRequest';
-import { appForegrounded, networkChanged } from '../../redux/appEvents';
+import { appForegrounded } from '../../redux/appEvents';
 import {
+  networkChanged,
   reachabilityChanged,
   selectIsOffline,
   socketClosed,
@@ -21,24 +22,29 @@ export function startReachabilityChecks({
   getState,
   startListening,
 }: ServiceContext): () => void {
-  let latestCheckId = 0;
+  let pendingCheck: Promise<unknown> | undefined;
 
   async function checkReachability(): Promise<void> {
-    latestCheckId += 1;
-    const checkId = latestCheckId;
-    const { error } = await dispatch(sendRequest({ url: '/healthz' }));
-    if (error?.code === 'timeout' && checkId === latestCheckId) {
+    const check = dispatch(sendRequest({ url: '/healthz' }));
+    pendingCheck = check;
+    const { error } = await check;
+    // An older check may have timed out on a network that the device has since left.
+    if (check !== pendingCheck) {
+      return;
+    }
+    pendingCheck = undefined;
+    if (error?.code === 'timeout') {
       dispatch(reachabilityChanged(false));
     }
   }
 
-  startListening({ matcher: isAnyOf(socketClosed, appForegrounded), effect: checkReachability });
-  const unsubscribe = adapters.network.subscribe(() => {
-    dispatch(networkChanged());
-    void checkReachability();
+  startListening({
+    matcher: isAnyOf(socketClosed, networkChanged, appForegrounded),
+    effect: checkReachability,
   });
+  const unsubscribe = adapters.network.subscribe(() => dispatch(networkChanged()));
   const timer = setInterval(() => {
-    if (selectIsOffline(getState())) {
+    if (selectIsOffline(getState()) && !pendingCheck) {
       void checkReachability();
     }
   }, OFFLINE_CHECK_INTERVAL_MS);

@@ -2,14 +2,10 @@ import { isAnyOf } from '@reduxjs/toolkit';
 
 import { api, type SocketEvent } from '../../redux/api';
 import { TAG_TYPES } from '../../redux/api/emptyApi';
-import {
-  appForegrounded,
-  networkChanged,
-  socketEventReceived,
-  trackingTicked,
-} from '../../redux/appEvents';
+import { appForegrounded, socketEventReceived, trackingTicked } from '../../redux/appEvents';
 import { createChangePredicate } from '../../redux/createChangePredicate';
 import {
+  networkChanged,
   selectIsOffline,
   selectIsSocketDown,
   socketClosed,

@@ -12,6 +12,11 @@ type DeviceActions = {
   shareCsv: (fileName: string, text: string) => Promise<void>;
 };
 
+/** Decoding a response removes the mark, and without it Excel misreads accented names. */
+function addByteOrderMark(text: string): string {
+  return text.replace(/^\uFEFF?/, '\uFEFF');
+}
+
 function toastOnFailure(action: Promise<void>, message: string): Promise<void> {
   return action.catch(() => showToast({ message }));
 }
@@ -34,6 +39,9 @@ export function useDeviceActions(): DeviceActions {
       toastOnFailure(links.openNavigation({ lat, lng }), t('system.device.navigationFailed')),
     shareText: (text) => toastOnFailure(sharing.shareText(text), t('system.device.shareFailed')),
     shareCsv: (fileName, text) =>
-      toastOnFailure(sharing.shareCsv(fileName, text), t('system.device.shareFailed')),
+      toastOnFailure(
+        sharing.shareCsv(fileName, addByteOrderMark(text)),
+        t('system.device.shareFailed'),
+      ),
   };
 }

@@ -13,6 +13,10 @@ export const connectionSlice = createSlice({
     socketClosed(state) {
       state.isSocketDown = true;
     },
+    /** The system reported a change of connectivity, so the socket is being replaced. */
+    networkChanged(state) {
+      state.isSocketDown = true;
+    },
   },
   selectors: {
     selectIsOffline: (state) => !state.isApiReachable,
@@ -21,6 +25,7 @@ export const connectionSlice = createSlice({
   },
 });
 
-export const { reachabilityChanged, socketOpened, socketClosed } = connectionSlice.actions;
+export const { reachabilityChanged, socketOpened, socketClosed, networkChanged } =
+  connectionSlice.actions;
 export const { selectIsOffline, selectIsSocketDown, selectIsReconnecting } =
   connectionSlice.selectors;
