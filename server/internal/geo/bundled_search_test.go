@@ -4,6 +4,8 @@ import (
 	"sync"
 	"testing"
 
+	"vaiven/test/property"
+
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"pgregory.net/rapid"
@@ -64,7 +66,7 @@ func TestBundledSearch_ReturnsNothingForUnknownPlace(t *testing.T) {
 }
 
 func TestBundledSearch_LimitsResultsOfAnyText(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		assert.LessOrEqual(t, len(searchMontevideo(t, rapid.StringN(0, 200, -1).Draw(t, "query"))), maxResultCount)
 	})
 }

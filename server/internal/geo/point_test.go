@@ -8,6 +8,7 @@ import (
 	"pgregory.net/rapid"
 
 	"vaiven/internal/geo"
+	"vaiven/test/property"
 )
 
 var plazaIndependencia = geo.Point{Lat: -34.9065, Lng: -56.1998}
@@ -27,7 +28,7 @@ func TestCalculateDistanceM_UsesMeanEarthRadius(t *testing.T) {
 }
 
 func TestOffsetPoint_IsInverseOfDistanceAndBearing(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		origin := geo.Point{Lat: rapid.Float64Range(-80, 80).Draw(t, "lat"), Lng: rapid.Float64Range(-180, 180).Draw(t, "lng")}
 		bearing := rapid.Float64Range(1, 359).Draw(t, "bearing")
 		distanceM := rapid.Float64Range(10, 200_000).Draw(t, "distanceM")

@@ -3,12 +3,14 @@ package geo
 import (
 	"testing"
 
+	"vaiven/test/property"
+
 	"github.com/stretchr/testify/assert"
 	"pgregory.net/rapid"
 )
 
 func TestCalculateSimilarity_ToleratesAnySingleTypo(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		word := rapid.StringMatching(`[a-z]{4,12}`).Draw(t, "word")
 		index := rapid.IntRange(0, len(word)-2).Draw(t, "index")
 		typo := rapid.SampledFrom([]string{

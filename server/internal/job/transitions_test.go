@@ -10,6 +10,7 @@ import (
 
 	"vaiven/api"
 	"vaiven/internal/i18n"
+	"vaiven/test/property"
 )
 
 func TestTransitions_HaveOneRowPerStatusActorAndAction(t *testing.T) {
@@ -59,7 +60,7 @@ func TestTransitions_KeepEachJobTypeOnItsPath(t *testing.T) {
 		{roles{api.RolePartner}, statuses{"requested", "accepted", "picked_up", "completed"}},
 		{roles{api.RolePartner, api.RoleRestaurant}, statuses{"placed", "requested", "accepted", "picked_up", "completed"}},
 	}
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		jobType := rapid.SampledFrom(jobTypes).Draw(t, "job type")
 		role := rapid.SampledFrom(append(roles{api.RoleCustomer, roleServer, roleHost}, jobType.actors...)).Draw(t, "role")
 		stepIndex := rapid.IntRange(0, len(jobType.path)-2).Draw(t, "step index")

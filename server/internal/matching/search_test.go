@@ -12,6 +12,7 @@ import (
 
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
+	"vaiven/test/property"
 	"vaiven/test/testdb"
 )
 
@@ -66,7 +67,7 @@ func TestFindNearestDrivers_EqualsBruteForce(t *testing.T) {
 	require.NoError(t, err)
 	t.Cleanup(store.Close)
 
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		_, err := store.Pool.Exec(t.Context(), "DELETE FROM driver_profiles")
 		require.NoError(t, err)
 		pickup := drawPointNear(t, rapid.SampledFrom(pickups).Draw(t, "area"), 1000)

@@ -7,6 +7,7 @@ import (
 	"pgregory.net/rapid"
 
 	"vaiven/internal/pricing"
+	"vaiven/test/property"
 )
 
 var (
@@ -51,7 +52,7 @@ func TestCalculateFare_UsesMinorUnitOfCurrency(t *testing.T) {
 }
 
 func TestCalculateFare_ReturnsWholeUnitNearestToFormula(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		prices := rapid.SliceOfN(rapid.Int64Range(0, 9_999_999_999), 3, 3).Draw(t, "prices")
 		rate := pricing.Rate{Base: pricing.Price(prices[0]), PerKm: pricing.Price(prices[1]), PerMinute: pricing.Price(prices[2])}
 		currency := rapid.SampledFrom([]pricing.Currency{yen, peso, dinar}).Draw(t, "currency")
@@ -76,7 +77,7 @@ func TestCalculateCancellationFee_RoundsHalfUpToMinorUnit(t *testing.T) {
 }
 
 func TestExceedsDistanceTolerance_StartsOneMeterBeyondTwentyPercent(t *testing.T) {
-	rapid.Check(t, func(t *rapid.T) {
+	property.Check(t, func(t *rapid.T) {
 		toleranceM := rapid.IntRange(20, 40_000).Draw(t, "toleranceM")
 		sign := rapid.SampledFrom([]int{-1, 1}).Draw(t, "sign")
 		estimatedDistanceM := toleranceM * 5
