@@ -117,3 +117,17 @@ func TestRace_AcceptanceAgainstGoingOfflineHasOneOutcome(t *testing.T) {
 		assert.Equal(t, isAccepted, profile.ActiveJobID != nil)
 	}
 }
+
+func TestRace_AcceptanceDuringVehicleDeletionIsRejected(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	member := server.registerFleet().addOnlineMember("Diego", "SBA 1234")
+	server.createAccount("Ana Pereira").createJob(buildRideRequest())
+	offer := member.getPendingOffer()
+
+	acceptance := server.blockRequest("DELETE FROM vehicles", func() apiResponse {
+		return must(member.AcceptOfferWithResponse(t.Context(), offer.ID))
+	})
+
+	requireError(t, acceptance.commitAndGetResponse(), http.StatusConflict, "offer_expired")
+}

@@ -51,8 +51,8 @@ func (s *Service) assignDriver(ctx context.Context, tx *db.Tx, job *record, driv
 	}
 	var vehicle db.Vehicle
 	if state.VehicleID != nil {
-		if vehicle, err = tx.GetJobVehicle(ctx, *state.VehicleID); err != nil {
-			return fmt.Errorf("get vehicle %s: %w", state.VehicleID, db.ReplaceNoRows(err, ErrOfferExpired))
+		if vehicle, err = tx.ShareLockVehicle(ctx, *state.VehicleID); err != nil {
+			return fmt.Errorf("lock vehicle %s: %w", state.VehicleID, db.ReplaceNoRows(err, ErrOfferExpired))
 		}
 	}
 	job.setAssignment(&driverID, state.FleetID, vehicle)

@@ -23,8 +23,9 @@ WHERE offers.driver_id = @driver_id AND offers.result = 'pending' AND offers.exp
 -- name: GetPendingOfferID :one
 SELECT id FROM offers WHERE driver_id = @driver_id AND result = 'pending';
 
--- name: GetJobVehicle :one
-SELECT * FROM vehicles WHERE id = @id;
+-- name: ShareLockVehicle :one
+-- Blocks the vehicle's deletion until the transaction ends.
+SELECT * FROM vehicles WHERE id = @id FOR KEY SHARE;
 
 -- name: DeleteOldOffers :exec
 DELETE FROM offers WHERE expires_at < @expired_before AND result <> 'pending';
