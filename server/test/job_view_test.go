@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"vaiven/api"
 )
@@ -24,6 +25,16 @@ func TestJobView_ShowsPhonesAndPositionOnlyWhileActive(t *testing.T) {
 	assert.Nil(t, customerView.DriverPosition)
 	assert.Nil(t, partnerView.Customer.Phone)
 	assert.Nil(t, partnerView.Parcel.RecipientPhone)
+}
+
+func TestJobView_KeepsRecipientPhoneForCustomerAfterJobEnds(t *testing.T) {
+	t.Parallel()
+	customer := createTestServer(t).createAccount("Ana Pereira")
+
+	parcel := customer.getJob(customer.createJob(buildParcelRequest()).ID)
+
+	require.Equal(t, api.JobStatusNoDriver, parcel.Status)
+	assert.Equal(t, new("+12025550199"), parcel.Parcel.RecipientPhone)
 }
 
 func TestJobView_HidesCustomerAndRecipientFromFleet(t *testing.T) {

@@ -125,6 +125,10 @@ func addPartyFields(view *api.Job, row db.ListJobDetailsRow, related relatedRows
 	}
 	if view.Parcel != nil {
 		view.Parcel.RecipientName, view.Parcel.Note, view.Parcel.PickupPhotoURL = row.RecipientName, row.ParcelNote, job.PickupPhotoURL
+		// The customer supplied the phone, and needs it to send the parcel again.
+		if job.Active || view.ViewerRole == api.RoleCustomer {
+			view.Parcel.RecipientPhone = row.RecipientPhone
+		}
 	}
 	if view.Food != nil {
 		view.Food.Note, view.Food.PickupPhotoURL = row.OrderNote, job.PickupPhotoURL
@@ -142,9 +146,6 @@ func addActiveJobFields(view *api.Job, row db.ListJobDetailsRow, related related
 	view.Customer.Phone = related.profiles[*job.CustomerID].Phone
 	if view.Driver != nil {
 		view.Driver.Phone = related.profiles[*job.DriverID].Phone
-	}
-	if view.Parcel != nil {
-		view.Parcel.RecipientPhone = row.RecipientPhone
 	}
 	if row.ReportedAt != nil {
 		view.DriverPosition = &api.DriverPosition{
