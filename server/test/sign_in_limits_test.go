@@ -67,7 +67,7 @@ func TestSignIn_KeepsFailedAttemptCountAfterNewCode(t *testing.T) {
 
 	server.requestPhoneCode(signInPhone)
 
-	requireError(t, server.verifyPhoneCode(signInPhone, wrongSignInCode), http.StatusTooManyRequests, "sign_in_locked")
+	requireError(t, server.verifyPhoneCode(signInPhone, wrongSignInCode), http.StatusBadRequest, "sign_in_locked")
 }
 
 func TestSignIn_CountsEveryConcurrentGuess(t *testing.T) {
@@ -77,7 +77,7 @@ func TestSignIn_CountsEveryConcurrentGuess(t *testing.T) {
 
 	statuses := runConcurrently(12, func(int) int { return server.verifyPhoneCode(signInPhone, wrongSignInCode).StatusCode() })
 
-	expectedStatuses := append(slices.Repeat([]int{http.StatusBadRequest}, 4), slices.Repeat([]int{http.StatusTooManyRequests}, 8)...)
+	expectedStatuses := append(slices.Repeat([]int{http.StatusBadRequest}, 5), slices.Repeat([]int{http.StatusTooManyRequests}, 7)...)
 	assert.ElementsMatch(t, expectedStatuses, statuses)
 }
 

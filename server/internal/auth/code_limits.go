@@ -54,5 +54,5 @@ func applyGuess(state *db.VerificationCode, guessHash []byte, now time.Time) err
 	state.CodeHash = nil
 	state.FailedAttemptCount = 0
 	state.LockedUntil = now.Add(lockDuration)
-	return ErrSignInLocked.WithRetryAfter(lockDuration)
+	return ErrLastWrongCode.WithRetryAfter(lockDuration)
 }

@@ -7,6 +7,7 @@ var (
 	ErrIdentifierRequired  = apperror.New(apperror.Invalid, "identifier_required")
 	ErrMethodUnavailable   = apperror.New(apperror.Invalid, "sign_in_method_unavailable")
 	ErrWrongCode           = apperror.New(apperror.Invalid, "wrong_code")
+	ErrLastWrongCode       = apperror.New(apperror.Invalid, "sign_in_locked")
 	ErrCodeExpired         = apperror.New(apperror.Invalid, "code_expired")
 	ErrIdentifierInUse     = apperror.New(apperror.Conflict, "identifier_in_use")
 	ErrSignInLocked        = apperror.New(apperror.RateLimited, "sign_in_locked")
