@@ -1208,7 +1208,7 @@ components:
     ToParam:
       name: to
       in: query
-      description: Last day, inclusive; today by default.
+      description: Last day, inclusive; by default today, or `from` if that is later.
       schema: { type: string, format: date }
     DriverIdParam:
       name: driverId
@@ -1585,6 +1585,7 @@ components:
       required: [inviteId, name, activity]
       properties:
         inviteId: { type: string, format: uuid }
+        driverProfileId: { type: string, format: uuid, description: Absent until the driver has joined. }
         name: { type: string }
         activity: { $ref: '#/components/schemas/DriverActivity' }
     VehicleFilter:
@@ -1751,7 +1752,7 @@ components:
         itemType: { $ref: '#/components/schemas/ItemType' }
         size: { $ref: '#/components/schemas/ParcelSize' }
         recipientName: { type: string }
-        recipientPhone: { type: string }
+        recipientPhone: { type: string, description: Only the customer sees it after the job has ended. }
         note: { type: string }
         pickupPhotoUrl: { $ref: '#/components/schemas/FileUrl' }
     FoodOrder:

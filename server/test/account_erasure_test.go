@@ -7,6 +7,8 @@ import (
 	"slices"
 	"testing"
 
+	"vaiven/api"
+
 	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -78,4 +80,17 @@ func TestDeleteAccount_LeavesNoTraceInTablesOrUploads(t *testing.T) {
 			}
 		})
 	}
+}
+
+func TestDeleteAccount_ErasesNameFromStoredVehicleResponseOfFormerFleet(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	operator := server.registerFleet()
+	member := operator.addOnlineMember("Diego", "SBA 1234")
+	requireSuccess(t, operator.requestVehicleUpdate(member.vehicleID, api.VehicleUpdate{Seats: new(3)}))
+	member.leaveFleet()
+
+	requireSuccess(t, member.deleteAccount())
+
+	assert.Empty(t, server.listTablesContaining("Diego"))
 }

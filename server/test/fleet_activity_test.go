@@ -1,6 +1,7 @@
 package test
 
 import (
+	"strings"
 	"testing"
 	"time"
 
@@ -98,4 +99,18 @@ func TestListFleetDrivers_SearchesNameAndPhone(t *testing.T) {
 
 		assert.Equal(t, []string{"Álvaro"}, names, query)
 	}
+}
+
+func TestListFleetDrivers_PagesPastLongestName(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+	// JSON encodes each of these characters in six bytes.
+	longName := strings.Repeat("<", 100)
+	operator.addMember(longName)
+	operator.addMember(longName)
+
+	_, cursor := operator.listDriverNames(api.ListFleetDriversParams{Limit: new(1)})
+	lastNames, _ := operator.listDriverNames(api.ListFleetDriversParams{Cursor: cursor})
+
+	assert.Equal(t, []string{longName}, lastNames)
 }

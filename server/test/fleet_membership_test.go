@@ -143,6 +143,17 @@ func TestLeaveFleet_EndsSuspensionByFleet(t *testing.T) {
 	requireSuccess(t, driver.goOnline(api.DriverKindDriver, pickupPoint))
 }
 
+func TestLeaveFleet_KeepsSuspensionByHost(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	partner := server.registerFleet().addOnlinePartner()
+	must(server.createAdminService().SuspendAccount(t.Context(), partner.ID))
+
+	partner.leaveFleet()
+
+	requireError(t, partner.goOnline(api.DriverKindPartner, pickupPoint), http.StatusForbidden, "account_suspended")
+}
+
 func TestLeaveFleet_LetsActiveJobFinish(t *testing.T) {
 	t.Parallel()
 	member := createTestServer(t).registerFleet().addOnlineMember("Diego", "SBA 1234")
@@ -172,4 +183,26 @@ func TestRemoveFleetDriver_EndsMembershipAndSetsDriverOffline(t *testing.T) {
 	driver := member.getDriverProfile()
 	assert.Nil(t, driver.FleetID)
 	assert.False(t, driver.Online)
+}
+
+func TestMembership_FollowsNewVerifiedPhone(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+	member := operator.addMember("Diego")
+
+	requireSuccess(t, member.confirmPhone(signInPhone))
+
+	assert.Equal(t, signInPhone, operator.getDriver(member.inviteID).Phone)
+	requireSuccess(t, operator.requestInvite(member.Phone))
+}
+
+func TestMembership_ReplacesOpenInviteToNewVerifiedPhone(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+	member := operator.addMember("Diego")
+	operator.invitePhone(signInPhone)
+
+	requireSuccess(t, member.confirmPhone(signInPhone))
+
+	assert.Empty(t, member.listOwnInvites())
 }

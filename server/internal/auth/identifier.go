@@ -9,6 +9,7 @@ import (
 	"vaiven/api"
 	"vaiven/internal/contact"
 	"vaiven/internal/db"
+	"vaiven/internal/fleet"
 )
 
 // identifier is a normalized phone number or e-mail address. Exactly one field is set.
@@ -44,7 +45,11 @@ func (s *Service) RequestIdentifierCode(ctx context.Context, profileID uuid.UUID
 func (s *Service) VerifyIdentifier(ctx context.Context, profileID uuid.UUID, request api.CodeVerification) (api.Profile, error) {
 	err := s.consumeCode(ctx, profileID.String(), request, func(tx *db.Tx, verified identifier) error {
 		s.activateInviteAfterCommit(tx, profileID, verified)
-		return tx.SetVerifiedIdentifier(ctx, db.SetVerifiedIdentifierParams{ID: profileID, Phone: verified.phone, Email: verified.email})
+		err := tx.SetVerifiedIdentifier(ctx, db.SetVerifiedIdentifierParams{ID: profileID, Phone: verified.phone, Email: verified.email})
+		if err != nil || verified.phone == nil {
+			return err
+		}
+		return fleet.UpdateMemberPhone(ctx, tx, profileID, *verified.phone)
 	})
 	if db.IsConstraintViolation(err, "profiles_verified_phone_key") || db.IsConstraintViolation(err, "profiles_verified_email_key") {
 		return api.Profile{}, ErrIdentifierInUse

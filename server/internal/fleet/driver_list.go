@@ -17,6 +17,9 @@ import (
 	"vaiven/internal/vehicle"
 )
 
+// nameSortLength is how many characters of a name order the list. More could exceed the length limit of a cursor.
+const nameSortLength = 50
+
 type driverKey struct {
 	Name string
 	ID   uuid.UUID
@@ -32,16 +35,19 @@ func (s *Service) ListDrivers(ctx context.Context, ownerID, fleetID uuid.UUID, p
 		return api.FleetInviteList{}, err
 	}
 	rows, err := s.Store.ListFleetDrivers(ctx, db.ListFleetDriversParams{
-		FleetID:   fleetID,
-		Query:     text.GetTrimmed(params.Q),
-		AfterName: page.After.Name,
-		AfterID:   page.After.ID,
-		RowLimit:  page.RowLimit(),
+		FleetID:    fleetID,
+		Query:      text.GetTrimmed(params.Q),
+		SortLength: nameSortLength,
+		AfterName:  page.After.Name,
+		AfterID:    page.After.ID,
+		RowLimit:   page.RowLimit(),
 	})
 	if err != nil {
 		return api.FleetInviteList{}, fmt.Errorf("list drivers of fleet %s: %w", fleetID, err)
 	}
-	rows, nextCursor := pagination.Cut(page, rows, func(row db.FleetDriver) driverKey { return driverKey{Name: row.Name, ID: row.ID} })
+	rows, nextCursor := pagination.Cut(page, rows, func(row db.FleetDriver) driverKey {
+		return driverKey{Name: fmt.Sprintf("%.*s", nameSortLength, row.Name), ID: row.ID}
+	})
 	drivers, err := s.loadDrivers(ctx, rows...)
 	return api.FleetInviteList{Items: drivers, NextCursor: nextCursor}, err
 }

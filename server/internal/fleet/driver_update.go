@@ -2,6 +2,7 @@ package fleet
 
 import (
 	"context"
+	"fmt"
 
 	"github.com/google/uuid"
 
@@ -107,4 +108,13 @@ func (s *Service) notifyMemberAndStopOffers(ctx context.Context, tx *db.Tx, flee
 	}
 	s.stopOffersAfterCommit(tx, *invite.DriverProfileID)
 	return s.Notifications.Notify(ctx, tx, buildDriverNotification(fleet, *invite.DriverProfileID, kind))
+}
+
+// UpdateMemberPhone gives the profile's membership, if it has one, its new verified phone. An open
+// invite of the same fleet to that phone is deleted.
+func UpdateMemberPhone(ctx context.Context, tx *db.Tx, profileID uuid.UUID, verifiedPhone string) error {
+	if err := tx.DeleteOpenInviteToOwnFleet(ctx, db.DeleteOpenInviteToOwnFleetParams{ProfileID: profileID, Phone: verifiedPhone}); err != nil {
+		return fmt.Errorf("delete open invite of member %s: %w", profileID, err)
+	}
+	return tx.SetMembershipPhone(ctx, db.SetMembershipPhoneParams{ProfileID: profileID, Phone: verifiedPhone})
 }

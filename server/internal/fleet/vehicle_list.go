@@ -69,7 +69,9 @@ func (s *Service) loadVehicles(ctx context.Context, rows ...db.Vehicle) ([]api.V
 	}
 	for _, driver := range drivers {
 		index := slices.Index(vehicleIDs, *driver.VehicleID)
-		vehicles[index].Driver = &api.VehicleDriver{InviteID: driver.ID, Name: driver.Name, Activity: api.DriverActivity(driver.Activity)}
+		vehicles[index].Driver = &api.VehicleDriver{
+			InviteID: driver.ID, DriverProfileID: driver.DriverProfileID, Name: driver.Name, Activity: api.DriverActivity(driver.Activity),
+		}
 	}
 	return vehicles, nil
 }

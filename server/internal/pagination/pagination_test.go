@@ -36,3 +36,13 @@ func TestParse_RejectsMalformedCursor(t *testing.T) {
 		assert.ErrorIs(t, err, apperror.ErrInvalidField, "cursor %q", cursor)
 	}
 }
+
+func TestParse_KeepsKeyThatResemblesNULEscape(t *testing.T) {
+	t.Parallel()
+	_, cursor := Cut(Page[string]{Size: 1}, []string{`\u0000`, "b"}, strings.ToLower)
+
+	nextPage, err := Parse(cursor, nil, "")
+
+	require.NoError(t, err)
+	assert.Equal(t, `\u0000`, nextPage.After)
+}

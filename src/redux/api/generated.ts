@@ -647,14 +647,14 @@ export type GetOwnEarningsApiResponse = /** status 200 OK */ Earnings;
 export type GetOwnEarningsApiArg = {
   /** First day in the host's time zone; six days before `to` by default. A range spans at most 366 days. */
   from?: string;
-  /** Last day, inclusive; today by default. */
+  /** Last day, inclusive; by default today, or `from` if that is later. */
   to?: string;
 };
 export type ListOwnTripsApiResponse = /** status 200 OK */ JobList;
 export type ListOwnTripsApiArg = {
   /** First day in the host's time zone; six days before `to` by default. A range spans at most 366 days. */
   from?: string;
-  /** Last day, inclusive; today by default. */
+  /** Last day, inclusive; by default today, or `from` if that is later. */
   to?: string;
   /** nextCursor of the previous page. */
   cursor?: string;
@@ -895,7 +895,7 @@ export type ListFleetTripsApiArg = {
   id: string;
   /** First day in the host's time zone; six days before `to` by default. A range spans at most 366 days. */
   from?: string;
-  /** Last day, inclusive; today by default. */
+  /** Last day, inclusive; by default today, or `from` if that is later. */
   to?: string;
   /** A driver's profile id. */
   driverId?: string;
@@ -909,7 +909,7 @@ export type ExportFleetTripsApiArg = {
   id: string;
   /** First day in the host's time zone; six days before `to` by default. A range spans at most 366 days. */
   from?: string;
-  /** Last day, inclusive; today by default. */
+  /** Last day, inclusive; by default today, or `from` if that is later. */
   to?: string;
   /** A driver's profile id. */
   driverId?: string;
@@ -919,7 +919,7 @@ export type GetFleetEarningsApiArg = {
   id: string;
   /** First day in the host's time zone; six days before `to` by default. A range spans at most 366 days. */
   from?: string;
-  /** Last day, inclusive; today by default. */
+  /** Last day, inclusive; by default today, or `from` if that is later. */
   to?: string;
   /** A driver's profile id. */
   driverId?: string;
@@ -929,7 +929,7 @@ export type ExportFleetEarningsApiArg = {
   id: string;
   /** First day in the host's time zone; six days before `to` by default. A range spans at most 366 days. */
   from?: string;
-  /** Last day, inclusive; today by default. */
+  /** Last day, inclusive; by default today, or `from` if that is later. */
   to?: string;
   /** A driver's profile id. */
   driverId?: string;
@@ -1154,6 +1154,8 @@ export type DocumentStatus = 'none' | 'valid' | 'expiring' | 'expired';
 export type DriverActivity = 'offline' | 'online' | 'on_job';
 export type VehicleDriver = {
   inviteId: string;
+  /** Absent until the driver has joined. */
+  driverProfileId?: string;
   name: string;
   activity: DriverActivity;
 };
@@ -1255,6 +1257,7 @@ export type ParcelDetail = {
   itemType: ItemType;
   size: ParcelSize;
   recipientName: string;
+  /** Only the customer sees it after the job has ended. */
   recipientPhone?: string;
   note?: string;
   pickupPhotoUrl?: FileUrl;

@@ -1,12 +1,6 @@
 -- name: CreateFleetInvite :one
--- Returns no row if the phone is invited already, or is a member's new phone.
-INSERT INTO fleet_invites (fleet_id, phone, created_at)
-SELECT @fleet_id::uuid, @phone::text, @created_at::timestamptz
-WHERE NOT EXISTS (
-    SELECT FROM profiles
-    JOIN fleet_invites AS membership ON membership.driver_profile_id = profiles.id
-    WHERE profiles.verified_phone = @phone::text AND membership.fleet_id = @fleet_id::uuid
-)
+-- Returns no row if the phone is invited already.
+INSERT INTO fleet_invites (fleet_id, phone, created_at) VALUES (@fleet_id, @phone, @created_at)
 ON CONFLICT (fleet_id, phone) DO NOTHING
 RETURNING id;
 
@@ -29,12 +23,12 @@ SELECT * FROM fleet_drivers WHERE id = @id AND fleet_id = @fleet_id;
 -- A phone matches without its punctuation and without the leading zero of a national number.
 SELECT * FROM fleet_drivers
 WHERE fleet_id = @fleet_id
-    AND (fold_text(name), id) > (fold_text(@after_name::text), @after_id::uuid)
+    AND (fold_text(left(name, @sort_length::integer)), id) > (fold_text(@after_name::text), @after_id::uuid)
     AND (
         strpos(phone, ltrim(translate(@query::text, ' -()', ''), '0')) > 0
         OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@query::text))::text[])
     )
-ORDER BY fold_text(name), id
+ORDER BY fold_text(left(name, @sort_length::integer)), id
 LIMIT @row_limit::integer;
 
 -- name: ListFleetDriversByVehicle :many
@@ -72,6 +66,15 @@ FOR UPDATE;
 UPDATE fleet_invites SET status = 'active', driver_profile_id = @profile_id::uuid
 WHERE id = @id AND phone = sqlc.narg(verified_phone) AND status = 'invited'
 RETURNING *;
+
+-- name: DeleteOpenInviteToOwnFleet :exec
+DELETE FROM fleet_invites AS invite
+USING fleet_invites AS membership
+WHERE membership.driver_profile_id = @profile_id::uuid
+    AND invite.fleet_id = membership.fleet_id AND invite.phone = @phone AND invite.status = 'invited';
+
+-- name: SetMembershipPhone :exec
+UPDATE fleet_invites SET phone = @phone WHERE driver_profile_id = @profile_id::uuid;
 
 -- name: DeleteMembership :one
 DELETE FROM fleet_invites WHERE driver_profile_id = @profile_id::uuid RETURNING *;
