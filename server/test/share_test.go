@@ -33,6 +33,18 @@ func TestSharePage_ShowsStatusETAAndPlate(t *testing.T) {
 	assert.Contains(t, html, "STX 1234")
 }
 
+func TestSharePage_ShowsPlateOfDriverWithoutName(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	token := server.createAcceptedRide().createShareToken()
+	server.executeSQL("UPDATE profiles SET name = ''")
+
+	html := string(server.getSharePage(token).Body)
+
+	assert.Contains(t, html, "<h1>The driver is heading to the pickup</h1>")
+	assert.Contains(t, html, "STX 1234")
+}
+
 func TestSharePage_OmitsPrivateData(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
@@ -42,7 +54,7 @@ func TestSharePage_OmitsPrivateData(t *testing.T) {
 
 	html := string(requireSuccess(t, server.getSharePage(parcel.createShareToken())).Body)
 
-	privateTexts := []string{"8975", "Silva", parcel.driver.Phone[1:], parcel.customer.Phone[1:], "2025550199", parcel.DropText, parcel.ID.String()}
+	privateTexts := []string{"8975", "Costa", parcel.driver.Phone[1:], parcel.customer.Phone[1:], "2025550199", parcel.DropText, parcel.ID.String()}
 	for _, privateText := range privateTexts {
 		assert.NotContains(t, html, privateText)
 	}

@@ -12,6 +12,8 @@ var shareMessages = catalogue{
 	"share.offline": {English: "Reconnecting. This is the last update.", Spanish: "Reconectando. Esta es la última novedad."},
 	"share.expired": {English: "This link has expired", Spanish: "Este enlace venció"},
 
+	"share.unnamed_driver": {English: "The driver", Spanish: "El conductor"},
+
 	"share.type.ride":   {English: "Ride", Spanish: "Viaje"},
 	"share.type.parcel": {English: "Parcel delivery", Spanish: "Envío de paquete"},
 	"share.type.food":   {English: "Food delivery", Spanish: "Entrega de comida"},
@@ -53,6 +55,6 @@ var shareMessages = catalogue{
 	},
 	"share.notice.expired": {
 		English: "Tracking links work until one hour after a trip ends. Ask the sender for a new one.",
-		Spanish: "Los enlaces de seguimiento funcionan hasta una hora después del viaje. Pide uno nuevo a quien te lo envió.",
+		Spanish: "Los enlaces de seguimiento funcionan hasta una hora después del viaje. Pedile uno nuevo a quien te lo envió.",
 	},
 }

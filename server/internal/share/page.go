@@ -58,7 +58,10 @@ func buildPage(view api.Job, language i18n.Language) page {
 		Vehicle:         view.Vehicle,
 	}
 	if view.Driver != nil {
-		result.DriverFirstName, _, _ = strings.Cut(view.Driver.Name, " ")
+		result.DriverFirstName = result.Translate("unnamed_driver")
+		if words := strings.Fields(view.Driver.Name); len(words) > 0 {
+			result.DriverFirstName = words[0]
+		}
 	}
 	if view.Active {
 		result.NoticeKey = "notice.live"

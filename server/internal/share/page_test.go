@@ -46,3 +46,10 @@ func TestCalculateProgressPercent_FollowsDriverPosition(t *testing.T) {
 
 	assert.InDelta(t, 75, calculateProgressPercent(view), 1)
 }
+
+func TestBuildPage_EndsFirstNameAtAnyWhiteSpace(t *testing.T) {
+	t.Parallel()
+	for _, name := range []string{"Diego Silva", "Diego\u00a0Silva", "Diego\u3000Silva"} {
+		assert.Equal(t, "Diego", buildPage(api.Job{Driver: &api.JobParty{Name: name}}, i18n.English).DriverFirstName)
+	}
+}
