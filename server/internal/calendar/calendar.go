@@ -43,12 +43,14 @@ type Range struct {
 	Start, End time.Time
 }
 
-// ParseRange validates the from and to parameters of a report. to defaults to the date of now, and
-// from to six days before to.
+// ParseRange validates the from and to parameters of a report. to defaults to the date of now, or
+// to from if that is later. from defaults to six days before to.
 func ParseRange(from, to *types.Date, now time.Time, zone *time.Location) (Range, error) {
 	lastDate := GetDate(now, zone)
 	if to != nil {
 		lastDate = to.Time
+	} else if from != nil && from.After(lastDate) {
+		lastDate = from.Time
 	}
 	firstDate := lastDate.AddDate(0, 0, 1-defaultDayCount)
 	if from != nil {

@@ -25,6 +25,16 @@ func TestParseRange_DefaultsToLastSevenDaysInZone(t *testing.T) {
 	assert.Equal(t, "2030-06-08T00:00:00-03:00", week.End.Format(time.RFC3339))
 }
 
+func TestParseRange_EndsOnFutureStartDateByDefault(t *testing.T) {
+	t.Parallel()
+	today, tomorrow := createDate(2030, time.June, 1), createDate(2030, time.June, 2)
+
+	dateRange, err := ParseRange(tomorrow, nil, today.Time, time.UTC)
+
+	require.NoError(t, err)
+	assert.Equal(t, []time.Time{tomorrow.Time}, dateRange.ListDates())
+}
+
 func TestParseRange_RejectsReversedRange(t *testing.T) {
 	t.Parallel()
 	_, err := ParseRange(createDate(2030, time.June, 2), createDate(2030, time.June, 1), time.Time{}, time.UTC)

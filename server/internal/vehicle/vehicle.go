@@ -21,6 +21,7 @@ const (
 	ExpiringDayCount = 30
 
 	maxPlateLength = 12
+	secondsPerDay  = 24 * 60 * 60
 )
 
 // Errors of vehicles.
@@ -82,7 +83,8 @@ func ToAPI(row db.Vehicle, localTime time.Time) api.Vehicle {
 // CountRemainingDays returns 0 on the last valid day, and a negative number afterwards.
 func CountRemainingDays(docExpiry, localTime time.Time) int {
 	today := calendar.GetDate(localTime, localTime.Location())
-	return int(docExpiry.Sub(today) / (24 * time.Hour))
+	// A time.Duration ends at 292 years, and people enter the year 9999 for "never".
+	return int((docExpiry.Unix() - today.Unix()) / secondsPerDay)
 }
 
 func getDocumentStatus(remainingDayCount int) api.DocumentStatus {

@@ -44,3 +44,9 @@ func TestToAPI_DerivesDocumentStatusFromLocalDate(t *testing.T) {
 		assert.Equal(t, expectedStatus, vehicle.ToAPI(row, localTime).DocStatus, localTime)
 	}
 }
+
+func TestCountRemainingDays_ExceedsRangeOfDuration(t *testing.T) {
+	today := time.Date(2030, time.June, 3, 0, 0, 0, 0, time.UTC)
+
+	assert.Equal(t, 200_000, vehicle.CountRemainingDays(today.AddDate(0, 0, 200_000), today))
+}
