@@ -107,3 +107,38 @@ func TestDeleteAccount_ExcludesConcurrentJobCreation(t *testing.T) {
 		assert.Contains(t, [][]int{{http.StatusNoContent, http.StatusUnauthorized}, {http.StatusConflict, http.StatusCreated}}, statuses)
 	}
 }
+
+func TestDeleteAccount_DoesNotDeadlockWithTransactionThatLocksJobFirst(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	ride := server.createAcceptedRide()
+	ride.finishRide()
+
+	// A rating of the customer takes these two locks, in this order.
+	deletion := server.blockRequest("SELECT FROM jobs FOR NO KEY UPDATE", func() apiResponse { return ride.customer.deleteAccount() })
+	deletion.executeSQL("UPDATE profiles SET rating_count = rating_count + 1")
+
+	requireSuccess(t, deletion.commitAndGetResponse())
+}
+
+func TestDeleteAccount_UnlistsRestaurant(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+
+	requireSuccess(t, server.createOrderableRestaurant().owner.deleteAccount())
+
+	assert.Empty(t, server.createAccount("Ana").listRestaurants(api.ListRestaurantsParams{}).Items)
+}
+
+func TestDeleteAccount_ReleasesFleetMembers(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+	member := operator.addOnlineMember("Diego", "SBA 1234")
+
+	requireSuccess(t, operator.deleteAccount())
+
+	driver := member.getDriverProfile()
+	assert.Nil(t, driver.FleetID)
+	assert.False(t, driver.Online)
+	assert.Contains(t, member.listPushTitles(), "Your fleet has closed")
+}

@@ -1,11 +1,7 @@
 package test
 
 import (
-	"bytes"
 	"encoding/json"
-	"image"
-	"image/png"
-	"mime/multipart"
 	"net/http"
 	"os"
 	"strings"
@@ -120,11 +116,8 @@ func (s *operationScenario) sendCase(testCase operationCase, token string) rawRe
 	case "openSocket":
 		return rawResponse{status: s.server.getHandshakeStatus(token)}
 	case "uploadFile":
-		var form bytes.Buffer
-		writer := multipart.NewWriter(&form)
-		require.NoError(s.server.t, png.Encode(must(writer.CreateFormFile("file", "photo.png")), image.NewGray(image.Rect(0, 0, 8, 8))))
-		require.NoError(s.server.t, writer.Close())
-		return s.server.sendRawRequest(token, method, path, form.String(), withHeader("Content-Type", writer.FormDataContentType()))
+		contentType, form := encodeUploadForm(s.server.t, encodeSmallImage(s.server.t))
+		return s.server.sendRawRequest(token, method, path, form.String(), withHeader("Content-Type", contentType))
 	default:
 		return s.server.sendRawRequest(token, method, path, s.expandVariables(testCase.body))
 	}

@@ -7,29 +7,38 @@ import (
 	"mime/multipart"
 	"os"
 	"path"
+	"testing"
 
 	"github.com/stretchr/testify/require"
 
 	"vaiven/api"
 )
 
-// requestUpload sends content under the name a.jpg, whatever its format.
-func (a *account) requestUpload(content []byte) *api.UploadFileResponse {
-	t := a.server.t
-	var requestBody bytes.Buffer
-	form := multipart.NewWriter(&requestBody)
+func encodeSmallImage(t *testing.T) []byte {
+	var content bytes.Buffer
+	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8))))
+	return content.Bytes()
+}
+
+// encodeUploadForm names content a.jpg, whatever its format.
+func encodeUploadForm(t *testing.T, content []byte) (contentType string, requestBody *bytes.Buffer) {
+	requestBody = &bytes.Buffer{}
+	form := multipart.NewWriter(requestBody)
 	must(must(form.CreateFormFile("file", "a.jpg")).Write(content))
 	require.NoError(t, form.Close())
-	return must(a.UploadFileWithBodyWithResponse(t.Context(), form.FormDataContentType(), &requestBody))
+	return form.FormDataContentType(), requestBody
+}
+
+func (a *account) requestUpload(content []byte) *api.UploadFileResponse {
+	contentType, requestBody := encodeUploadForm(a.server.t, content)
+	return must(a.UploadFileWithBodyWithResponse(a.server.t.Context(), contentType, requestBody))
 }
 
 // uploadImage returns the URL of a new small image.
 func (a *account) uploadImage() string {
 	t := a.server.t
 	t.Helper()
-	var content bytes.Buffer
-	require.NoError(t, png.Encode(&content, image.NewGray(image.Rect(0, 0, 8, 8))))
-	return requireSuccess(t, a.requestUpload(content.Bytes())).JSON201.URL
+	return requireSuccess(t, a.requestUpload(encodeSmallImage(t))).JSON201.URL
 }
 
 func (s *testServer) downloadFile(client *api.ClientWithResponses, url string) *api.GetFileResponse {

@@ -54,6 +54,17 @@ func TestUpdateVehicle_RejectsDuplicatePlate(t *testing.T) {
 	requireError(t, response, http.StatusConflict, "duplicate_plate")
 }
 
+func TestUpdateVehicle_LimitsSeatsFrom1To8(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+	vehicleID := operator.addVehicle("SBA 1234", nil)
+
+	for seatCount, expectedStatus := range map[int]int{0: http.StatusBadRequest, 1: http.StatusOK, 8: http.StatusOK, 9: http.StatusBadRequest} {
+		response := operator.requestVehicleUpdate(vehicleID, api.VehicleUpdate{Seats: &seatCount})
+		assert.Equal(t, expectedStatus, response.StatusCode(), "%d seats", seatCount)
+	}
+}
+
 func TestUpdateVehicle_KeepsOmittedExpiryAndRemovesNullOne(t *testing.T) {
 	t.Parallel()
 	operator := createTestServer(t).registerFleet()

@@ -2,6 +2,7 @@ package test
 
 import (
 	"encoding/json"
+	"net/http"
 	"strings"
 	"testing"
 
@@ -68,4 +69,11 @@ func TestQuote_PricesOrderLinesAndDeliveryFee(t *testing.T) {
 	assert.EqualValues(t, 20000, food.Subtotal)
 	assert.EqualValues(t, 7000, food.DeliveryFee)
 	assert.EqualValues(t, 27000, food.Total)
+}
+
+func TestQuote_ReportsRoutingFailure(t *testing.T) {
+	t.Parallel()
+	customer := createTestServer(t, withValhallaStub(t, "Bad Gateway")).createAccount("Ana Pereira")
+
+	requireError(t, customer.requestQuote(buildRideRequest()), http.StatusServiceUnavailable, "routing_unavailable")
 }

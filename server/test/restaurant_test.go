@@ -6,18 +6,12 @@ import (
 
 	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 
 	"vaiven/api"
-	"vaiven/internal/db"
 )
 
 func (o restaurantOwner) suspendRestaurant() {
-	t := o.server.t
-	t.Helper()
-	require.NoError(t, o.server.app.Store.WithTx(t.Context(), func(tx *db.Tx) error {
-		return o.server.app.Restaurants.SetSuspended(t.Context(), tx, o.restaurantID, true)
-	}))
+	must(o.server.createAdminService().SuspendRestaurant(o.server.t.Context(), o.restaurantID))
 }
 
 func TestCreateRestaurant_AddsRestaurantRole(t *testing.T) {

@@ -34,3 +34,17 @@ func TestRetention_DeletesOnlyRowsPastTheirPeriod(t *testing.T) {
 		})
 	}
 }
+
+func TestRetention_DeletesOffersAfterThirtyDays(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	ride := server.createAcceptedRide()
+	ride.finishRide()
+	server.clock.Advance(time.Minute)
+	server.createAcceptedJob(buildRideRequest(), ride.driver).finishRide()
+
+	server.advanceClock(30 * 24 * time.Hour)
+
+	waitUntil(t, func() bool { return server.countRows("offers") < 2 })
+	assert.Equal(t, 1, server.countRows("offers"))
+}

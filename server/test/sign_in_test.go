@@ -20,6 +20,16 @@ func (s *testServer) signInByEmail(typedEmail, normalizedEmail string) api.Profi
 	return requireSuccess(s.t, must(s.anonymous.VerifySignInCodeWithResponse(s.t.Context(), verification))).JSON200.Profile
 }
 
+func TestAcceptance01_NewAccountHasNameAndEmptyActivity(t *testing.T) {
+	t.Parallel()
+	customer := createTestServer(t).signIn(signInPhone)
+
+	profile := customer.updateProfile(api.ProfileUpdate{Name: new("Ana Pereira")})
+
+	assert.Equal(t, "Ana Pereira", profile.Name)
+	assert.Empty(t, customer.listJobs(api.ListJobsParams{}).Items)
+}
+
 func TestSignIn_CreatesCustomerProfileWithVerifiedPhone(t *testing.T) {
 	t.Parallel()
 	profile := createTestServer(t).signIn(signInPhone).getProfile()
