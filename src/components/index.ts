@@ -6,7 +6,6 @@ export { FloatingActionButton } from './controls/FloatingActionButton';
 export { QuantityStepper } from './controls/QuantityStepper';
 export { SegmentedControl } from './controls/SegmentedControl';
 export { StarInput } from './controls/StarInput';
-export { TextLink } from './controls/TextLink';
 export { Toggle } from './controls/Toggle';
 export { Touchable } from './controls/Touchable';
 export { AmountRow } from './display/AmountRow';

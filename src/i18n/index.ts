@@ -23,4 +23,4 @@ export {
   type LanguagePreference,
 } from './language';
 export { normalizeSearchText } from './normalizeSearchText';
-export { t, type MessageKey, type PlainMessageKey } from './translate';
+export { t, type MessageKey } from './translate';

@@ -7,9 +7,6 @@ type ParameterNames = { [Entry in MessageEntry<typeof en> as Entry['key']]: Entr
 
 export type MessageKey = keyof ParameterNames;
 
-/** The key of a message that takes no parameters. */
-export type PlainMessageKey = Extract<MessageEntry<typeof en>, { parameter: never }>['key'];
-
 type MessageArguments<Names extends string> = [Names] extends [never]
   ? []
   : [parameters: { [Name in Names]: Name extends 'count' ? number : string | number }];

@@ -2,18 +2,14 @@ import type { Hue } from './palette';
 
 export type GradientColors = readonly [string, string, ...string[]];
 
-/** White text is legible on `home`, and on the first color of the five service gradients. */
+/** White text is legible on `home`, and on the first color of the four service gradients. */
 export const gradients = {
   home: ['#0E1330', '#1F2370', '#3A2FA8'],
   ride: ['#2153DF', '#4384FA'],
   parcel: ['#5B34DA', '#9D63F8'],
   food: ['#BF3C06', '#F5921F'],
   activity: ['#0A6F78', '#1FAFA0'],
-  driver: ['#087542', '#25B26C'],
   peach: ['#FFDFB5', '#FFB88C'],
-  mint: ['#D2F3E2', '#A4DFD9'],
-  rose: ['#FFD9DE', '#FBB2C5'],
-  sky: ['#DCE9FF', '#B7CBFB'],
 } as const satisfies Record<string, GradientColors>;
 
 /** White text is legible on every part of these gradients. */

@@ -7,7 +7,7 @@ export const buttonColors = {
   danger: { background: 'danger', foreground: 'onAccent' },
   dangerSoft: toneColors.danger,
   inverse: { background: 'inverse', foreground: 'onInverse' },
-  floating: { background: 'surface', foreground: 'text' },
+  floating: { background: 'surfaceRaised', foreground: 'text' },
   glass: { background: 'glass', foreground: 'onGradient' },
   text: { background: 'transparent', foreground: 'textMuted' },
 } satisfies Record<string, ColorPair>;

@@ -29,7 +29,6 @@ export function ModalSheet({
   visible,
   ...contentProps
 }: ContentProps & { visible: boolean }): ReactElement {
-  const styles = useStyles();
   const { title, onClose } = contentProps;
   return (
     <Modal
