@@ -10,9 +10,7 @@ import (
 	"time"
 	_ "time/tzdata" // TIME_ZONE must resolve in a container without a zoneinfo directory.
 
-	"github.com/bojanz/currency"
 	"github.com/caarlos0/env/v11"
-	"golang.org/x/text/language"
 
 	"vaiven/internal/pricing"
 )
@@ -66,12 +64,9 @@ func Load(environment map[string]string) (Config, error) {
 	return config, err
 }
 
-// GetCurrencySymbol returns the currency's symbol in the main language of the host's region,
-// such as "$" for UYU in UY.
+// GetCurrencySymbol returns the currency's symbol in the host's region.
 func (c *Config) GetCurrencySymbol() string {
-	regionLanguage, _ := language.Make("und-" + c.PhoneRegion).Base()
-	symbol, _ := currency.GetSymbol(c.Currency.Code, currency.NewLocale(regionLanguage.String()+"-"+c.PhoneRegion))
-	return symbol
+	return c.Currency.GetSymbol(c.PhoneRegion)
 }
 
 // addVariableName finds the variable that fails to parse, because err names only a struct field.

@@ -6,6 +6,7 @@ import (
 	"strings"
 
 	"github.com/bojanz/currency"
+	"golang.org/x/text/language"
 )
 
 // Currency is an ISO 4217 currency. Create one with ParseCurrency.
@@ -36,10 +37,18 @@ func (c Currency) ToMinorUnits(wholeUnits int64) int64 {
 	return wholeUnits * int64(math.Pow10(c.Decimals))
 }
 
+// GetSymbol returns the currency's symbol in the main language of region, such as "$" for UYU in UY.
+func (c Currency) GetSymbol(region string) string {
+	regionLanguage, _ := language.Make("und-" + region).Base()
+	symbol, _ := currency.GetSymbol(c.Code, currency.Locale{Language: regionLanguage.String(), Territory: region})
+	return symbol
+}
+
 // FormatMinorUnits formats an amount for a BCP 47 locale such as "es-UY".
-// A whole amount has no decimals.
+// The symbol depends only on the locale's region, and a whole amount has no decimals.
 func (c Currency) FormatMinorUnits(minorUnits int64, locale string) string {
 	formatter := currency.NewFormatter(currency.NewLocale(locale))
+	formatter.SymbolMap[c.Code] = c.GetSymbol(formatter.Locale().Territory)
 	if minorUnits%c.ToMinorUnits(1) == 0 {
 		formatter.MinDigits = 0
 	}

@@ -36,6 +36,10 @@ func TestFormatMinorUnits_FollowsLocaleAndCurrency(t *testing.T) {
 	assert.Equal(t, "KWD\u00a01.220", dinar.FormatMinorUnits(1220, "en"))
 }
 
+func TestFormatMinorUnits_UsesRegionSymbolInAnotherLanguage(t *testing.T) {
+	assert.Equal(t, "$122", peso.FormatMinorUnits(12200, "en-UY"))
+}
+
 func TestFormatDecimal_WritesEveryDecimalWithoutGrouping(t *testing.T) {
 	assert.Equal(t, "1220.00", peso.FormatDecimal(122000))
 	assert.Equal(t, "1220", yen.FormatDecimal(1220))
