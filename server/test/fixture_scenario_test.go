@@ -2,13 +2,14 @@ package test
 
 import (
 	"encoding/json"
-	"net/http"
 	"os"
 	"strings"
 	"testing"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/stretchr/testify/require"
+
+	"vaiven/api"
 )
 
 type contractOperation struct {
@@ -96,21 +97,25 @@ func (s *operationScenario) createFleetRecords() {
 type recordReference struct{ ID, URL string }
 
 // callOperation requires the request to succeed, and returns the id or URL in its response.
-func (s *operationScenario) callOperation(operationID, caller, path, body string) (reference recordReference) {
+func (s *operationScenario) callOperation(operationID, caller, path, body string) recordReference {
 	t := s.server.t
 	t.Helper()
-	response := requireSuccess(t, s.sendAsAuthorizedCaller(operationCase{operationID: operationID, caller: caller, path: path, body: body}))
-	if response.status != http.StatusNoContent {
+	return requireReference(t, s.sendAsAuthorizedCaller(operationCase{operationID: operationID, caller: caller, path: path, body: body}))
+}
+
+func requireReference(t *testing.T, response rawResponse) (reference recordReference) {
+	t.Helper()
+	if len(requireSuccess(t, response).body) > 0 {
 		require.NoError(t, json.Unmarshal(response.body, &reference))
 	}
 	return reference
 }
 
-func (s *operationScenario) sendAsAuthorizedCaller(testCase operationCase) rawResponse {
-	return s.sendCase(testCase, s.callers[testCase.caller].Token)
+func (s *operationScenario) sendAsAuthorizedCaller(testCase operationCase, editors ...api.RequestEditorFn) rawResponse {
+	return s.sendCase(testCase, s.callers[testCase.caller].Token, editors...)
 }
 
-func (s *operationScenario) sendCase(testCase operationCase, token string) rawResponse {
+func (s *operationScenario) sendCase(testCase operationCase, token string, editors ...api.RequestEditorFn) rawResponse {
 	method, path := contractOperations[testCase.operationID].method, s.expandVariables(testCase.path)
 	switch testCase.operationID {
 	case "openSocket":
@@ -119,7 +124,7 @@ func (s *operationScenario) sendCase(testCase operationCase, token string) rawRe
 		contentType, form := encodeUploadForm(s.server.t, encodeSmallImage(s.server.t))
 		return s.server.sendRawRequest(token, method, path, form.String(), withHeader("Content-Type", contentType))
 	default:
-		return s.server.sendRawRequest(token, method, path, s.expandVariables(testCase.body))
+		return s.server.sendRawRequest(token, method, path, s.expandVariables(testCase.body), editors...)
 	}
 }
 

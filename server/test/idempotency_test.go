@@ -3,7 +3,6 @@ package test
 import (
 	"net/http"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/assert"
 
@@ -78,19 +77,6 @@ func TestIdempotency_RunsRequestAgainAfterServerError(t *testing.T) {
 	requireError(t, customer.createSavedAddress(withRepeatedKey), http.StatusInternalServerError, "internal_error")
 
 	server.executeSQL("ALTER TABLE saved_addresses DROP CONSTRAINT always_fails")
-
-	requireSuccess(t, customer.createSavedAddress(withRepeatedKey))
-}
-
-func TestIdempotency_TakesOverClaimOfCrashedProcessAfterTimeout(t *testing.T) {
-	t.Parallel()
-	server := createTestServer(t)
-	customer := server.createAccount("Ana")
-	customer.createSavedAddress(withRepeatedKey)
-	server.executeSQL("UPDATE idempotency_records SET response_status = NULL, response_body = NULL")
-	requireError(t, customer.createSavedAddress(withRepeatedKey), http.StatusConflict, "request_in_progress")
-
-	server.clock.Advance(15 * time.Second)
 
 	requireSuccess(t, customer.createSavedAddress(withRepeatedKey))
 }

@@ -4,6 +4,7 @@ package db
 import (
 	"cmp"
 	"context"
+	"crypto/rand"
 	"errors"
 	"fmt"
 	"time"
@@ -32,7 +33,9 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
 	}
 	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
-	poolConfig.AfterConnect = scanTimestampsInUTC
+	// A unique name lets other replicas see in pg_stat_activity that this process has died.
+	poolConfig.ConnConfig.RuntimeParams["application_name"] = "vaiven-" + rand.Text()
+	poolConfig.AfterConnect = configureConnection
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -44,14 +47,16 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	return &Store{Queries: New(pool), Pool: pool}, nil
 }
 
-// scanTimestampsInUTC makes responses independent of the process's time zone.
-func scanTimestampsInUTC(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
+	// Responses must not depend on the process's time zone.
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// A replica that freezes or loses power in a transaction would otherwise hold its row locks for hours.
+	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '15s'")
+	return err
 }
 
 // OpenConnection opens a connection outside the pool, for session state such as LISTEN or a lock.

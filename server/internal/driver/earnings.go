@@ -30,7 +30,7 @@ func (s *Service) ListTrips(ctx context.Context, profileID uuid.UUID, params api
 }
 
 func (s *Service) buildTripFilter(ctx context.Context, profileID uuid.UUID, from, to *types.Date) (job.TripFilter, error) {
-	if _, err := s.getState(ctx, profileID); err != nil {
+	if _, err := s.getState(ctx, s.Store.Queries, profileID); err != nil {
 		return job.TripFilter{}, err
 	}
 	dateRange, err := calendar.ParseRange(from, to, s.Clock.Now(), s.Config.TimeZone)

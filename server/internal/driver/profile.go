@@ -17,11 +17,16 @@ import (
 
 // GetProfile returns the driver profile as the device of sessionID sees it, or ErrRoleRequired.
 func (s *Service) GetProfile(ctx context.Context, profileID, sessionID uuid.UUID) (api.DriverProfile, error) {
-	state, err := s.getState(ctx, profileID)
+	return s.QueryProfile(ctx, s.Store.Queries, profileID, sessionID)
+}
+
+// QueryProfile is GetProfile on queries, which can belong to a transaction.
+func (s *Service) QueryProfile(ctx context.Context, queries *db.Queries, profileID, sessionID uuid.UUID) (api.DriverProfile, error) {
+	state, err := s.getState(ctx, queries, profileID)
 	if err != nil {
 		return api.DriverProfile{}, err
 	}
-	profile, err := s.loadProfile(ctx, s.Store.Queries, state)
+	profile, err := s.loadProfile(ctx, queries, state)
 	profile.ReportingDevice = isReportingSession(state, sessionID)
 	return profile, err
 }
@@ -73,9 +78,9 @@ func (s *Service) replaceOwnVehicle(ctx context.Context, tx *db.Tx, profileID uu
 	return s.setOfflineIfIdle(ctx, tx, state)
 }
 
-func (s *Service) getState(ctx context.Context, profileID uuid.UUID) (db.GetDriverStateRow, error) {
+func (s *Service) getState(ctx context.Context, queries *db.Queries, profileID uuid.UUID) (db.GetDriverStateRow, error) {
 	today := calendar.GetDate(s.Clock.Now(), s.Config.TimeZone)
-	state, err := s.Store.GetDriverState(ctx, db.GetDriverStateParams{ProfileID: profileID, Today: today})
+	state, err := queries.GetDriverState(ctx, db.GetDriverStateParams{ProfileID: profileID, Today: today})
 	return state, db.ReplaceNoRows(err, ErrRoleRequired)
 }
 

@@ -9,6 +9,7 @@ import (
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/notification"
 	"vaiven/internal/text"
 )
@@ -18,11 +19,13 @@ func (s *Service) CreateFleet(ctx context.Context, ownerID uuid.UUID, input api.
 	if err := text.TrimRequired("name", &input.Name); err != nil {
 		return api.Fleet{}, err
 	}
-	created, err := s.Store.CreateFleet(ctx, db.CreateFleetParams{OwnerID: ownerID, Name: input.Name, CreatedAt: s.Clock.Now()})
-	if db.IsConstraintViolation(err, "fleets_one_per_owner") {
-		return api.Fleet{}, ErrFleetExists
-	}
-	return toAPIFleet(created), err
+	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.Fleet, error) {
+		created, err := tx.CreateFleet(ctx, db.CreateFleetParams{OwnerID: ownerID, Name: input.Name, CreatedAt: s.Clock.Now()})
+		if db.IsConstraintViolation(err, "fleets_one_per_owner") {
+			return api.Fleet{}, ErrFleetExists
+		}
+		return toAPIFleet(created), err
+	})
 }
 
 // GetFleet returns the fleet.

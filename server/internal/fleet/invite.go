@@ -12,6 +12,7 @@ import (
 	"vaiven/internal/apperror"
 	"vaiven/internal/contact"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 )
 
 // InviteDriver invites a phone. If an account has verified that phone, it is notified; the
@@ -26,27 +27,30 @@ func (s *Service) InviteDriver(ctx context.Context, ownerID, fleetID uuid.UUID, 
 		return api.FleetInvite{}, err
 	}
 
-	var inviteID uuid.UUID
-	err = s.Store.WithTx(ctx, func(tx *db.Tx) (err error) {
-		inviteID, err = tx.CreateFleetInvite(ctx, db.CreateFleetInviteParams{FleetID: fleetID, Phone: phone, CreatedAt: s.Clock.Now()})
+	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.FleetInvite, error) {
+		inviteID, err := tx.CreateFleetInvite(ctx, db.CreateFleetInviteParams{FleetID: fleetID, Phone: phone, CreatedAt: s.Clock.Now()})
 		if err != nil {
-			return db.ReplaceNoRows(err, ErrDuplicateInvite)
+			return api.FleetInvite{}, db.ReplaceNoRows(err, ErrDuplicateInvite)
 		}
-		invitee, err := tx.GetProfileByIdentifier(ctx, phone)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return nil
+		if err := s.notifyInvitee(ctx, tx, fleet, inviteID, phone); err != nil {
+			return api.FleetInvite{}, err
 		}
-		if err != nil {
-			return fmt.Errorf("find profile of invite %s: %w", inviteID, err)
-		}
-		invitation := buildDriverNotification(fleet, invitee.ID, "fleet_invited")
-		invitation.Category, invitation.InviteID = api.NotificationCategoryInvite, &inviteID
-		return s.Notifications.Notify(ctx, tx, invitation)
+		row, err := tx.GetFleetDriver(ctx, db.GetFleetDriverParams{ID: inviteID, FleetID: fleetID})
+		return s.toAPIDriver(row), err
 	})
-	if err != nil {
-		return api.FleetInvite{}, err
+}
+
+func (s *Service) notifyInvitee(ctx context.Context, tx *db.Tx, fleet api.Fleet, inviteID uuid.UUID, phone string) error {
+	invitee, err := tx.GetProfileByIdentifier(ctx, phone)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return nil
 	}
-	return s.GetDriver(ctx, ownerID, fleetID, inviteID)
+	if err != nil {
+		return fmt.Errorf("find profile of invite %s: %w", inviteID, err)
+	}
+	invitation := buildDriverNotification(fleet, invitee.ID, "fleet_invited")
+	invitation.Category, invitation.InviteID = api.NotificationCategoryInvite, &inviteID
+	return s.Notifications.Notify(ctx, tx, invitation)
 }
 
 // RemoveDriver ends a membership or withdraws an invite. An active job continues.
@@ -60,6 +64,9 @@ func (s *Service) RemoveDriver(ctx context.Context, ownerID, fleetID, inviteID u
 		if err != nil {
 			return db.ReplaceNoRows(err, apperror.ErrNotFound)
 		}
-		return s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "fleet_removed")
+		if err := s.notifyMemberAndStopOffers(ctx, tx, fleet, invite, "fleet_removed"); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, nil)
 	})
 }

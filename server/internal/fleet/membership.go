@@ -11,6 +11,7 @@ import (
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 )
 
 // ListOwnInvites returns the open invites to the profile's verified phone.
@@ -40,26 +41,39 @@ func (s *Service) ActivateInvite(ctx context.Context, profileID uuid.UUID, verif
 
 // JoinFleet accepts an invite to the profile's verified phone, leaving its current fleet.
 func (s *Service) JoinFleet(ctx context.Context, profileID, sessionID, inviteID uuid.UUID) (api.DriverProfile, error) {
-	err := s.changeMembership(ctx, profileID, func(tx *db.Tx, profile db.Profile) error {
+	return s.changeOwnMembership(ctx, profileID, sessionID, func(tx *db.Tx, profile db.Profile) error {
 		if err := s.endMembership(ctx, tx, profile); err != nil && !errors.Is(err, ErrNotFleetMember) {
 			return err
 		}
 		return s.startMembership(ctx, tx, profile, inviteID)
 	})
-	if err != nil {
-		return api.DriverProfile{}, err
-	}
-	return s.Drivers.GetProfile(ctx, profileID, sessionID)
 }
 
 // LeaveFleet ends the profile's membership, with its vehicle assignment and any suspension by the fleet.
 func (s *Service) LeaveFleet(ctx context.Context, profileID, sessionID uuid.UUID) (api.DriverProfile, error) {
-	err := s.changeMembership(ctx, profileID, func(tx *db.Tx, profile db.Profile) error {
+	return s.changeOwnMembership(ctx, profileID, sessionID, func(tx *db.Tx, profile db.Profile) error {
 		return s.endMembership(ctx, tx, profile)
+	})
+}
+
+// changeOwnMembership is changeMembership for a request whose response is the driver's profile.
+func (s *Service) changeOwnMembership(
+	ctx context.Context, profileID, sessionID uuid.UUID, change func(tx *db.Tx, profile db.Profile) error,
+) (api.DriverProfile, error) {
+	err := s.changeMembership(ctx, profileID, func(tx *db.Tx, profile db.Profile) error {
+		if err := change(tx, profile); err != nil {
+			return err
+		}
+		changed, err := s.Drivers.QueryProfile(ctx, tx.Queries, profileID, sessionID)
+		if err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, changed)
 	})
 	if err != nil {
 		return api.DriverProfile{}, err
 	}
+	// An idle driver went offline after the commit.
 	return s.Drivers.GetProfile(ctx, profileID, sessionID)
 }
 

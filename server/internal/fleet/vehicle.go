@@ -9,6 +9,7 @@ import (
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/vehicle"
 )
 
@@ -21,17 +22,19 @@ func (s *Service) CreateVehicle(ctx context.Context, ownerID, fleetID uuid.UUID,
 	if err != nil {
 		return api.Vehicle{}, err
 	}
-	row, err := s.Store.CreateFleetVehicle(ctx, db.CreateFleetVehicleParams{
-		FleetID:   fleetID,
-		OwnerID:   ownerID,
-		Plate:     input.Plate,
-		Make:      input.Make,
-		Model:     input.Model,
-		Seats:     input.Seats,
-		RideClass: string(input.RideClass),
-		DocExpiry: vehicle.ToColumnDate(input.DocExpiry),
+	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.Vehicle, error) {
+		row, err := tx.CreateFleetVehicle(ctx, db.CreateFleetVehicleParams{
+			FleetID:   fleetID,
+			OwnerID:   ownerID,
+			Plate:     input.Plate,
+			Make:      input.Make,
+			Model:     input.Model,
+			Seats:     input.Seats,
+			RideClass: string(input.RideClass),
+			DocExpiry: vehicle.ToColumnDate(input.DocExpiry),
+		})
+		return vehicle.ToAPI(row, s.getLocalTime()), replacePlateViolation(err)
 	})
-	return vehicle.ToAPI(row, s.getLocalTime()), replacePlateViolation(err)
 }
 
 // GetVehicle returns a fleet vehicle with its driver, or a driver's own vehicle.
@@ -91,7 +94,10 @@ func (s *Service) DeleteVehicle(ctx context.Context, ownerID, vehicleID uuid.UUI
 		if err := s.stopVehicleOffers(ctx, tx, vehicleID); err != nil {
 			return err
 		}
-		return tx.DeleteVehicle(ctx, vehicleID)
+		if err := tx.DeleteVehicle(ctx, vehicleID); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, nil)
 	})
 }
 

@@ -43,6 +43,10 @@ func LoadBundledAddresses(ctx context.Context, store *db.Store) error {
 }
 
 func replaceAddresses(ctx context.Context, tx *db.Tx, input io.Reader, onProgress func(addressCount int)) error {
+	// A slow input leaves the transaction idle between batches.
+	if _, err := tx.Pgx.Exec(ctx, "SET LOCAL idle_in_transaction_session_timeout = 0"); err != nil {
+		return fmt.Errorf("disable idle transaction timeout: %w", err)
+	}
 	// The row lock of this update serializes concurrent imports.
 	if err := tx.IncrementAddressVersion(ctx); err != nil {
 		return fmt.Errorf("increment address version: %w", err)

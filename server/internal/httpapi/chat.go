@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"vaiven/api"
+	"vaiven/internal/idempotency"
 )
 
 // ListMessages handles GET /jobs/{id}/messages.
@@ -14,7 +15,7 @@ func (h *Handler) ListMessages(ctx context.Context, request api.ListMessagesRequ
 
 // CreateMessage handles POST /jobs/{id}/messages.
 func (h *Handler) CreateMessage(ctx context.Context, request api.CreateMessageRequestObject) (api.CreateMessageResponseObject, error) {
-	message, err := h.Chat.CreateMessage(ctx, getProfileID(ctx), request.ID, getIdempotencyKey(ctx), *request.Body)
+	message, err := h.Chat.CreateMessage(ctx, getProfileID(ctx), request.ID, idempotency.GetKey(ctx), *request.Body)
 	return api.CreateMessage201JSONResponse(message), err
 }
 

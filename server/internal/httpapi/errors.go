@@ -8,10 +8,10 @@ import (
 	"strconv"
 
 	"github.com/go-chi/chi/v5/middleware"
-	"github.com/jackc/pgx/v5/pgconn"
 
 	"vaiven/api"
 	"vaiven/internal/apperror"
+	"vaiven/internal/db"
 	"vaiven/internal/i18n"
 )
 
@@ -63,7 +63,7 @@ func (h *Handler) writeError(w http.ResponseWriter, r *http.Request, err error) 
 }
 
 func classifyInternalError(err error) *apperror.Error {
-	if _, isConnectError := errors.AsType[*pgconn.ConnectError](err); isConnectError || errors.Is(err, context.DeadlineExceeded) {
+	if db.IsConnectionError(err) || errors.Is(err, context.DeadlineExceeded) {
 		return apperror.ErrUnavailable
 	}
 	return errInternal

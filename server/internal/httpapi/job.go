@@ -4,6 +4,7 @@ import (
 	"context"
 
 	"vaiven/api"
+	"vaiven/internal/idempotency"
 )
 
 // GetQuote handles POST /quotes.
@@ -14,7 +15,7 @@ func (h *Handler) GetQuote(ctx context.Context, request api.GetQuoteRequestObjec
 
 // CreateJob handles POST /jobs.
 func (h *Handler) CreateJob(ctx context.Context, request api.CreateJobRequestObject) (api.CreateJobResponseObject, error) {
-	job, err := h.Jobs.CreateJob(ctx, getProfileID(ctx), getIdempotencyKey(ctx), *request.Body)
+	job, err := h.Jobs.CreateJob(ctx, getProfileID(ctx), idempotency.GetKey(ctx), *request.Body)
 	return api.CreateJob201JSONResponse(job), err
 }
 
@@ -56,7 +57,7 @@ func (h *Handler) PickUpDelivery(ctx context.Context, request api.PickUpDelivery
 
 // CompleteJob handles POST /jobs/{id}/complete.
 func (h *Handler) CompleteJob(ctx context.Context, request api.CompleteJobRequestObject) (api.CompleteJobResponseObject, error) {
-	job, err := h.Jobs.CompleteJob(ctx, getProfileID(ctx), request.ID, getIdempotencyKey(ctx), *request.Body)
+	job, err := h.Jobs.CompleteJob(ctx, getProfileID(ctx), request.ID, idempotency.GetKey(ctx), *request.Body)
 	return api.CompleteJob200JSONResponse(job), err
 }
 

@@ -40,6 +40,15 @@ func (o operation) storesIdempotencyKey() bool {
 	return o.changesState() && o.route.Operation.Extensions["x-idempotency"] != false
 }
 
+func (o operation) getSuccessStatus() int {
+	for _, status := range []int{http.StatusCreated, http.StatusNoContent} {
+		if o.route.Operation.Responses.Status(status) != nil {
+			return status
+		}
+	}
+	return http.StatusOK
+}
+
 func (o operation) acceptsContentType(contentType string) bool {
 	body := o.route.Operation.RequestBody
 	return body != nil && body.Value.Content[contentType] != nil

@@ -66,7 +66,7 @@ func (h *Handler) selectMiddleware(operation operation, limiters rateLimiters) [
 	case operation.ID == "openSocket":
 		return append(chain, exposeRequest)
 	case operation.storesIdempotencyKey():
-		return append(chain, h.enforceIdempotency)
+		return append(chain, h.enforceIdempotency(operation))
 	default:
 		return chain
 	}

@@ -1,7 +1,9 @@
 package job
 
 import (
+	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -10,7 +12,11 @@ import (
 
 	"vaiven/api"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 )
+
+// committedError is a refusal that commitAndView returns after it has committed the transaction.
+type committedError struct{ error }
 
 // updateJob locks the job and calls update with profileID as the party that has one of actorRoles.
 // It returns that party's view of the result.
@@ -34,15 +40,22 @@ func (s *Service) updateJob(
 // commitAndView calls run in a transaction and returns the job as the transaction left it.
 func (s *Service) commitAndView(ctx context.Context, jobID uuid.UUID, run func(tx *db.Tx) (Viewer, error)) (api.Job, error) {
 	var view api.Job
+	var refusal error
 	err := s.Store.WithTx(ctx, func(tx *db.Tx) error {
 		viewer, err := run(tx)
+		if committed, isCommitted := errors.AsType[committedError](err); isCommitted {
+			refusal = committed.error
+			return nil
+		}
 		if err != nil {
 			return err
 		}
-		view, err = s.loadView(ctx, tx.Queries, viewer, jobID)
-		return err
+		if view, err = s.loadView(ctx, tx.Queries, viewer, jobID); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, view)
 	})
-	if err != nil {
+	if err := cmp.Or(err, refusal); err != nil {
 		return api.Job{}, err
 	}
 	s.addETAs(ctx, view)

@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 
 	"vaiven/api"
-	"vaiven/internal/apperror"
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 	"vaiven/internal/pricing"
@@ -27,11 +26,9 @@ func (s *Service) CompleteJob(ctx context.Context, driverID, jobID uuid.UUID, id
 	}
 	finalRoute := s.calculateFinalRoute(ctx, estimate, request)
 
-	var wrongCodeErr *apperror.Error
-	view, err := s.updateJob(ctx, driverID, jobID, driverRoles, func(tx *db.Tx, job *record, actor Viewer) (err error) {
+	return s.updateJob(ctx, driverID, jobID, driverRoles, func(tx *db.Tx, job *record, actor Viewer) error {
 		if job.Status == api.JobStatusPickedUp {
-			wrongCodeErr, err = s.checkDropCode(ctx, tx, job, idempotencyKey, request.DropCode)
-			if wrongCodeErr != nil || err != nil {
+			if err := s.checkDropCode(ctx, tx, job, idempotencyKey, request.DropCode); err != nil {
 				return err
 			}
 		}
@@ -47,10 +44,6 @@ func (s *Service) CompleteJob(ctx context.Context, driverID, jobID uuid.UUID, id
 		}
 		return nil
 	})
-	if err == nil && wrongCodeErr != nil {
-		return api.Job{}, wrongCodeErr
-	}
-	return view, err
 }
 
 // calculateFinalRoute returns the route from the pickup to the position in request. It returns nil if

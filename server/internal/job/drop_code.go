@@ -19,40 +19,37 @@ const (
 	maxDropCodeAttemptCount = 3
 )
 
-// checkDropCode compares input with the code of the locked job. It records a wrong code and returns
-// wrongCodeErr, which the caller must return only after the commit.
-func (s *Service) checkDropCode(
-	ctx context.Context, tx *db.Tx, job *record, idempotencyKey string, input *string,
-) (wrongCodeErr *apperror.Error, err error) {
+// checkDropCode compares input with the code of the locked job. It records a wrong code and returns a committedError.
+func (s *Service) checkDropCode(ctx context.Context, tx *db.Tx, job *record, idempotencyKey string, input *string) error {
 	failedAttemptCount, err := tx.CountDropCodeAttempts(ctx, job.ID)
 	if err != nil {
-		return nil, fmt.Errorf("count drop-off code attempts of job %s: %w", job.ID, err)
+		return fmt.Errorf("count drop-off code attempts of job %s: %w", job.ID, err)
 	}
 	supportParams := i18n.Params{"contact": s.Config.SupportContact, "reference": job.Reference}
 	if failedAttemptCount >= maxDropCodeAttemptCount {
-		return nil, ErrDropCodeBlocked.WithParams(supportParams).WithDetails(api.ErrorDetails{RemainingAttemptCount: new(0)})
+		return ErrDropCodeBlocked.WithParams(supportParams).WithDetails(api.ErrorDetails{RemainingAttemptCount: new(0)})
 	}
 	if text.TrimOptional(input) == nil {
-		return nil, apperror.NewFieldError("dropCode")
+		return apperror.NewFieldError("dropCode")
 	}
 	enteredCode := passcode.Normalize(*input)
 	if enteredCode == *job.DropCode {
-		return nil, nil
+		return nil
 	}
 
 	insertedCount, err := tx.InsertDropCodeAttempt(ctx, db.InsertDropCodeAttemptParams{
 		JobID: job.ID, IdempotencyKey: idempotencyKey, EnteredCode: enteredCode,
 	})
 	if err != nil {
-		return nil, fmt.Errorf("record drop-off code attempt of job %s: %w", job.ID, err)
+		return fmt.Errorf("record drop-off code attempt of job %s: %w", job.ID, err)
 	}
 	s.publishJobUpdate(tx, job, job.listPartyIDs())
 	remainingCount := maxDropCodeAttemptCount - failedAttemptCount - int(insertedCount)
 	details := api.ErrorDetails{RemainingAttemptCount: &remainingCount}
 	if remainingCount == 0 {
-		return ErrLastWrongDropCode.WithParams(supportParams).WithDetails(details), nil
+		return committedError{ErrLastWrongDropCode.WithParams(supportParams).WithDetails(details)}
 	}
-	return ErrWrongDropCode.WithDetails(details), nil
+	return committedError{ErrWrongDropCode.WithDetails(details)}
 }
 
 // ResetDropCode deletes the failed attempts of an active delivery, which lifts a block.

@@ -14,6 +14,7 @@ import (
 	"vaiven/internal/clock"
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
+	"vaiven/internal/idempotency"
 )
 
 // The results that end a pending offer.
@@ -99,25 +100,33 @@ func (s *Service) DeclineOffer(ctx context.Context, driverID, offerID uuid.UUID)
 		return err
 	}
 	return s.Store.WithTx(ctx, func(tx *db.Tx) error {
-		job, err := s.resolveOffer(ctx, tx, offer, offerDeclined)
-		if err != nil {
+		if err := s.declineAndRedispatch(ctx, tx, offer); err != nil {
 			return err
 		}
-		return s.moveDeadline(ctx, tx, job, s.Clock.Now())
+		return idempotency.StoreResult(ctx, tx, nil)
 	})
 }
 
 // DeclinePendingOffer declines the driver's pending offer, if there is one. Call it after the commit
 // that made the driver ineligible: it locks the job, which precedes the driver in the lock order.
 func (s *Service) DeclinePendingOffer(ctx context.Context, driverID uuid.UUID) error {
-	offerID, err := s.Store.GetPendingOfferID(ctx, driverID)
+	offer, err := s.Store.GetPendingOffer(ctx, driverID)
 	if err != nil {
 		return db.ReplaceNoRows(err, nil)
 	}
-	if err := s.DeclineOffer(ctx, driverID, offerID); !errors.Is(err, ErrOfferExpired) {
+	err = s.Store.WithTx(ctx, func(tx *db.Tx) error { return s.declineAndRedispatch(ctx, tx, offer) })
+	if errors.Is(err, ErrOfferExpired) {
+		return nil
+	}
+	return err
+}
+
+func (s *Service) declineAndRedispatch(ctx context.Context, tx *db.Tx, offer db.Offer) error {
+	job, err := s.resolveOffer(ctx, tx, offer, offerDeclined)
+	if err != nil {
 		return err
 	}
-	return nil
+	return s.moveDeadline(ctx, tx, job, s.Clock.Now())
 }
 
 func (s *Service) getOffer(ctx context.Context, driverID, offerID uuid.UUID) (db.Offer, error) {

@@ -13,6 +13,7 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 	"vaiven/internal/i18n"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/text"
 )
 
@@ -55,7 +56,10 @@ func (s *Service) CreateSavedAddress(ctx context.Context, profileID uuid.UUID, i
 		row, err = tx.CreateSavedAddress(ctx, db.CreateSavedAddressParams{
 			ProfileID: profileID, Label: input.Label, Text: input.Text, Lat: input.Lat, Lng: input.Lng,
 		})
-		return err
+		if err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, toAPISavedAddress(row))
 	})
 	return toAPISavedAddress(row), err
 }
@@ -73,8 +77,12 @@ func (s *Service) UpdateSavedAddress(ctx context.Context, profileID, addressID u
 
 // DeleteSavedAddress deletes one of the profile's addresses.
 func (s *Service) DeleteSavedAddress(ctx context.Context, profileID, addressID uuid.UUID) error {
-	_, err := s.Store.DeleteSavedAddress(ctx, db.DeleteSavedAddressParams{ID: addressID, ProfileID: profileID})
-	return db.ReplaceNoRows(err, apperror.ErrNotFound)
+	return s.Store.WithTx(ctx, func(tx *db.Tx) error {
+		if _, err := tx.DeleteSavedAddress(ctx, db.DeleteSavedAddressParams{ID: addressID, ProfileID: profileID}); err != nil {
+			return db.ReplaceNoRows(err, apperror.ErrNotFound)
+		}
+		return idempotency.StoreResult(ctx, tx, nil)
+	})
 }
 
 func normalizeSavedAddress(input *api.SavedAddressInput) error {

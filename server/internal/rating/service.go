@@ -12,6 +12,7 @@ import (
 	"vaiven/internal/apperror"
 	"vaiven/internal/clock"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/job"
 )
 
@@ -52,7 +53,10 @@ func (s *Service) CreateRating(ctx context.Context, authorID, jobID uuid.UUID, r
 		if err != nil {
 			return fmt.Errorf("create %s rating of job %s: %w", rating.Target, jobID, err)
 		}
-		return addToTargetTotal(ctx, tx, view, rating)
+		if err := addToTargetTotal(ctx, tx, view, rating); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, nil)
 	})
 }
 

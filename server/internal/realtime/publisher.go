@@ -114,9 +114,10 @@ func (p *Publisher) fillBatch(batch []string) []string {
 }
 
 func (p *Publisher) sendBatch(ctx context.Context, batch []string) {
-	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), publishTimeout)
-	defer cancel()
-	if err := p.store.NotifyChannel(ctx, db.NotifyChannelParams{Channel: notifyChannel, Payloads: batch}); err != nil {
+	err := db.RetryStatement(ctx, publishTimeout, func(ctx context.Context) error {
+		return p.store.NotifyChannel(ctx, db.NotifyChannelParams{Channel: notifyChannel, Payloads: batch})
+	})
+	if err != nil {
 		p.logger.Error("publish events", "event_count", len(batch), "error", err)
 	}
 }

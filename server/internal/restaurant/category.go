@@ -9,6 +9,7 @@ import (
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/text"
 )
 
@@ -42,10 +43,13 @@ func (s *Service) CreateCategory(ctx context.Context, ownerID, restaurantID uuid
 			return apperror.ErrNotFound
 		}
 		created, err = tx.CreateMenuCategory(ctx, db.CreateMenuCategoryParams{RestaurantID: restaurantID, Name: input.Name})
+		if err != nil {
+			return err
+		}
 		if created.Sort >= maxCategoryCount {
 			return ErrMenuFull
 		}
-		return err
+		return idempotency.StoreResult(ctx, tx, toAPICategory(created, nil))
 	})
 	return toAPICategory(created, nil), err
 }
@@ -81,7 +85,10 @@ func (s *Service) DeleteCategory(ctx context.Context, ownerID, categoryID uuid.U
 		if _, err := tx.DeleteMenuCategory(ctx, db.DeleteMenuCategoryParams{ID: categoryID, RestaurantID: owned.ID}); err != nil {
 			return err
 		}
-		return tx.RenumberMenuCategories(ctx, db.RenumberMenuCategoriesParams{RestaurantID: owned.ID})
+		if err := tx.RenumberMenuCategories(ctx, db.RenumberMenuCategoriesParams{RestaurantID: owned.ID}); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, nil)
 	})
 }
 

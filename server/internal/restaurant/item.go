@@ -8,6 +8,7 @@ import (
 
 	"vaiven/api"
 	"vaiven/internal/db"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/text"
 )
 
@@ -39,7 +40,10 @@ func (s *Service) CreateItem(ctx context.Context, ownerID, categoryID uuid.UUID,
 			Available:   input.Available,
 			ImageURL:    input.ImageURL,
 		})
-		return err
+		if err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, toAPIItem(created))
 	})
 	return toAPIItem(created), err
 }
@@ -86,7 +90,10 @@ func (s *Service) DeleteItem(ctx context.Context, ownerID, itemID uuid.UUID) err
 		if err := tx.DeleteMenuItem(ctx, itemID); err != nil {
 			return err
 		}
-		return tx.RenumberMenuItems(ctx, db.RenumberMenuItemsParams{CategoryID: item.CategoryID})
+		if err := tx.RenumberMenuItems(ctx, db.RenumberMenuItemsParams{CategoryID: item.CategoryID}); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, nil)
 	})
 }
 

@@ -12,6 +12,7 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 	"vaiven/internal/i18n"
+	"vaiven/internal/idempotency"
 	"vaiven/internal/job"
 	"vaiven/internal/pricing"
 	"vaiven/internal/text"
@@ -41,7 +42,10 @@ func (s *Service) CreateRestaurant(ctx context.Context, ownerID uuid.UUID, input
 		if err != nil {
 			return fmt.Errorf("create restaurant: %w", err)
 		}
-		return tx.RefreshRestaurantSearchText(ctx, created.ID)
+		if err := tx.RefreshRestaurantSearchText(ctx, created.ID); err != nil {
+			return err
+		}
+		return idempotency.StoreResult(ctx, tx, toAPIRestaurant(created))
 	})
 	if db.IsConstraintViolation(err, "restaurants_one_per_owner") {
 		return api.Restaurant{}, ErrRestaurantExists

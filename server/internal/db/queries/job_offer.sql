@@ -20,8 +20,8 @@ LEFT JOIN parcel_details ON parcel_details.job_id = jobs.id
 LEFT JOIN food_orders ON food_orders.job_id = jobs.id
 WHERE offers.driver_id = @driver_id AND offers.result = 'pending' AND offers.expires_at > @now;
 
--- name: GetPendingOfferID :one
-SELECT id FROM offers WHERE driver_id = @driver_id AND result = 'pending';
+-- name: GetPendingOffer :one
+SELECT * FROM offers WHERE driver_id = @driver_id AND result = 'pending';
 
 -- name: ShareLockVehicle :one
 -- Blocks the vehicle's deletion until the transaction ends.

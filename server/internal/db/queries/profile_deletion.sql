@@ -65,10 +65,13 @@ WITH markers AS MATERIALIZED (
     UNION ALL SELECT fleet_invites.id::text FROM fleet_invites WHERE fleet_invites.driver_profile_id = @profile_id::uuid
 )
 UPDATE idempotency_records SET response_body = NULL
-WHERE EXISTS (SELECT FROM markers WHERE strpos(response_body, marker) > 0)
-   OR split_part(request_path, '/', 3) IN (
-       SELECT jobs.id::text FROM jobs WHERE jobs.customer_id = @profile_id::uuid OR jobs.driver_id = @profile_id::uuid
-   );
+-- Locking the record of a running request could deadlock with that request's transaction.
+WHERE response_body IS NOT NULL AND (
+    EXISTS (SELECT FROM markers WHERE strpos(response_body, marker) > 0)
+    OR split_part(request_path, '/', 3) IN (
+        SELECT jobs.id::text FROM jobs WHERE jobs.customer_id = @profile_id::uuid OR jobs.driver_id = @profile_id::uuid
+    )
+);
 
 -- name: EraseOwnedRestaurant :exec
 -- The row remains because past orders reference it.
