@@ -10,7 +10,7 @@ function PreviewLine({ points, color, width }: MapLineProps): ReactElement {
     <Polyline
       positions={points}
       pathOptions={{ color, weight: width }}
-      smoothFactor={0.6}
+
       interactive={false}
     />
   );

@@ -1,42 +1,15 @@
 import type { MapPoint } from '../../services/mapAdapter';
 
-const ARC_SEGMENT_COUNT = 32;
-
-/** The arc's height as a fraction of the distance between its ends. */
-const ARC_HEIGHT_RATIO = 0.1;
-
-/** Returns the length of a degree of longitude relative to a degree of latitude. */
-function getLongitudeScale({ lat }: MapPoint): number {
-  return Math.cos((lat * Math.PI) / 180);
-}
-
-function createArc(start: MapPoint, end: MapPoint): MapPoint[] {
-  const scale = getLongitudeScale(start);
-  const latDelta = end.lat - start.lat;
-  const lngDelta = end.lng - start.lng;
-  const northwardSign = lngDelta >= 0 ? 1 : -1;
-
-  return Array.from({ length: ARC_SEGMENT_COUNT + 1 }, (_, index) => {
-    const progress = index / ARC_SEGMENT_COUNT;
-    const offset = 4 * progress * (1 - progress) * ARC_HEIGHT_RATIO * northwardSign;
-    return {
-      lat: start.lat + latDelta * progress + lngDelta * scale * offset,
-      lng: start.lng + lngDelta * progress - (latDelta / scale) * offset,
-    };
-  });
-}
-
-/** Returns the line to draw: a straight-line route as a shallow arc, a road route unchanged. */
-export function getDisplayPoints(routePoints: MapPoint[]): MapPoint[] {
-  const [start, end] = routePoints;
-  return start && end && routePoints.length === 2 ? createArc(start, end) : routePoints;
-}
-
+/** Returns a distance in degrees of latitude, which is accurate at the scale of a city. */
 function getPlanarDistance(from: MapPoint, to: MapPoint): number {
-  return Math.hypot(to.lat - from.lat, (to.lng - from.lng) * getLongitudeScale(from));
+  const longitudeScale = Math.cos((from.lat * Math.PI) / 180);
+  return Math.hypot(to.lat - from.lat, (to.lng - from.lng) * longitudeScale);
 }
 
-/** Returns `position` followed by the route points beyond the segment that it is closest to. */
+/**
+ * Returns `position` followed by the route points beyond its closest segment. The further
+ * `position` is off the route, the later the line rejoins it, which avoids a sharp corner.
+ */
 export function getRemainingRoute(routePoints: MapPoint[], position: MapPoint): MapPoint[] {
   const detours = routePoints.slice(1).map((end, index) => {
     const start = routePoints[index] ?? end;
@@ -46,5 +19,11 @@ export function getRemainingRoute(routePoints: MapPoint[], position: MapPoint): 
       getPlanarDistance(start, end)
     );
   });
-  return [position, ...routePoints.slice(detours.indexOf(Math.min(...detours)) + 1)];
+  const minDetour = Math.min(...detours);
+  const pointsAhead = routePoints.slice(detours.indexOf(minDetour) + 1);
+  // An index of -1 keeps only the destination.
+  const rejoinIndex = pointsAhead.findIndex(
+    (point) => getPlanarDistance(position, point) > 2 * minDetour,
+  );
+  return [position, ...pointsAhead.slice(rejoinIndex)];
 }

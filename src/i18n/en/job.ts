@@ -71,7 +71,6 @@ export const job = {
   },
   amounts: {
     fare: 'Fare',
-    estimate: 'Estimated fare',
     subtotal: 'Subtotal',
     deliveryFee: 'Delivery fee',
     adjustment: 'Distance adjustment',

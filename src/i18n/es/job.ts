@@ -74,7 +74,6 @@ export const job: Translation<typeof source> = {
   },
   amounts: {
     fare: 'Tarifa',
-    estimate: 'Tarifa estimada',
     subtotal: 'Subtotal',
     deliveryFee: 'Costo de envío',
     adjustment: 'Ajuste por distancia',

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { AppText, Column, Illustration, Row, Skeleton, SkeletonGroup } from '../../../components';
 import { t } from '../../../i18n';
-import { radii } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { QuoteErrorNotice } from '../../job/components/QuoteErrorNotice';
 import { getRouteSummary } from '../../job/jobLabels';
 import type { RideBooking } from '../useRideBooking';
@@ -40,8 +41,19 @@ export function RideOptions({ booking }: { booking: RideBooking }): ReactElement
   return (
     <SkeletonGroup>
       {[0, 1, 2].map((index) => (
-        <Skeleton key={index} height={58} radius={radii.card} />
+        <Row key={index} style={styles.skeletonRow}>
+          <Skeleton width={54} height={44} radius={radii.control} />
+          <Column flex gap="sm">
+            <Skeleton width="55%" height={14} />
+            <Skeleton width="35%" height={12} />
+          </Column>
+          <Skeleton width={44} height={18} />
+        </Row>
       ))}
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  skeletonRow: { padding: spacing.md },
+});

@@ -4,7 +4,6 @@ import type { Job } from '../../../redux/api';
 import { MapCanvas } from '../../map/components/MapCanvas';
 import { RouteLine } from '../../map/components/RouteLine';
 import { StopMarker } from '../../map/components/StopMarker';
-import { getDisplayPoints } from '../../map/routeGeometry';
 import { useRoutePoints } from '../../map/useRoutePoints';
 import { getDrop, getPickup, isUnderWay } from '../jobStops';
 import { DriverMarker } from './DriverMarker';
@@ -22,7 +21,7 @@ export function JobMap({ job, topInset, bottomInset }: Props): ReactElement {
 
   return (
     <MapCanvas
-      fitPoints={[origin, nextStop, ...getDisplayPoints(routePoints ?? [])]}
+      fitPoints={[origin, nextStop, ...(routePoints ?? [])]}
       followKey={job.status}
       topInset={topInset}
       bottomInset={bottomInset}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import type { Point } from '../../../redux/api';
-import { getDisplayPoints } from '../routeGeometry';
 import { MapCanvas, type MapCanvasProps } from './MapCanvas';
 import { RouteLine } from './RouteLine';
 import { StopMarker } from './StopMarker';
@@ -27,7 +26,7 @@ export function TripMap({
   return (
     <MapCanvas
       {...canvasProps}
-      fitPoints={[...stops, ...getDisplayPoints(routePoints ?? []), ...extraFitPoints]}
+      fitPoints={[...stops, ...(routePoints ?? []), ...extraFitPoints]}
       followKey={JSON.stringify(stops)}
     >
       {routePoints ? <RouteLine points={routePoints} /> : null}
