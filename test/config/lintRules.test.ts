@@ -14,16 +14,7 @@ let reportedLines: (string | undefined)[];
 beforeAll(() => {
   const { stdout } = spawnSync(
     'npx',
-    [
-      'eslint',
-      '--cache-location',
-      '.cache/lint-test',
-      '--format',
-      'json',
-      '--stdin',
-      '--stdin-filename',
-      'src/components/Sample.ts',
-    ],
+    ['eslint', '--format', 'json', '--stdin', '--stdin-filename', 'src/components/Sample.ts'],
     {
       input: FORBIDDEN_LINES.join('\n'),
       encoding: 'utf8',

@@ -14,18 +14,21 @@ export function JobLinkScreen({ route, navigation }: ScreenProps<'JobLink'>): Re
   const isUnknownJob = isApiError(error) && (error.status === 404 || error.status === 400);
 
   const openJob = useEffectEvent(({ id, active, viewerRole }: Job) => {
+    const screenName = viewerRole === 'customer' ? 'Tracking' : 'JobInProgress';
+    const isAlreadyOpen = navigation
+      .getState()
+      .routes.some(
+        ({ name, params }) => name === screenName && (params as { jobId: string }).jobId === id,
+      );
+
     if (!active || viewerRole === 'fleet') {
       navigation.replace('Receipt', { jobId: id });
     } else if (viewerRole === 'restaurant') {
       openRoleHome('restaurant');
+    } else if (isAlreadyOpen) {
+      navigation.popTo(screenName, { jobId: id });
     } else {
-      const screenName = viewerRole === 'customer' ? 'Tracking' : 'JobInProgress';
-      const isAlreadyOpen = navigation
-        .getState()
-        .routes.some(
-          ({ name, params }) => name === screenName && (params as { jobId: string }).jobId === id,
-        );
-      navigation[isAlreadyOpen ? 'popTo' : 'replace'](screenName, { jobId: id });
+      navigation.replace(screenName, { jobId: id });
     }
   });
 
