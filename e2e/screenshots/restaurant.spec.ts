@@ -134,7 +134,7 @@ test('new restaurant', async ({ openApp, captureScreen }) => {
   await page.getByLabel('Restaurant name').fill('La Cantina');
   await page.getByRole('checkbox', { name: 'Grill' }).click();
   await clickButton(page, /^Address/);
-  await chooseAddress(page, 'Canelones 1420');
+  await chooseAddress(page, '18 de Julio 1204');
   await clickButton(page, 'Register restaurant');
   await expect(page.getByText('Start with your menu')).toBeVisible();
   await captureScreen(page, 'restaurant/orders-no-menu');

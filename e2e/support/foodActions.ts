@@ -15,7 +15,7 @@ export async function chooseAddress(page: Page, text: string) {
 
 export async function fillParcelForm(page: Page) {
   await clickButton(page, /^Drop-off/);
-  await chooseAddress(page, 'Canelones 1420');
+  await chooseAddress(page, '18 de Julio 1204');
   await page.getByRole('combobox', { name: 'Size' }).selectOption('M');
   await page.getByLabel("Recipient's name").fill('Ana Silva');
   await page.getByRole('textbox', { name: "Recipient's phone" }).fill('094 123 456');

@@ -28,5 +28,8 @@ export function getRestaurantAccessibleName(restaurant: Restaurant): string {
     getOpenLabel(restaurant.isOpen),
     ratingText,
     getRestaurantSubtitle(restaurant),
-  ].join(', ');
+    restaurant.matchedDish,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

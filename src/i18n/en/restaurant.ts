@@ -113,6 +113,7 @@ export const restaurant = {
     editTitle: 'Edit dish',
     photo: 'Photo',
     name: 'Dish name',
+    namePlaceholder: 'As customers will see it',
     description: 'Description',
     descriptionPlaceholder: 'Ingredients, portion, allergens…',
     price: 'Price',

@@ -42,6 +42,7 @@ export const food: Translation<typeof source> = {
   },
   menu: {
     categories: 'Categorías del menú',
+    addToCart: 'Agregar al carrito',
     viewCart: 'Ver carrito',
     closedTitle: 'Cerrado por ahora',
     closedMessage: 'Podés mirar el menú y pedir cuando abra.',

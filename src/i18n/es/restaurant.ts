@@ -116,6 +116,7 @@ export const restaurant: Translation<typeof source> = {
     editTitle: 'Editar plato',
     photo: 'Foto',
     name: 'Nombre del plato',
+    namePlaceholder: 'Como lo verán los clientes',
     description: 'Descripción',
     descriptionPlaceholder: 'Ingredientes, porción, alérgenos…',
     price: 'Precio',

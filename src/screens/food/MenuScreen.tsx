@@ -21,11 +21,12 @@ export function MenuScreen({ route }: ScreenProps<'Menu'>): ReactElement {
 
   // `data` keeps the previous response while a new address loads, and `currentData` does not.
   if (restaurantQuery.data?.id !== id || !menuQuery.currentData) {
-    const isError = restaurantQuery.isError || menuQuery.isError;
-    return (
+    return restaurantQuery.isError || menuQuery.isError ? (
       <StackScaffold title={t('restaurant.menu.title')}>
-        {isError ? <ErrorView onRetry={() => void refetchAll()} /> : <MenuSkeleton />}
+        <ErrorView onRetry={refetchAll} />
       </StackScaffold>
+    ) : (
+      <MenuSkeleton />
     );
   }
   return (

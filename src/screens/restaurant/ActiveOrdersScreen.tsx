@@ -17,7 +17,7 @@ export function ActiveOrdersScreen(): ReactElement {
   const id = useOwnRestaurantId();
   const restaurantQuery = useGetRestaurantQuery({ id });
   const summaryQuery = useGetRestaurantSummaryQuery(id);
-  const { orders, newOrders, receivedAtMs, isError, refetch } = useActiveOrders();
+  const { orders, receivedAtMs, isError, refetch } = useActiveOrders();
   const [declinedOrderId, setDeclinedOrderId] = useState<string>();
   const declinedOrder = orders?.find((order) => order.id === declinedOrderId);
   const restaurant = restaurantQuery.data;

@@ -115,6 +115,18 @@ describe('categories', () => {
   });
 });
 
+describe('dish sheet', () => {
+  it('adds the dish to the cart', async () => {
+    await renderMenu();
+
+    await pressButton('Dish 2, $100');
+    await pressButton('Add to cart');
+    await pressButton('Done');
+
+    expect(screen.getByRole('button', { name: 'View cart, 1 item, $100' })).toBeOnTheScreen();
+  });
+});
+
 describe('view-only states', () => {
   it.each<[string, Options]>([
     ['Sold out', { item: { available: false } }],

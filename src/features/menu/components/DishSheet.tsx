@@ -4,6 +4,8 @@ import { useWindowDimensions } from 'react-native';
 import { AppText, Button, ModalSheet, Row } from '../../../components';
 import { formatMinorUnits, t } from '../../../i18n';
 import type { MenuItem } from '../../../redux/api';
+import { useAppSelector } from '../../../redux/hooks';
+import { selectCartQuantity } from '../../../redux/slices/cartSlice';
 import { DishImage } from '../../restaurant/components/DishImage';
 import type { QuantityHandler } from '../useMenuCart';
 import { DishQuantity } from './DishQuantity';
@@ -17,12 +19,19 @@ type Props = {
 
 export function DishSheet({ item, onQuantityChange, onClose, children }: Props): ReactElement {
   const { height } = useWindowDimensions();
+  const quantity = useAppSelector((state) => selectCartQuantity(state, item.id));
   return (
     <ModalSheet
       visible
       title={item.name}
       onClose={onClose}
-      footer={<Button variant="neutral" label={t('common.done')} onPress={onClose} />}
+      footer={
+        onQuantityChange && item.available && quantity === 0 ? (
+          <Button label={t('food.menu.addToCart')} onPress={() => onQuantityChange(item, 1)} />
+        ) : (
+          <Button variant="neutral" label={t('common.done')} onPress={onClose} />
+        )
+      }
     >
       <DishImage url={item.imageUrl} size={height * 0.32} width="100%" />
       {Boolean(item.description) && <AppText color="textMuted">{item.description}</AppText>}

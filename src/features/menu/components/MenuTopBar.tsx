@@ -14,6 +14,8 @@ export const COVER_OVERFLOW = 132;
 
 const BAR_HEIGHT = MIN_TOUCH_SIZE + spacing.lg;
 
+export const COVER_HEIGHT = BAR_HEIGHT + COVER_OVERFLOW;
+
 type Props = { restaurant: Restaurant; scrollOffset: SharedValue<number> };
 
 /** The back button over the cover. Scrolling replaces the cover with the restaurant's name. */
@@ -30,10 +32,7 @@ export function MenuTopBar({ restaurant, scrollOffset }: Props): ReactElement {
   return (
     <View style={{ paddingTop: insets.top }}>
       <Animated.View style={[styles.cover, coverStyle]}>
-        <RestaurantCover
-          restaurant={restaurant}
-          height={insets.top + BAR_HEIGHT + COVER_OVERFLOW}
-        />
+        <RestaurantCover restaurant={restaurant} height={insets.top + COVER_HEIGHT} />
       </Animated.View>
       {/* Keeps the status bar legible over any photo. */}
       <BackgroundFade edge="top" height={insets.top + spacing.xxl} />

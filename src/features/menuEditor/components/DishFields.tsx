@@ -39,6 +39,7 @@ export function DishFields({ control, categories, onUploadingChange }: Props): R
         control={control}
         name="name"
         label={t('restaurant.dish.name')}
+        placeholder={t('restaurant.dish.namePlaceholder')}
         maxLength={100}
         rules={{ validate: requireText }}
       />

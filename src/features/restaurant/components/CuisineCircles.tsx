@@ -53,7 +53,7 @@ export function CuisineCircles({ cuisines, value, onChange }: Props): ReactEleme
 
 const useStyles = createThemedStyles(({ colors }) => ({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
-  content: { gap: spacing.lg, paddingHorizontal: spacing.lg },
+  content: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   option: { alignItems: 'center', gap: spacing.xs, maxWidth: 112 },
   circle: {
     width: CUISINE_CIRCLE_SIZE,

@@ -57,11 +57,11 @@ export function NearbyRestaurants({
         isOpen ? t('food.restaurants.nearest') : t('food.restaurants.closedNow')
       }
       header={
-        areAllClosed ? (
-          noneOpenView
-        ) : (
-          <CuisineCircles cuisines={cuisines} value={query} onChange={onQueryChange} />
-        )
+        areAllClosed
+          ? noneOpenView
+          : cuisines.length > 0 && (
+              <CuisineCircles cuisines={cuisines} value={query} onChange={onQueryChange} />
+            )
       }
       skeleton={<RestaurantsSkeleton hasCircles={!nearby.items} />}
       empty={query ? noResultsView : noneOpenView}
