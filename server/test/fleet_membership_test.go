@@ -173,6 +173,15 @@ func TestMembership_NotifiesOperatorOfJoiningAndLeaving(t *testing.T) {
 	assert.Equal(t, []string{"A driver joined", "A driver left"}, operator.listPushTitles())
 }
 
+func TestMembership_LinksOperatorsNotificationToNewMember(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+
+	member := operator.addMember("Diego")
+
+	assert.Equal(t, &member.inviteID, operator.getInbox().Items[0].InviteID)
+}
+
 func TestRemoveFleetDriver_EndsMembershipAndSetsDriverOffline(t *testing.T) {
 	t.Parallel()
 	operator := createTestServer(t).registerFleet()

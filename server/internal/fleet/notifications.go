@@ -30,12 +30,17 @@ func (s *Service) notifyOperator(ctx context.Context, tx *db.Tx, membership db.F
 	if err != nil {
 		return fmt.Errorf("get fleet %s: %w", membership.FleetID, err)
 	}
-	return s.Notifications.Notify(ctx, tx, notification.Notification{
+	message := notification.Notification{
 		ProfileID: fleet.OwnerID,
 		Category:  api.NotificationCategoryFleet,
 		Kind:      kind,
 		// A driver who joins at the first sign-in has no name yet.
 		Params:          i18n.Params{"driverName": cmp.Or(driverName, membership.Phone)},
 		SourceProfileID: membership.DriverProfileID,
-	})
+	}
+	// Leaving deletes the membership, so only a joining has a record to link to.
+	if kind == "driver_joined" {
+		message.InviteID = &membership.ID
+	}
+	return s.Notifications.Notify(ctx, tx, message)
 }

@@ -194,8 +194,8 @@ var jobMessages = catalogue{
 		Spanish: "La persona asignada a {reference} no puede ir. Estamos buscando a otra.",
 	},
 	"job_no_driver.title": {
-		English: "Nobody could take request {reference}",
-		Spanish: "Nadie pudo tomar la solicitud {reference}",
+		English: "We couldn't find a driver",
+		Spanish: "No encontramos un conductor",
 	},
 	"job_no_driver.body": {
 		English: "No drivers nearby, try again",

@@ -4,6 +4,8 @@ import (
 	"fmt"
 	"math"
 	"strings"
+	"unicode"
+	"unicode/utf8"
 
 	"github.com/bojanz/currency"
 	"golang.org/x/text/language"
@@ -44,15 +46,19 @@ func (c Currency) GetSymbol(region string) string {
 	return symbol
 }
 
-// FormatMinorUnits formats an amount for a BCP 47 locale such as "es-UY".
-// The symbol depends only on the locale's region, and a whole amount has no decimals.
+// FormatMinorUnits formats an amount as the app does, for a BCP 47 locale such as "es-UY": the
+// region's symbol, then the number with the locale's separators. A whole amount has no decimals.
 func (c Currency) FormatMinorUnits(minorUnits int64, locale string) string {
 	formatter := currency.NewFormatter(currency.NewLocale(locale))
-	formatter.SymbolMap[c.Code] = c.GetSymbol(formatter.Locale().Territory)
+	formatter.CurrencyDisplay = currency.DisplayNone
 	if minorUnits%c.ToMinorUnits(1) == 0 {
 		formatter.MinDigits = 0
 	}
-	return formatter.Format(c.toAmount(minorUnits))
+	symbol := c.GetSymbol(formatter.Locale().Territory)
+	if lastCharacter, _ := utf8.DecodeLastRuneInString(symbol); unicode.IsLetter(lastCharacter) {
+		symbol += "\u00a0"
+	}
+	return symbol + formatter.Format(c.toAmount(minorUnits))
 }
 
 // FormatDecimal formats an amount as a plain number with all its decimals, such as "122.00".

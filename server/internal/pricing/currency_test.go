@@ -27,11 +27,11 @@ func TestParseCurrency_RejectsUnknownCode(t *testing.T) {
 }
 
 func TestFormatMinorUnits_OmitsDecimalsOfWholeAmount(t *testing.T) {
-	assert.Equal(t, "$\u00a0122", peso.FormatMinorUnits(12200, "es-UY"))
+	assert.Equal(t, "$122", peso.FormatMinorUnits(12200, "es-UY"))
 }
 
 func TestFormatMinorUnits_FollowsLocaleAndCurrency(t *testing.T) {
-	assert.Equal(t, "$\u00a012,20", peso.FormatMinorUnits(1220, "es-UY"))
+	assert.Equal(t, "$12,20", peso.FormatMinorUnits(1220, "es-UY"))
 	assert.Equal(t, "¥1,220", yen.FormatMinorUnits(1220, "en"))
 	assert.Equal(t, "KWD\u00a01.220", dinar.FormatMinorUnits(1220, "en"))
 }
