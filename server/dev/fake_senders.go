@@ -24,7 +24,7 @@ func (f *fakeCodeSender) SendSMS(ctx context.Context, to, text string) error {
 	code := codePattern.FindString(text)
 	f.codeByRecipient.Store(to, code)
 	// Every seeded account signs in at each start; their codes would fill the terminal.
-	if !seed.HasPhone(to) {
+	if !seed.HasIdentifier(to) {
 		slog.InfoContext(ctx, "sign-in code", "to", to, "code", code)
 	}
 	return nil

@@ -18,6 +18,7 @@ func TestDevServer(t *testing.T) {
 	server := createSeededServer(t)
 
 	t.Run("a second seed adds no duplicates", server.testRepeatedSeed)
+	t.Run("the test customer's e-mail address is verified", server.testVerifiedEmail)
 	t.Run("a simulated driver completes a ride in about a minute", server.testRide)
 	t.Run("simulated accounts prepare and deliver an order", server.testFoodOrder)
 	t.Run("a new partner gets a delivery and its drop-off code", server.testNewPartner)
@@ -45,6 +46,10 @@ func (s seededServer) testRepeatedSeed(t *testing.T) {
 	require.NoError(t, seed.Apply(t.Context(), s.authenticator, s.Store, s.config))
 
 	assert.Equal(t, expectedCount, countRecords())
+}
+
+func (s seededServer) testVerifiedEmail(t *testing.T) {
+	assert.True(t, must(s.authenticator.SignIn(t.Context(), seed.TestLogins[0].Phone)).Profile.EmailVerified)
 }
 
 func (s seededServer) testRide(t *testing.T) {

@@ -38,8 +38,8 @@ func (e *ResponseError) Error() string {
 // Authenticator creates accounts on one server.
 type Authenticator struct {
 	APIURL string
-	// GetCode returns the latest sign-in code that was sent to phone.
-	GetCode func(phone string) string
+	// GetCode returns the latest sign-in code that was sent to a phone or an e-mail address.
+	GetCode func(recipient string) string
 }
 
 // SignIn requests and verifies a code for phone.
@@ -53,6 +53,15 @@ func (a Authenticator) SignIn(ctx context.Context, phone string) (*Account, erro
 		return nil, err
 	}
 	return &Account{ClientWithResponses: a.createClient(session.JSON200.Token), Profile: session.JSON200.Profile}, nil
+}
+
+// VerifyEmail adds email to the verified identifiers of user.
+func (a Authenticator) VerifyEmail(ctx context.Context, user *Account, email string) error {
+	if _, err := user.RequestIdentifierCodeWithResponse(ctx, api.CodeRequest{Email: &email}); err != nil {
+		return err
+	}
+	_, err := user.VerifyIdentifierWithResponse(ctx, api.CodeVerification{Email: &email, Code: a.GetCode(email)})
+	return err
 }
 
 // ResumeSession returns the account of an existing token.

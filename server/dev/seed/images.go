@@ -45,11 +45,13 @@ func uploadIllustration(ctx context.Context, owner *account.Account, name string
 
 // drawGradient fills bounds from startColor on the left to endColor on the right.
 func drawGradient(bounds image.Rectangle, startColor, endColor color.RGBA) *image.RGBA {
-	endpoints := image.NewRGBA(image.Rect(0, 0, 2, 1))
-	endpoints.SetRGBA(0, 0, startColor)
-	endpoints.SetRGBA(1, 0, endColor)
 	canvas := image.NewRGBA(bounds)
-	draw.ApproxBiLinear.Scale(canvas, bounds, endpoints, endpoints.Bounds(), draw.Src, nil)
+	draw.Draw(canvas, bounds, image.NewUniform(startColor), image.Point{}, draw.Src)
+	for x := range bounds.Dx() {
+		column := image.Rect(x, 0, x+1, bounds.Dy())
+		opacity := image.NewUniform(color.Alpha{A: uint8(0xFF * x / (bounds.Dx() - 1))})
+		draw.DrawMask(canvas, column, image.NewUniform(endColor), image.Point{}, opacity, image.Point{}, draw.Over)
+	}
 	return canvas
 }
 

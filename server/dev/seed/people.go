@@ -26,6 +26,8 @@ var (
 	testFleetOwner      = Person{"Valentina Gómez", "+12025550105"}
 )
 
+const testCustomerEmail = "lucia@example.com"
+
 // TestLogins has one account for each role.
 var TestLogins = []TestLogin{
 	{testCustomer, api.RoleCustomer},
@@ -55,9 +57,9 @@ var InvitableDrivers = []Person{
 // Recipient receives the seeded and simulated parcels, and has no account.
 var Recipient = Person{"Ana Silva", "+12025550150"}
 
-// HasPhone reports whether phone belongs to a seeded account.
-func HasPhone(phone string) bool {
-	return slices.ContainsFunc(listPeople(), func(person Person) bool { return person.Phone == phone })
+// HasIdentifier reports whether a phone or an e-mail address belongs to a seeded account.
+func HasIdentifier(identifier string) bool {
+	return identifier == testCustomerEmail || slices.ContainsFunc(listPeople(), func(person Person) bool { return person.Phone == identifier })
 }
 
 func listPeople() []Person {

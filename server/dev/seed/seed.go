@@ -25,7 +25,7 @@ func Apply(ctx context.Context, authenticator account.Authenticator, store *db.S
 			return err
 		}
 		accounts[person] = signedInAccount
-		if err := completeNewProfile(ctx, signedInAccount, person); err != nil {
+		if err := completeNewProfile(ctx, authenticator, signedInAccount, person); err != nil {
 			return err
 		}
 	}
@@ -43,19 +43,20 @@ func Apply(ctx context.Context, authenticator account.Authenticator, store *db.S
 	return nil
 }
 
-func completeNewProfile(ctx context.Context, user *account.Account, person Person) error {
+func completeNewProfile(ctx context.Context, authenticator account.Authenticator, user *account.Account, person Person) error {
 	if user.Profile.Name != "" {
 		return nil
 	}
-	update := api.ProfileUpdate{Name: &person.Name}
 	if person == testCustomer {
-		update.Email = new("lucia@example.com")
+		if err := authenticator.VerifyEmail(ctx, user, testCustomerEmail); err != nil {
+			return err
+		}
 		for _, input := range []api.SavedAddressInput{homeAddress.withLabel("Home"), workAddress.withLabel("Work")} {
 			if _, err := user.CreateSavedAddressWithResponse(ctx, input); err != nil {
 				return err
 			}
 		}
 	}
-	_, err := user.UpdateProfileWithResponse(ctx, update)
+	_, err := user.UpdateProfileWithResponse(ctx, api.ProfileUpdate{Name: &person.Name})
 	return err
 }
