@@ -1,14 +1,19 @@
 package auth
 
 import (
+	"crypto/sha256"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
+	lru "github.com/hashicorp/golang-lru/v2"
 
 	"vaiven/internal/apperror"
 	"vaiven/internal/clock"
 )
+
+// maxCachedTokenCount bounds the cache of verified tokens to about 50 MB.
+const maxCachedTokenCount = 200_000
 
 // Caller is the content of a token.
 type Caller struct {
@@ -28,6 +33,8 @@ type TokenCodec struct {
 	secret []byte
 	clock  clock.Clock
 	parser *jwt.Parser
+	// verifiedCallers is keyed by the token's hash. It spares parsing the same token at every position report.
+	verifiedCallers *lru.Cache[[sha256.Size]byte, Caller]
 }
 
 // NewTokenCodec creates a codec whose expiry checks use tokenClock.
@@ -37,7 +44,9 @@ func NewTokenCodec(secret string, tokenClock clock.Clock) *TokenCodec {
 		jwt.WithExpirationRequired(),
 		jwt.WithTimeFunc(tokenClock.Now),
 	)
-	return &TokenCodec{secret: []byte(secret), clock: tokenClock, parser: parser}
+	// New fails only for a size below 1.
+	verifiedCallers, _ := lru.New[[sha256.Size]byte, Caller](maxCachedTokenCount)
+	return &TokenCodec{secret: []byte(secret), clock: tokenClock, parser: parser, verifiedCallers: verifiedCallers}
 }
 
 // SignToken returns the token of caller.
@@ -55,6 +64,18 @@ func (c *TokenCodec) SignToken(caller Caller) (string, error) {
 
 // VerifyToken checks the signature and expiry of token. It returns apperror.ErrUnauthenticated on failure.
 func (c *TokenCodec) VerifyToken(token string) (Caller, error) {
+	tokenHash := sha256.Sum256([]byte(token))
+	if caller, isCached := c.verifiedCallers.Get(tokenHash); isCached && c.clock.Now().Before(caller.TokenExpiresAt) {
+		return caller, nil
+	}
+	caller, err := c.parseToken(token)
+	if err == nil {
+		c.verifiedCallers.Add(tokenHash, caller)
+	}
+	return caller, err
+}
+
+func (c *TokenCodec) parseToken(token string) (Caller, error) {
 	var claims tokenClaims
 	getKey := func(*jwt.Token) (any, error) { return c.secret, nil }
 	if _, err := c.parser.ParseWithClaims(token, &claims, getKey); err != nil {
