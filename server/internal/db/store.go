@@ -7,6 +7,7 @@ import (
 	"crypto/rand"
 	"errors"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -18,6 +19,8 @@ import (
 const (
 	defaultConnectTimeout = 5 * time.Second
 	afterCommitTimeout    = 10 * time.Second
+	// minDefaultPoolSize replaces pgx's minimum of 4, which a few commits that wait for the disk can exhaust.
+	minDefaultPoolSize = 10
 )
 
 // Store runs queries on the connection pool.
@@ -36,6 +39,9 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	// A unique name lets other replicas see in pg_stat_activity that this process has died.
 	poolConfig.ConnConfig.RuntimeParams["application_name"] = "vaiven-" + rand.Text()
 	poolConfig.AfterConnect = configureConnection
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		poolConfig.MaxConns = max(poolConfig.MaxConns, minDefaultPoolSize)
+	}
 	pool, err := pgxpool.NewWithConfig(ctx, poolConfig)
 	if err != nil {
 		return nil, fmt.Errorf("create connection pool: %w", err)
@@ -54,6 +60,7 @@ func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
+	registerUUIDEncoding(connection.TypeMap())
 	// A replica that freezes or loses power in a transaction would otherwise hold its row locks for hours.
 	_, err := connection.Exec(ctx, "SET idle_in_transaction_session_timeout = '15s'")
 	return err
