@@ -11,6 +11,9 @@ import (
 	"vaiven/internal/realtime"
 )
 
+// socketReadBufferBytes is small because clients send only control frames.
+const socketReadBufferBytes = 256
+
 // socketWriteBuffers is shared, so an idle socket holds no write buffer.
 var socketWriteBuffers sync.Pool
 
@@ -34,10 +37,11 @@ type socketResponse struct {
 	request *http.Request
 }
 
-// VisitOpenSocketResponse upgrades the connection and returns when the socket closes.
+// VisitOpenSocketResponse upgrades the connection and passes it to the hub.
 func (s socketResponse) VisitOpenSocketResponse(w http.ResponseWriter) error {
 	upgrader := websocket.Upgrader{
 		Subprotocols:    []string{"vaiven.v1"},
+		ReadBufferSize:  socketReadBufferBytes,
 		WriteBufferPool: &socketWriteBuffers,
 		// The origin check protects cookies. Here the credential is a token that another site cannot send.
 		CheckOrigin: func(*http.Request) bool { return true },

@@ -47,7 +47,7 @@ type Hub struct {
 	isListening      bool
 }
 
-// ServeSocket calls upgrade and sends the subscriber's events until the connection closes.
+// ServeSocket calls upgrade, then sends the subscriber's events in the background until the connection closes.
 // It returns an error only when it refuses the socket, before calling upgrade.
 func (h *Hub) ServeSocket(subscriber Subscriber, upgrade func() (*websocket.Conn, error)) error {
 	// Registration precedes the handshake, so a client that sees the socket open misses no later event.
@@ -55,11 +55,17 @@ func (h *Hub) ServeSocket(subscriber Subscriber, upgrade func() (*websocket.Conn
 	if err := h.addSocket(client); err != nil {
 		return err
 	}
-	defer h.removeSocket(client)
-	// A failed upgrade has already written its HTTP response.
-	if connection, err := upgrade(); err == nil {
-		client.serveConnection(connection)
+	connection, err := upgrade()
+	if err != nil {
+		// A failed upgrade has already written its HTTP response.
+		h.removeSocket(client)
+		return nil
 	}
+	// Returning from the HTTP handler frees the request, its buffers and its deep stack.
+	go func() {
+		defer h.removeSocket(client)
+		client.serveConnection(connection)
+	}()
 	return nil
 }
 
