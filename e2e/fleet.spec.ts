@@ -65,6 +65,8 @@ test("an operator sets up a fleet and sees an invited driver's first trip", asyn
     await operator.getByRole('button', { name: 'View trips' }).click();
     await expect(operator.getByRole('button', { name: 'Rosedal del Prado' })).toContainText('$122');
     await operator.getByRole('tab', { name: 'Earnings' }).click();
-    await expect(operator.getByRole('button', { name: 'Bruno Acosta, $122, 1 trip' })).toBeVisible();
+    await expect(
+      operator.getByRole('button', { name: 'Bruno Acosta, $122, 1 trip' }),
+    ).toBeVisible();
   });
 });

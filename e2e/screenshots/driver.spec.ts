@@ -50,7 +50,11 @@ test('driver restrictions', async ({ openApp, captureScreen }) => {
   await suspended.getByRole('button', { name: 'Leave fleet' }).click();
   await captureScreen(suspended, 'driver/fleet-leave');
 
-  const denied = await openApp({ account: await createDriver(), role: 'driver', locationAccess: 'blocked' });
+  const denied = await openApp({
+    account: await createDriver(),
+    role: 'driver',
+    locationAccess: 'blocked',
+  });
   await expect(denied.getByRole('button', { name: 'Open settings' })).toBeVisible();
   await captureScreen(denied, 'driver/home-location-denied');
 
@@ -70,10 +74,14 @@ test('own vehicle', async ({ openApp, captureScreen }) => {
 });
 
 test('driver home and earnings in Spanish', async ({ openApp, captureScreen }) => {
-  const page = await openApp({ account: await signInAs('partner'), role: 'partner', language: 'es' });
+  const page = await openApp({
+    account: await signInAs('partner'),
+    role: 'partner',
+    language: 'es',
+  });
   await expect(page.getByRole('button', { name: 'Conectarme' })).toBeVisible();
   await captureScreen(page, 'driver/home-es', { small: true });
-  await page.getByRole('tab', { name: 'Ganancias' }).click();
+  await page.getByRole('tab', { name: 'Ingresos' }).click();
   await expect(page.getByText('en promedio')).toBeVisible();
   await captureScreen(page, 'driver/earnings-es', { small: true });
 });

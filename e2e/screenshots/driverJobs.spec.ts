@@ -1,12 +1,16 @@
 import type { Page } from '@playwright/test';
 
 import type { DriverKind } from '../../src/redux/api';
-import { createAccount } from '../../test/api/accounts';
+import { advanceServerClock, createAccount } from '../../test/api/accounts';
 import { placeOrder, requestParcel, requestRide } from '../../test/api/jobs';
 import { createOnlineDriver, createRestaurantOwner } from '../../test/api/roles';
 import { expect, test } from '../fixtures';
 
-const DRIVER_POSITION = { lat: -34.9005, lng: -56.1925 };
+// Jobs are completed at these positions, so a ride's fare is recomputed and a delivery's is not.
+const POSITIONS = {
+  driver: { lat: -34.9005, lng: -56.1925 },
+  partner: { lat: -34.8935, lng: -56.1635 },
+};
 const DROP = { dropText: 'Punta Carretas Shopping', dropLat: -34.9238, dropLng: -56.1586 };
 const ORDER_ITEMS = [
   { name: 'Margherita', price: 34_000 },
@@ -14,8 +18,9 @@ const ORDER_ITEMS = [
 ];
 
 async function createSession(kind: DriverKind) {
-  const account = await createOnlineDriver({ kind, position: DRIVER_POSITION });
-  return { account, role: kind, position: DRIVER_POSITION };
+  const position = POSITIONS[kind];
+  const account = await createOnlineDriver({ kind, position });
+  return { account, role: kind, position };
 }
 
 function createCustomer() {
@@ -34,12 +39,19 @@ async function pressAndWait(page: Page, buttonName: string, expectedText: string
   await expect(page.getByText(expectedText).last()).toBeVisible();
 }
 
-test('offers', async ({ openApp, captureScreen }) => {
+test('ride offer', async ({ openApp, captureScreen }) => {
   const page = await openApp(await createSession('driver'));
   await expect(page.getByText('Looking for rides')).toBeVisible();
   await requestRide(await createCustomer(), DROP);
   await expect(page.getByRole('timer')).toBeVisible();
   await captureScreen(page, 'driver/offer-ride', { small: true });
+});
+
+test('expired offer', async ({ openApp, captureScreen }) => {
+  const page = await openApp(await createSession('driver'));
+  await requestRide(await createCustomer(), DROP);
+  await expect(page.getByRole('timer')).toBeVisible();
+  await advanceServerClock(20_000);
   await expect(page.getByText('no longer available')).toBeVisible();
   await captureScreen(page, 'driver/offer-expired');
 });
@@ -93,8 +105,26 @@ test('parcel steps', async ({ openApp, captureScreen }) => {
 });
 
 for (const { language, suffix, labels } of [
-  { language: 'en', suffix: '', labels: { accept: 'Accept', pickUp: 'Picked up', complete: 'Complete delivery', receipt: 'View receipt' } },
-  { language: 'es', suffix: '-es', labels: { accept: 'Aceptar', pickUp: 'Ya lo retiré', complete: 'Finalizar entrega', receipt: 'Ver recibo' } },
+  {
+    language: 'en',
+    suffix: '',
+    labels: {
+      accept: 'Accept',
+      pickUp: 'Picked up',
+      complete: 'Complete delivery',
+      receipt: 'View receipt',
+    },
+  },
+  {
+    language: 'es',
+    suffix: '-es',
+    labels: {
+      accept: 'Aceptar',
+      pickUp: 'Ya lo retiré',
+      complete: 'Finalizar entrega',
+      receipt: 'Ver recibo',
+    },
+  },
 ] as const) {
   test(`food offer${suffix}`, async ({ openApp, captureScreen }) => {
     const page = await openApp({ ...(await createSession('partner')), language });

@@ -66,7 +66,10 @@ test('fleet drivers', async ({ openApp, captureScreen }) => {
   const page = await openApp({ account: owner, role: 'fleet' });
   await page.getByRole('tab', { name: 'Drivers' }).click();
   await page.getByRole('tab', { name: 'Live map' }).click();
-  await page.getByRole('button', { name: /^[^,]+, Online$/ }).first().click();
+  await page
+    .getByRole('button', { name: /^[^,]+, Online$/ })
+    .first()
+    .click();
   await captureScreen(page, 'fleet/drivers-map');
   await page.getByRole('tab', { name: 'List' }).click();
   await captureScreen(page, 'fleet/drivers', { small: true });
@@ -123,7 +126,7 @@ test('fleet console in Spanish', async ({ openApp, captureScreen }) => {
   const page = await openApp({ account: await signInAs('fleet'), role: 'fleet', language: 'es' });
   for (const [tab, text, name] of [
     ['Vehículos', 'asientos', 'vehicles'],
-    ['Ganancias', 'Por conductor', 'earnings'],
+    ['Ingresos', 'Por conductor', 'earnings'],
     ['Viajes', 'Todos los conductores', 'trips'],
     ['Conductores', 'Desconectado', 'drivers'],
   ] as const) {

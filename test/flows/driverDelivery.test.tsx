@@ -62,7 +62,9 @@ describe('a parcel', () => {
       await screen.findByText(expectedText);
     }
 
-    expect(screen.getByText(`Contact support at ${supportContact}`, { exact: false })).toBeOnTheScreen();
+    expect(
+      screen.getByText(`Contact support at ${supportContact}`, { exact: false }),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Complete delivery' })).toBeDisabled();
   });
 

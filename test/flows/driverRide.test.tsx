@@ -9,7 +9,11 @@ import { renderApp } from '../renderApp';
 import { pressButton, pressControl } from '../userActions';
 
 /** Accepts a ride, applies `actions` through the API and opens the job. */
-async function renderRide({ actions = [] as string[], advanceMs = 0, position = CITY_CENTER } = {}) {
+async function renderRide({
+  actions = [] as string[],
+  advanceMs = 0,
+  position = CITY_CENTER,
+} = {}) {
   const account = await createOnlineDriver();
   const customer = await createAccount({ name: 'Lucía Pérez' });
   const job = await requestRide(customer);
@@ -55,7 +59,11 @@ describe('a ride in progress', () => {
   });
 
   it('shows the recomputed fare when completed 10 km from the pickup', async () => {
-    await renderRide({ actions: ['arrive', 'start'], advanceMs: 1_200_000, position: offsetNorth(CITY_CENTER, 10_000) });
+    await renderRide({
+      actions: ['arrive', 'start'],
+      advanceMs: 1_200_000,
+      position: offsetNorth(CITY_CENTER, 10_000),
+    });
 
     await pressButton('Complete ride');
 
@@ -99,7 +107,9 @@ describe("Can't complete", () => {
 
     await pressButton("Can't complete?");
 
-    expect(await screen.findByRole('radio', { name: /didn't show up, Available in/ })).toBeDisabled();
+    expect(
+      await screen.findByRole('radio', { name: /didn't show up, Available in/ }),
+    ).toBeDisabled();
   });
 
   it('cancels as a no-show five minutes after arriving', async () => {

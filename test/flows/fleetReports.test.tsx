@@ -18,7 +18,9 @@ async function renderReport(tab: 'Trips' | 'Earnings') {
 }
 
 function waitForTripCount(expectedCount: number) {
-  return waitFor(() => expect(screen.queryAllByText('Rosedal del Prado').length).toBe(expectedCount));
+  return waitFor(() =>
+    expect(screen.queryAllByText('Rosedal del Prado').length).toBe(expectedCount),
+  );
 }
 
 async function exportCsv({ sharing }: FakeAdapters) {

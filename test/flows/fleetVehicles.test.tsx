@@ -44,7 +44,9 @@ describe('the vehicle form', () => {
     await fillNewVehicle('sbt-4821');
     await pressButton('Save vehicle');
 
-    expect(await screen.findByRole('alert', { name: /already.*plate|plate.*already/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('alert', { name: /already has a vehicle with this plate/ }),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Plate')).toHaveDisplayValue('sbt-4821');
   });
 
@@ -92,7 +94,7 @@ describe('the vehicle form', () => {
     await pressButton('Delete vehicle');
     await pressButton('Delete');
 
-    expect(await screen.findByRole('alert', { name: /This vehicle/ })).toBeOnTheScreen();
+    expect(await screen.findByText(/This vehicle is on a job/)).toBeOnTheScreen();
   });
 });
 
@@ -105,7 +107,7 @@ describe('the vehicle list', () => {
   it('searches without regard to case, accents and spaces', async () => {
     await renderVehicles(vehicles);
 
-    await fillField('Search plate, model or driver', ' CITROEN ');
+    await fillField('Plate, model or driver', ' CITROEN ');
 
     await waitFor(() => expect(getListedPlates()).toEqual(['SAA 1111']));
   });

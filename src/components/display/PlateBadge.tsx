@@ -22,6 +22,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: radii.small,
     borderWidth: 1.5,
     borderColor: colors.text,
+    backgroundColor: colors.surface,
   },
   plate: { fontSize: 13, letterSpacing: 0.5 },
 }));

@@ -1,4 +1,4 @@
-import { formatMeters, t } from '../../i18n';
+import { t } from '../../i18n';
 import type { Job } from '../../redux/api';
 import { getFirstName, getParcelLabel, getPartyName } from '../job/jobLabels';
 import { getDrop, getPickup, isUnderWay } from '../job/jobStops';
@@ -22,7 +22,7 @@ export function getStepTitle(job: Job): string {
 export function getStepSubtitle(job: Job): string {
   const { text } = getNextStop(job);
   if (job.parcel) return `${text} · ${getParcelLabel(job.parcel)}`;
-  return isUnderWay(job) ? `${text} · ${formatMeters(job.distanceM)}` : text;
+  return job.food && !isUnderWay(job) ? `${job.food.restaurantName} · ${text}` : text;
 }
 
 type StepAction = 'arrive' | 'start' | 'completeRide' | 'pickUp' | 'completeDelivery';

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { t } from '../../i18n';
 import {
@@ -17,6 +18,9 @@ import { useLocateDevice } from '../location/useLocateDevice';
 import { getStepAction } from './jobStep';
 
 export const DROP_CODE_LENGTH = 4;
+
+/** All steps share one button, which is disabled this long so that a double tap skips no step. */
+const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** What a delivery step collects before it is submitted. */
 export type StepInput = {
@@ -47,6 +51,11 @@ export function useStepSubmission(job: Job): StepSubmission {
   const { id } = job;
   const { pickupPhotoUrl, dropCode } = input;
   const action = getStepAction(job);
+  const [settledAction] = useDebounce(action, DOUBLE_TAP_INTERVAL_MS);
+  const hasRequiredInput =
+    action === 'completeDelivery'
+      ? job.allowedActions.includes('complete') && dropCode?.length === DROP_CODE_LENGTH
+      : !input.isPhotoUploading;
 
   function updateInput(changes: StepInput): void {
     setInput((current) => ({ ...current, ...changes }));
@@ -84,10 +93,7 @@ export function useStepSubmission(job: Job): StepSubmission {
   return {
     input,
     updateInput,
-    canSubmit:
-      action === 'completeDelivery'
-        ? job.allowedActions.includes('complete') && dropCode?.length === DROP_CODE_LENGTH
-        : !input.isPhotoUploading,
+    canSubmit: hasRequiredInput && settledAction === action,
     isSubmitting,
     submitStep,
   };

@@ -77,7 +77,7 @@ export const driver = {
     },
   },
   membership: {
-    summary: 'Sees your trips, and your position while online',
+    summary: 'Sees your trips and online position',
     subtitle: 'What your fleet can see',
     position: 'Your position',
     positionDetail: 'Only while you are online',

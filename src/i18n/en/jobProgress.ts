@@ -62,7 +62,7 @@ export const jobProgress = {
     completed: { ride: 'Ride completed', delivery: 'Delivery completed' },
     cancelled: { ride: 'Ride cancelled', delivery: 'Delivery cancelled' },
     earned: '{{earned}} added to your earnings',
-    earnedAfterPaying: 'You earned {{earned}} and paid the restaurant {{paid}}',
+    earnedAfterPaying: 'You paid {{paid}} and earned {{earned}}',
     viewReceipt: 'View receipt',
   },
 } as const;

@@ -8,5 +8,5 @@ export const offer = {
   earn: 'You earn',
   accept: 'Accept',
   decline: 'Decline',
-  expired: "That request is no longer available. You're still online.",
+  expired: 'That request is no longer available.',
 } as const;

@@ -79,7 +79,7 @@ export const driver: Translation<typeof source> = {
     },
   },
   membership: {
-    summary: 'Ve tus viajes, y tu ubicación si estás en línea',
+    summary: 'Ve tus viajes y tu ubicación en línea',
     subtitle: 'Lo que tu flota puede ver',
     position: 'Tu ubicación',
     positionDetail: 'Solo mientras estás en línea',

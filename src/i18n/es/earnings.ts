@@ -2,7 +2,7 @@ import type { earnings as source } from '../en/earnings';
 import type { Translation } from '../types';
 
 export const earnings: Translation<typeof source> = {
-  title: 'Ganancias',
+  title: 'Ingresos',
   period: {
     label: 'Período',
     today: 'Hoy',

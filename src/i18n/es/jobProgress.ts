@@ -64,8 +64,8 @@ export const jobProgress: Translation<typeof source> = {
   outcome: {
     completed: { ride: 'Viaje finalizado', delivery: 'Entrega finalizada' },
     cancelled: { ride: 'Viaje cancelado', delivery: 'Entrega cancelada' },
-    earned: 'Sumaste {{earned}} a tus ganancias',
-    earnedAfterPaying: 'Ganaste {{earned}} y pagaste {{paid}} al restaurante',
+    earned: 'Sumaste {{earned}} a tus ingresos',
+    earnedAfterPaying: 'Pagaste {{paid}} y ganaste {{earned}}',
     viewReceipt: 'Ver recibo',
   },
 };

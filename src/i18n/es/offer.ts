@@ -11,5 +11,5 @@ export const offer: Translation<typeof source> = {
   earn: 'Ganás',
   accept: 'Aceptar',
   decline: 'Rechazar',
-  expired: 'Esa solicitud ya no está disponible. Sigues en línea.',
+  expired: 'Esa solicitud ya no está disponible.',
 };

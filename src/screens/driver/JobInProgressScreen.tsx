@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { MapPanel, SkeletonRows } from '../../components';
 import { JobLoader } from '../../features/job/components/JobLoader';
-import { ActiveJobView } from '../../features/jobProgress/components/ActiveJobView';
+import { JobStepView } from '../../features/jobProgress/components/JobStepView';
 import { FinishedJobView } from '../../features/jobProgress/components/FinishedJobView';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../screenProps';
@@ -17,7 +17,7 @@ export function JobInProgressScreen({ route }: ScreenProps<'JobInProgress'>): Re
   return (
     <JobLoader jobId={route.params.jobId} title={t('jobProgress.title')} skeleton={skeleton}>
       {(job) =>
-        job.active ? <ActiveJobView key={job.id} job={job} /> : <FinishedJobView job={job} />
+        job.active ? <JobStepView key={job.id} job={job} /> : <FinishedJobView job={job} />
       }
     </JobLoader>
   );

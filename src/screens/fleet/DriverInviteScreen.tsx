@@ -1,15 +1,9 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import {
-  FormIntro,
-  FormScaffold,
-  SectionTitle,
-  showToast,
-  Surface,
-  Timeline,
-} from '../../components';
+import { FormIntro, FormScaffold, showToast } from '../../components';
 import { runAction } from '../../features/connection/runAction';
+import { ExplanationList } from '../../features/fleet/components/ExplanationList';
 import { useFleetId } from '../../features/fleet/useFleetId';
 import { FormPhoneField } from '../../features/phone/components/FormPhoneField';
 import {
@@ -21,8 +15,6 @@ import {
 import { t } from '../../i18n';
 import { useInviteFleetDriverMutation } from '../../redux/api';
 import type { ScreenProps } from '../screenProps';
-
-const STEPS = ['inviteStep', 'joinStep', 'assignStep'] as const;
 
 type InviteFormValues = { phone: PhoneInput };
 
@@ -60,16 +52,7 @@ export function DriverInviteScreen({ navigation }: ScreenProps<'DriverInvite'>):
         message={t('fleet.invite.introMessage')}
       />
       <FormPhoneField control={control} name="phone" label={t('fleet.invite.phone')} />
-      <Surface gap="md">
-        <SectionTitle title={t('fleet.invite.stepsTitle')} />
-        <Timeline
-          entries={STEPS.map((step, index) => ({
-            title: t(`fleet.invite.${step}`),
-            detail: t(`fleet.invite.${step}Detail`),
-            state: index === 0 ? 'current' : 'upcoming',
-          }))}
-        />
-      </Surface>
+      <ExplanationList topic="invite" />
     </FormScaffold>
   );
 }

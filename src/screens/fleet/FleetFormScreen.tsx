@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 
 import { FormIntro, FormScaffold, FormTextField, requireText } from '../../components';
 import { runAction } from '../../features/connection/runAction';
-import { ConsoleFeatureList } from '../../features/fleet/components/ConsoleFeatureList';
+import { ExplanationList } from '../../features/fleet/components/ExplanationList';
 import { useOpenRoleHome } from '../../features/session/useOpenRoleHome';
 import { t } from '../../i18n';
 import {
@@ -60,7 +60,7 @@ export function FleetFormScreen({ route }: ScreenProps<'FleetForm'>): ReactEleme
         autoCapitalize="words"
         autoComplete="organization"
       />
-      {mode === 'register' && <ConsoleFeatureList />}
+      {mode === 'register' && <ExplanationList topic="console" />}
     </FormScaffold>
   );
 }

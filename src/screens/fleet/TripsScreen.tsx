@@ -1,15 +1,16 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { PagedList } from '../../components';
+import { ModalSheet, PagedList } from '../../components';
 import { PeriodFilter } from '../../features/earnings/components/PeriodFilter';
 import { getTotalsLabel, getTripDayTitle } from '../../features/earnings/earningsLabels';
 import { getDateRange } from '../../features/earnings/period';
 import { ConsoleScaffold } from '../../features/fleet/components/ConsoleScaffold';
-import { DriverFilter } from '../../features/fleet/components/DriverFilter';
+import { DriverFilterRow } from '../../features/fleet/components/DriverFilterRow';
+import { DriverOptions } from '../../features/fleet/components/DriverOptions';
 import { ExportButton } from '../../features/fleet/components/ExportButton';
 import { NoTripsView } from '../../features/fleet/components/NoTripsView';
-import type { TripFilter } from '../../features/fleet/tripFilter';
+import type { DriverOption, TripFilter } from '../../features/fleet/tripFilter';
 import { useActivityPolling } from '../../features/fleet/useActivityPolling';
 import { useFleetId } from '../../features/fleet/useFleetId';
 import { useRefetchOnReturn } from '../../features/fleet/useRefetchOnReturn';
@@ -33,6 +34,12 @@ export function TripsScreen({ route, navigation }: Props): ReactElement {
   useRefetchOnReturn(tripsQuery);
   useRefetchOnReturn(earningsQuery);
   const earnings = earningsQuery.currentData;
+  const [isDriverSheetVisible, setIsDriverSheetVisible] = useState(false);
+
+  function selectDriver(option: DriverOption | undefined): void {
+    setIsDriverSheetVisible(false);
+    navigation.setParams({ driver: option });
+  }
 
   return (
     <ConsoleScaffold
@@ -52,14 +59,22 @@ export function TripsScreen({ route, navigation }: Props): ReactElement {
               period={period}
               onChange={(nextPeriod) => navigation.setParams({ period: nextPeriod })}
             />
-            <DriverFilter
+            <DriverFilterRow
               driver={driver}
               summary={earnings && getTotalsLabel(earnings)}
-              onChange={(nextDriver) => navigation.setParams({ driver: nextDriver })}
+              onPress={() => setIsDriverSheetVisible(true)}
             />
           </>
         }
       />
+      <ModalSheet
+        visible={isDriverSheetVisible}
+        title={t('fleet.reports.driverFilter')}
+        scrollable={false}
+        onClose={() => setIsDriverSheetVisible(false)}
+      >
+        <DriverOptions selectedId={driver?.id} onSelect={selectDriver} />
+      </ModalSheet>
     </ConsoleScaffold>
   );
 }

@@ -1,6 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
+import { ListGroup, ListRow } from '../../components';
 import { DriverLinkCard } from '../../features/fleet/components/DriverLinkCard';
 import { useFleetId } from '../../features/fleet/useFleetId';
 import { VehicleEditor } from '../../features/vehicle/components/VehicleEditor';
@@ -15,7 +16,7 @@ import {
 } from '../../redux/api';
 import type { ScreenProps } from '../screenProps';
 
-export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactElement {
+export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleForm'>): ReactElement {
   const vehicleId = route.params?.vehicleId;
   const fleetId = useFleetId();
   const { currentData: vehicle, isError, refetch } = useGetVehicleQuery(vehicleId ?? skipToken);
@@ -36,6 +37,16 @@ export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactE
     <VehicleEditor key={vehicleId} title={title} vehicle={vehicle} onSave={saveVehicle}>
       {vehicle?.driver && (
         <DriverLinkCard driver={vehicle.driver} subtitle={t('fleet.vehicles.driver')} />
+      )}
+      {vehicle?.active && !vehicle.driver && (
+        <ListGroup>
+          <ListRow
+            icon="user-plus"
+            title={t('fleet.vehicles.noDriver')}
+            subtitle={t('fleet.vehicles.chooseDriver')}
+            onPress={() => navigation.popTo('RoleHome', { screen: 'Drivers' })}
+          />
+        </ListGroup>
       )}
     </VehicleEditor>
   );

@@ -12,11 +12,14 @@ describe('getOnlineBlocker', () => {
     expect(getOnlineBlocker(driver, kind)).toBe('suspended_by_host');
   });
 
-  it.each(['no_vehicle', 'document_expired'] as const)('ignores %s for a partner', (restriction) => {
-    const driver = buildDriverProfile({ online: false, restriction });
+  it.each(['no_vehicle', 'document_expired'] as const)(
+    'ignores %s for a partner',
+    (restriction) => {
+      const driver = buildDriverProfile({ online: false, restriction });
 
-    expect(getOnlineBlocker(driver, 'partner')).toBeUndefined();
-  });
+      expect(getOnlineBlocker(driver, 'partner')).toBeUndefined();
+    },
+  );
 
   it.each([
     ['fleet_document_expired', 'fleet-1'],

@@ -1,13 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import {
-  Button,
-  ConfirmSheet,
-  ListGroup,
-  ListRow,
-  ModalSheet,
-  showToast,
-} from '../../../components';
+import { AppText, Button, ListGroup, ListRow, ModalSheet, showToast } from '../../../components';
 import { t } from '../../../i18n';
 import { useLeaveFleetMutation } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
@@ -31,19 +24,36 @@ export function MembershipSheet({ visible, fleetName, onClose }: Props): ReactEl
     onClose();
   }
 
+  function closeSheet(): void {
+    setIsConfirming(false);
+    onClose();
+  }
+
+  if (isConfirming) {
+    return (
+      <ModalSheet
+        visible={visible}
+        title={t('driver.membership.leaveTitle', { fleet: fleetName })}
+        onClose={closeSheet}
+      >
+        <AppText color="textMuted">{t('driver.membership.leaveMessage')}</AppText>
+        <Button
+          label={t('driver.membership.leaveConfirm')}
+          variant="danger"
+          requiresConnection
+          busy={isLoading}
+          onPress={() => void runAction(confirmLeaving)}
+        />
+        <Button label={t('driver.membership.stay')} variant="neutral" onPress={closeSheet} />
+      </ModalSheet>
+    );
+  }
   return (
     <ModalSheet
       visible={visible}
       title={fleetName}
       subtitle={t('driver.membership.subtitle')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t('driver.membership.leave')}
-          variant="dangerSoft"
-          onPress={() => setIsConfirming(true)}
-        />
-      }
+      onClose={closeSheet}
     >
       <ListGroup>
         {SHARED_DATA.map(({ name, icon }) => (
@@ -55,18 +65,10 @@ export function MembershipSheet({ visible, fleetName, onClose }: Props): ReactEl
           />
         ))}
       </ListGroup>
-      <ConfirmSheet
-        visible={isConfirming}
-        illustration="wave"
-        title={t('driver.membership.leaveTitle', { fleet: fleetName })}
-        message={t('driver.membership.leaveMessage')}
-        confirmLabel={t('driver.membership.leaveConfirm')}
-        cancelLabel={t('driver.membership.stay')}
-        destructive
-        requiresConnection
-        busy={isLoading}
-        onConfirm={() => void runAction(confirmLeaving)}
-        onClose={() => setIsConfirming(false)}
+      <Button
+        label={t('driver.membership.leave')}
+        variant="dangerSoft"
+        onPress={() => setIsConfirming(true)}
       />
     </ModalSheet>
   );

@@ -1,5 +1,10 @@
 import { buildVehicle } from '../../../../test/buildDriver';
-import { getAssignmentStatus, getFleetDriverStatus, getLastSeenLabel, getVehicleStatus } from '../fleetLabels';
+import {
+  getAssignmentStatus,
+  getFleetDriverStatus,
+  getLastSeenLabel,
+  getVehicleStatus,
+} from '../fleetLabels';
 
 const driver = { inviteId: 'invite-1', name: 'Camila Suárez', activity: 'on_job' } as const;
 
@@ -28,7 +33,9 @@ describe('getAssignmentStatus', () => {
 
 describe('getFleetDriverStatus', () => {
   it('shows a suspension while the driver finishes a job', () => {
-    expect(getFleetDriverStatus({ status: 'suspended', activity: 'on_job' }).label).toBe('Suspended');
+    expect(getFleetDriverStatus({ status: 'suspended', activity: 'on_job' }).label).toBe(
+      'Suspended',
+    );
   });
 });
 

@@ -28,7 +28,7 @@ export function FleetDriverCard({ driver }: { driver: FleetInvite }): ReactEleme
     >
       <Row>
         <FleetDriverAvatar name={driver.name} size={44} />
-        <TitleBlock title={name} subtitle={subtitle} numberOfLines={1} />
+        <TitleBlock title={name} subtitle={subtitle} numberOfLines={2} />
         <Column gap="xs" align="flex-end">
           <Pill {...status} />
           {lastSeen && (

@@ -6,13 +6,15 @@ import {
   Button,
   Column,
   CompletionCheck,
-  IllustrationTile,
+  IllustrationHalo,
   ScrollContent,
   StackScaffold,
+  Surface,
 } from '../../../components';
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { JobStopList } from '../../job/components/JobStopList';
+import { JobTimeline } from '../../job/components/JobTimeline';
 import { RecomputedFareNotice } from '../../job/components/RecomputedFareNotice';
 import { getEndingText, getServiceLabel } from '../../job/jobLabels';
 import { RatingCards } from '../../rating/components/RatingCards';
@@ -44,7 +46,7 @@ export function FinishedJobView({ job }: Props): ReactElement {
           {isCompleted ? (
             <CompletionCheck size={72} />
           ) : (
-            <IllustrationTile name="noEntry" tone="danger" size={88} />
+            <IllustrationHalo name="noEntry" tone="danger" size={132} />
           )}
           <AppText variant="title" align="center">
             {t(`jobProgress.outcome.${isCompleted ? 'completed' : 'cancelled'}.${service}`)}
@@ -57,8 +59,13 @@ export function FinishedJobView({ job }: Props): ReactElement {
         </Column>
         {isCompleted && <CashSettlement job={job} />}
         <RecomputedFareNotice job={job} />
-        <RatingCards job={job} />
+        <RatingCards job={job} submitsOnExit />
         <JobStopList job={job} />
+        {!isCompleted && (
+          <Surface>
+            <JobTimeline job={job} />
+          </Surface>
+        )}
       </ScrollContent>
     </StackScaffold>
   );

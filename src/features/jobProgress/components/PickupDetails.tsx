@@ -25,6 +25,7 @@ export function PickupDetails({ job, input, onChange }: Props): ReactElement {
     const isReady = job.food.restaurantStatus === 'ready';
     return (
       <>
+        <CashCallout label={t('jobProgress.payRestaurant')} amount={job.food.subtotal} />
         <Surface gap="sm">
           <Row>
             <TitleBlock title={t('jobProgress.order.title', { reference: job.reference })} />
@@ -35,7 +36,6 @@ export function PickupDetails({ job, input, onChange }: Props): ReactElement {
           </Row>
           <OrderLines lines={job.food.lines} />
         </Surface>
-        <CashCallout label={t('jobProgress.payRestaurant')} amount={job.food.subtotal} />
       </>
     );
   }

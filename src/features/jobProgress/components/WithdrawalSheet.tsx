@@ -1,7 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 
-import { Button, ListGroup, ListRow, ModalSheet, showToast, TextField } from '../../../components';
+import {
+  Button,
+  Column,
+  ListGroup,
+  ListRow,
+  ModalSheet,
+  showToast,
+  TextField,
+} from '../../../components';
 import { t } from '../../../i18n';
 import { useWithdrawFromJobMutation, type Job, type WithdrawalRequest } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
@@ -27,22 +35,35 @@ export function WithdrawalSheet({ visible, job, onClose }: Props): ReactElement 
     navigation.goBack();
   }
 
+  const footer = (
+    <Column>
+      {selectedReason === 'other' && (
+        <TextField
+          label={t('jobProgress.withdraw.details')}
+          value={details}
+          onChangeText={setDetails}
+          maxLength={MAX_DETAILS_LENGTH}
+          autoFocus
+        />
+      )}
+      <Button
+        label={t(`jobProgress.withdraw.${outcome}.confirm`)}
+        variant="danger"
+        requiresConnection
+        disabled={!request}
+        busy={isLoading}
+        onPress={() => request && void runAction(() => sendWithdrawal(request))}
+      />
+    </Column>
+  );
+
   return (
     <ModalSheet
       visible={visible}
       title={t('jobProgress.withdraw.title')}
       subtitle={t(`jobProgress.withdraw.${outcome}.consequence`)}
       onClose={onClose}
-      footer={
-        <Button
-          label={t(`jobProgress.withdraw.${outcome}.confirm`)}
-          variant="danger"
-          requiresConnection
-          disabled={!request}
-          busy={isLoading}
-          onPress={() => request && void runAction(() => sendWithdrawal(request))}
-        />
-      }
+      footer={footer}
     >
       <ListGroup>
         {job.status === 'arrived' && (
@@ -61,15 +82,6 @@ export function WithdrawalSheet({ visible, job, onClose }: Props): ReactElement 
           />
         ))}
       </ListGroup>
-      {selectedReason === 'other' && (
-        <TextField
-          label={t('jobProgress.withdraw.details')}
-          value={details}
-          onChangeText={setDetails}
-          maxLength={MAX_DETAILS_LENGTH}
-          autoFocus
-        />
-      )}
     </ModalSheet>
   );
 }

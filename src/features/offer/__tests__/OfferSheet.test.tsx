@@ -19,7 +19,9 @@ async function renderOffer(offer = buildOffer(), ageMs = 0) {
 }
 
 describe('OfferSheet', () => {
-  beforeEach(() => jest.useFakeTimers());
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+  );
   afterEach(() => jest.useRealTimers());
 
   it('re-renders only the countdown on a tick', async () => {

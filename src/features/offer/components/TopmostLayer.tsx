@@ -12,8 +12,9 @@ export function TopmostLayer({ label, children }: Props): ReactElement {
   const styles = useStyles();
   useEffect(() => Keyboard.dismiss(), []);
 
+  // The layer takes the initial keyboard focus, so that a key press cannot trigger a button.
   const content = (
-    <View style={styles.layer}>
+    <View tabIndex={-1} style={styles.layer}>
       {children}
       <ToastHost />
     </View>
@@ -29,5 +30,5 @@ export function TopmostLayer({ label, children }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  layer: { flex: 1, backgroundColor: colors.background },
+  layer: { flex: 1, outlineWidth: 0, backgroundColor: colors.background },
 }));

@@ -8,7 +8,10 @@ describe('getDocumentWarning', () => {
     ['expiring', 9, 'Expires in 9 days'],
     ['valid', 31, undefined],
     ['none', undefined, undefined],
-  ] as const)('labels status %s with %s days left as %s', (docStatus, docExpiresInDays, expectedLabel) => {
-    expect(getDocumentWarning({ docStatus, docExpiresInDays })?.label).toBe(expectedLabel);
-  });
+  ] as const)(
+    'labels status %s with %s days left as %s',
+    (docStatus, docExpiresInDays, expectedLabel) => {
+      expect(getDocumentWarning({ docStatus, docExpiresInDays })?.label).toBe(expectedLabel);
+    },
+  );
 });

@@ -27,7 +27,9 @@ async function renderLargeFleet() {
 async function layOutList() {
   const list = screen.UNSAFE_getByType(FlatList).find((node) => typeof node.type === 'string');
   screen.getAllByRole('button', { name: /SBT/ }).forEach((row, index) => {
-    fireEvent(row, 'layout', { nativeEvent: { layout: { y: index * ROW_HEIGHT, height: ROW_HEIGHT } } });
+    fireEvent(row, 'layout', {
+      nativeEvent: { layout: { y: index * ROW_HEIGHT, height: ROW_HEIGHT } },
+    });
   });
   fireEvent(list, 'layout', { nativeEvent: { layout: { height: VIEWPORT_HEIGHT } } });
   fireEvent(list, 'contentSizeChange', 390, VEHICLE_COUNT * ROW_HEIGHT);
@@ -37,7 +39,9 @@ async function layOutList() {
 }
 
 describe('VehiclesScreen', () => {
-  beforeEach(() => jest.useFakeTimers());
+  beforeEach(() =>
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }),
+  );
   afterEach(() => jest.useRealTimers());
 
   it('mounts only the rows in and near the viewport of a 1,000-vehicle fleet', async () => {

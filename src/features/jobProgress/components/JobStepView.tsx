@@ -27,7 +27,7 @@ import { WithdrawalSheet } from './WithdrawalSheet';
 
 type Props = { job: Job };
 
-export function ActiveJobView({ job }: Props): ReactElement {
+export function JobStepView({ job }: Props): ReactElement {
   const { openNavigation } = useDeviceActions();
   const { input, updateInput, canSubmit, isSubmitting, submitStep } = useStepSubmission(job);
   const [panelHeight, setPanelHeight] = useState(0);
@@ -35,21 +35,27 @@ export function ActiveJobView({ job }: Props): ReactElement {
   const action = getStepAction(job);
   useScreenAwake(true);
 
+  // The code is in the footer so that it stays visible above the keyboard.
   const footer = (
-    <Column gap="none">
-      <Button
-        label={t(`jobProgress.action.${action}`)}
-        requiresConnection
-        disabled={!canSubmit}
-        busy={isSubmitting}
-        onPress={submitStep}
-      />
-      <Button
-        label={t('jobProgress.withdraw.open')}
-        variant="text"
-        size="compact"
-        onPress={() => setIsWithdrawalVisible(true)}
-      />
+    <Column>
+      {action === 'completeDelivery' && (
+        <DropCodeEntry job={job} input={input} onChange={updateInput} />
+      )}
+      <Column gap="none">
+        <Button
+          label={t(`jobProgress.action.${action}`)}
+          requiresConnection
+          disabled={!canSubmit}
+          busy={isSubmitting}
+          onPress={submitStep}
+        />
+        <Button
+          label={t('jobProgress.withdraw.open')}
+          variant="text"
+          size="compact"
+          onPress={() => setIsWithdrawalVisible(true)}
+        />
+      </Column>
     </Column>
   );
 
@@ -80,9 +86,6 @@ export function ActiveJobView({ job }: Props): ReactElement {
           <CashCallout label={t('jobProgress.collectCash')} amount={job.total} />
         ) : (
           <PickupDetails job={job} input={input} onChange={updateInput} />
-        )}
-        {action === 'completeDelivery' && (
-          <DropCodeEntry job={job} input={input} onChange={updateInput} />
         )}
       </MapPanel>
       <WithdrawalSheet
