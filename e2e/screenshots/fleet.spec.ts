@@ -1,5 +1,7 @@
 import type { FleetInviteList, Profile } from '../../src/redux/api';
 import { createAccount, signIn, signInAs, type Account } from '../../test/api/accounts';
+import { addFleetMember, addFleetVehicle } from '../../test/api/fleets';
+import { createFleetOwner } from '../../test/api/roles';
 import { expect, test } from '../fixtures';
 import { captureLoadingStates } from '../support/captureLoadingStates';
 
@@ -120,6 +122,22 @@ test('fleet trips and earnings', async ({ openApp, captureScreen }) => {
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Completed' }).first().click();
   await captureScreen(page, 'fleet/trip');
+});
+
+test('fleet console with long names, then offline', async ({ openApp, captureScreen }) => {
+  const name = 'María de los Ángeles Fernández Etcheverry de la Sotomayor Paz';
+  const owner = await createFleetOwner({ name });
+  const vehicle = await addFleetVehicle(owner, { plate: 'SBT 4821 MWM', model: name.slice(0, 60) });
+  await addFleetMember(owner, { name, vehicleId: vehicle.id });
+  const page = await openApp({ account: owner, role: 'fleet' });
+  await expect(page.getByText(vehicle.plate)).toBeVisible();
+  await captureScreen(page, 'fleet/vehicles-long-names', { small: true });
+  await page.getByRole('tab', { name: 'Drivers' }).click();
+  await page.getByRole('button', { name: /^María/ }).click();
+  await expect(page.getByText('Manage')).toBeVisible();
+  await page.context().setOffline(true);
+  await expect(page.getByRole('button', { name: 'Unassign' })).toBeDisabled();
+  await captureScreen(page, 'fleet/driver-offline', { small: true });
 });
 
 test('fleet console in Spanish', async ({ openApp, captureScreen }) => {

@@ -17,7 +17,7 @@ async function renderDriverDetail({
   await renderApp({ account: owner, role: 'fleet' });
   await pressControl('tab', 'Drivers');
   await pressButton(/^Camila Suárez/);
-  return { getDriverProfile: () => member.api.get<DriverProfile>('/me/driver') };
+  return { member, getDriverProfile: () => member.api.get<DriverProfile>('/me/driver') };
 }
 
 async function invitePhone(phone: string) {
@@ -93,6 +93,15 @@ describe('managing a member', () => {
     await pressButton('Reinstate driver');
     await screen.findByRole('button', { name: 'Suspend driver' });
     expect((await getDriverProfile()).restriction).toBeUndefined();
+  });
+
+  it('says that the open member has left', async () => {
+    const { member } = await renderDriverDetail();
+    await screen.findByText('Manage');
+
+    await member.api.delete('/me/driver/fleet');
+
+    expect(await screen.findByText('This driver is no longer in your fleet')).toBeOnTheScreen();
   });
 
   it('removes the member after a confirmation', async () => {

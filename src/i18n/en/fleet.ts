@@ -38,6 +38,10 @@ export const fleet = {
     assignStep: 'You assign a vehicle',
     assignStepDetail: 'Their trips and fares then appear here.',
   },
+  missing: {
+    vehicle: 'This vehicle is no longer in your fleet',
+    driver: 'This driver is no longer in your fleet',
+  },
   activity: { offline: 'Offline', online: 'Online', on_job: 'On a trip' },
   inviteStatus: { invited: 'Invited', suspended: 'Suspended' },
   vehicles: {

@@ -41,6 +41,10 @@ export const fleet: Translation<typeof source> = {
     assignStep: 'Le asignás un vehículo',
     assignStepDetail: 'Sus viajes y tarifas aparecen acá.',
   },
+  missing: {
+    vehicle: 'Este vehículo ya no está en tu flota',
+    driver: 'Este conductor ya no está en tu flota',
+  },
   activity: { offline: 'Desconectado', online: 'En línea', on_job: 'En viaje' },
   inviteStatus: { invited: 'Invitado', suspended: 'Suspendido' },
   vehicles: {

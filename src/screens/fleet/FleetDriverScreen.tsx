@@ -2,22 +2,24 @@ import type { ReactElement } from 'react';
 
 import { ErrorView, ScrollContent, Skeleton, SkeletonGroup, StackScaffold } from '../../components';
 import { FleetDriverDetails } from '../../features/fleet/components/FleetDriverDetails';
+import { MissingRecordView } from '../../features/fleet/components/MissingRecordView';
 import { getFleetDriverName } from '../../features/fleet/fleetLabels';
 import { useActivityPolling } from '../../features/fleet/useActivityPolling';
 import { useFleetId } from '../../features/fleet/useFleetId';
 import { CallButton } from '../../features/job/components/CallButton';
 import { t } from '../../i18n';
-import { useGetFleetDriverQuery } from '../../redux/api';
+import { isApiError, useGetFleetDriverQuery } from '../../redux/api';
 import { radii } from '../../theme';
 import type { ScreenProps } from '../screenProps';
 
 export function FleetDriverScreen({ route }: ScreenProps<'FleetDriver'>): ReactElement {
   const { inviteId } = route.params;
   const driverQuery = useGetFleetDriverQuery({ id: useFleetId(), inviteId }, useActivityPolling());
-  const driver = driverQuery.currentData;
+  const { currentData: driver, error, refetch } = driverQuery;
+  if (isApiError(error) && error.status === 404) return <MissingRecordView record="driver" />;
 
-  const placeholder = driverQuery.isError ? (
-    <ErrorView onRetry={driverQuery.refetch} />
+  const placeholder = error ? (
+    <ErrorView onRetry={refetch} />
   ) : (
     <SkeletonGroup>
       <Skeleton height={260} radius={radii.card} />
@@ -31,7 +33,7 @@ export function FleetDriverScreen({ route }: ScreenProps<'FleetDriver'>): ReactE
       title={t('fleet.driver.title')}
       actions={driver && <CallButton name={getFleetDriverName(driver)} phone={driver.phone} />}
     >
-      <ScrollContent gap="lg" onRefresh={driverQuery.refetch}>
+      <ScrollContent gap="lg" onRefresh={refetch}>
         {driver ? <FleetDriverDetails driver={driver} /> : placeholder}
       </ScrollContent>
     </StackScaffold>

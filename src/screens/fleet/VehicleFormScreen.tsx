@@ -3,11 +3,13 @@ import type { ReactElement } from 'react';
 
 import { ListGroup, ListRow } from '../../components';
 import { DriverLinkCard } from '../../features/fleet/components/DriverLinkCard';
+import { MissingRecordView } from '../../features/fleet/components/MissingRecordView';
 import { useFleetId } from '../../features/fleet/useFleetId';
 import { VehicleEditor } from '../../features/vehicle/components/VehicleEditor';
 import { VehicleEditorFallback } from '../../features/vehicle/components/VehicleEditorFallback';
 import { t } from '../../i18n';
 import {
+  isApiError,
   useCreateVehicleMutation,
   useGetVehicleQuery,
   useUpdateVehicleMutation,
@@ -19,7 +21,7 @@ import type { ScreenProps } from '../screenProps';
 export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleForm'>): ReactElement {
   const vehicleId = route.params?.vehicleId;
   const fleetId = useFleetId();
-  const { currentData: vehicle, isError, refetch } = useGetVehicleQuery(vehicleId ?? skipToken);
+  const { currentData: vehicle, error, refetch } = useGetVehicleQuery(vehicleId ?? skipToken);
   const [createVehicle] = useCreateVehicleMutation();
   const [updateVehicle] = useUpdateVehicleMutation();
   const title = t(vehicleId ? 'fleet.vehicles.edit' : 'fleet.vehicles.add');
@@ -30,8 +32,15 @@ export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleFor
     return updateVehicle({ id: vehicleId, vehicleUpdate }).unwrap();
   }
 
+  if (isApiError(error) && error.status === 404) return <MissingRecordView record="vehicle" />;
   if (vehicleId && !vehicle) {
-    return <VehicleEditorFallback title={title} isError={isError} onRetry={() => void refetch()} />;
+    return (
+      <VehicleEditorFallback
+        title={title}
+        isError={Boolean(error)}
+        onRetry={() => void refetch()}
+      />
+    );
   }
   return (
     <VehicleEditor key={vehicleId} title={title} vehicle={vehicle} onSave={saveVehicle}>
