@@ -17,10 +17,11 @@ type Metrics struct {
 	OpenSockets     prometheus.Gauge
 	QueueLagSeconds prometheus.Gauge
 
-	registry         *prometheus.Registry
-	requestDuration  *prometheus.HistogramVec
-	timeToMatch      prometheus.Histogram
-	dispatchOutcomes *prometheus.CounterVec
+	registry        *prometheus.Registry
+	requestDuration *prometheus.HistogramVec
+	timeToMatch     prometheus.Histogram
+	matchCount      prometheus.Counter
+	noDriverCount   prometheus.Counter
 }
 
 // New creates the metrics in a registry of their own.
@@ -28,6 +29,10 @@ func New() *Metrics {
 	registry := prometheus.NewRegistry()
 	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
 	factory := promauto.With(registry)
+	dispatchOutcomes := factory.NewCounterVec(prometheus.CounterOpts{
+		Name: "vaiven_dispatch_outcomes_total",
+		Help: "Finished dispatches by outcome: matched or no_driver.",
+	}, []string{"outcome"})
 	return &Metrics{
 		registry: registry,
 		OpenSockets: factory.NewGauge(prometheus.GaugeOpts{
@@ -47,10 +52,9 @@ func New() *Metrics {
 			Help:    "Time from the start of dispatch to a driver's acceptance.",
 			Buckets: []float64{1, 2, 5, 10, 20, 40, 60, 100, 200},
 		}),
-		dispatchOutcomes: factory.NewCounterVec(prometheus.CounterOpts{
-			Name: "vaiven_dispatch_outcomes_total",
-			Help: "Finished dispatches by outcome: matched or no_driver.",
-		}, []string{"outcome"}),
+		// Both series exist from the start, so that a match rate of zero is not an empty query result.
+		matchCount:    dispatchOutcomes.WithLabelValues("matched"),
+		noDriverCount: dispatchOutcomes.WithLabelValues("no_driver"),
 	}
 }
 
@@ -62,12 +66,12 @@ func (m *Metrics) ObserveRequest(operationID string, status int, duration time.D
 // ObserveMatch records a dispatch that ended with a driver's acceptance.
 func (m *Metrics) ObserveMatch(timeToMatch time.Duration) {
 	m.timeToMatch.Observe(timeToMatch.Seconds())
-	m.dispatchOutcomes.WithLabelValues("matched").Inc()
+	m.matchCount.Inc()
 }
 
 // ObserveNoDriver records a dispatch that ended without a driver.
 func (m *Metrics) ObserveNoDriver() {
-	m.dispatchOutcomes.WithLabelValues("no_driver").Inc()
+	m.noDriverCount.Inc()
 }
 
 // NewHandler returns the scrape endpoint.
