@@ -1,6 +1,8 @@
 package test
 
 import (
+	"fmt"
+	"log/slog"
 	"net/http"
 	"testing"
 	"time"
@@ -9,6 +11,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"vaiven/api"
+	"vaiven/internal/realtime"
 )
 
 func TestSocket_SelectsVersionSubprotocol(t *testing.T) {
@@ -97,6 +100,31 @@ func TestSocket_ClosesAndRecoversWhenListenConnectionIsLost(t *testing.T) {
 	reopenedSocket := customer.openSocket()
 	server.createNotification(customer.ID)
 	waitForEvent[api.Notification](reopenedSocket, "notification:new")
+}
+
+func TestSocket_ClosesWhenStalledWithoutDelayingOtherSockets(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	stalledAccount, otherAccount := server.createAccount("Ana"), server.createAccount("Eva")
+	stalledConnection, _ := server.dialSocket(stalledAccount.Token)
+	defer stalledConnection.Close()
+	otherSocket := otherAccount.openSocket()
+
+	// 14 MB exceeds the TCP buffers and the socket's queue. The events differ, because NOTIFY merges equal payloads.
+	publisher := realtime.NewPublisher(server.app.Store, slog.Default())
+	for index := range 2000 {
+		publisher.Publish(realtime.Event{Data: fmt.Sprintf("%7000d", index)}, stalledAccount.ID)
+	}
+	publisher.Flush(t.Context())
+	server.createNotification(otherAccount.ID)
+
+	waitForEvent[api.Notification](otherSocket, "notification:new")
+	err := stalledConnection.SetReadDeadline(time.Now().Add(waitTimeout))
+	for err == nil {
+		_, _, err = stalledConnection.ReadMessage()
+	}
+	// The close frame is missing if the server's write has timed out first.
+	assert.True(t, websocket.IsCloseError(err, websocket.CloseTryAgainLater, websocket.CloseAbnormalClosure), err)
 }
 
 func TestSocket_ClosesOnShutdown(t *testing.T) {

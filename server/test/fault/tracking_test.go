@@ -13,8 +13,8 @@ import (
 	"vaiven/internal/geo"
 )
 
+// This short test is not parallel, which lowers the package's peak count of database connections.
 func TestTracking_FollowsDriverOnOtherReplica(t *testing.T) {
-	t.Parallel()
 	servers := startCluster(t, productionBinary, productionBinary)
 	customer, driver := servers.createAccount(t), servers.createFleet(t).addOnlineDriver(t, api.DriverKindDriver)
 	customer.replicas, driver.replicas = servers.replicas[:1], servers.replicas[1:]
