@@ -13,7 +13,6 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/i18n"
 	"vaiven/internal/notification"
-	"vaiven/internal/realtime"
 	"vaiven/internal/text"
 )
 
@@ -67,9 +66,7 @@ func (s *Service) notifyRecipient(ctx context.Context, tx *db.Tx, senderView api
 	if err := tx.DeleteMessageNotifications(ctx, db.DeleteMessageNotificationsParams{ProfileID: recipientID, JobID: message.JobID}); err != nil {
 		return fmt.Errorf("delete message notifications of job %s: %w", message.JobID, err)
 	}
-	tx.AfterCommit(func(context.Context) {
-		s.Publisher.Publish(realtime.Event{Type: "message:new", Data: api.JobReference{JobID: message.JobID}}, recipientID)
-	})
+	s.Publisher.PublishAfterCommit(tx, "message:new", api.JobReference{JobID: message.JobID}, recipientID)
 	return s.Notifications.Notify(ctx, tx, notification.Notification{
 		ProfileID:       recipientID,
 		Category:        api.NotificationCategoryMessage,

@@ -14,7 +14,6 @@ import (
 	"vaiven/internal/geo"
 	"vaiven/internal/job"
 	"vaiven/internal/matching"
-	"vaiven/internal/realtime"
 	"vaiven/internal/vehicle"
 )
 
@@ -97,7 +96,7 @@ func (s *Service) goOnline(ctx context.Context, tx *db.Tx, state db.GetDriverSta
 	if err := tx.SetDriverOnline(ctx, db.SetDriverOnlineParams{ProfileID: profileID, Kind: kind, Now: now}); err != nil {
 		return fmt.Errorf("set driver %s online: %w", profileID, err)
 	}
-	s.publishUpdate(tx, profileID, true)
+	s.Publisher.PublishAfterCommit(tx, "driver:update", api.DriverUpdate{Online: true}, profileID)
 	return tx.UpsertDriverPosition(ctx, db.UpsertDriverPositionParams{
 		DriverID: profileID, SessionID: &sessionID, Cell: matching.CalculateCell(point), Lat: point.Lat, Lng: point.Lng, ReportedAt: now,
 	})
@@ -134,7 +133,7 @@ func (s *Service) checkRestrictions(ctx context.Context, tx *db.Tx, state db.Get
 func (s *Service) setOfflineIfIdle(ctx context.Context, tx *db.Tx, state db.GetDriverStateRow) error {
 	driver := state.DriverProfile
 	if state.ActiveJobID != nil {
-		s.publishUpdate(tx, driver.ProfileID, driver.Online)
+		s.Publisher.PublishAfterCommit(tx, "driver:update", api.DriverUpdate{Online: driver.Online}, driver.ProfileID)
 		return nil
 	}
 	return s.goOffline(ctx, tx, driver.ProfileID)
@@ -151,11 +150,5 @@ func (s *Service) declineOfferAfterCommit(tx *db.Tx, profileID uuid.UUID) {
 		if err := s.Jobs.DeclinePendingOffer(ctx, profileID); err != nil {
 			s.Logger.ErrorContext(ctx, "decline pending offer", "driver_id", profileID, "error", err)
 		}
-	})
-}
-
-func (s *Service) publishUpdate(tx *db.Tx, profileID uuid.UUID, isOnline bool) {
-	tx.AfterCommit(func(context.Context) {
-		s.Publisher.Publish(realtime.Event{Type: "driver:update", Data: api.DriverUpdate{Online: isOnline}}, profileID)
 	})
 }

@@ -35,7 +35,7 @@ func (s *Service) SetDriverOffline(ctx context.Context, tx *db.Tx, driverID uuid
 	if err := tx.SetDriverOffline(ctx, driverID); err != nil {
 		return fmt.Errorf("set driver %s offline: %w", driverID, err)
 	}
-	s.publishAfterCommit(tx, "driver:update", api.DriverUpdate{Online: false}, driverID)
+	s.Publisher.PublishAfterCommit(tx, "driver:update", api.DriverUpdate{Online: false}, driverID)
 	return nil
 }
 

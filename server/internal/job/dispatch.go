@@ -66,7 +66,7 @@ func (s *Service) createOffer(ctx context.Context, tx *db.Tx, job *record, candi
 		return fmt.Errorf("offer job %s to driver %s: %w", job.ID, candidate.DriverID, err)
 	}
 	reference := api.OfferReference{ID: offer.ID, JobID: job.ID, ExpiresInMs: int(offerTimeout.Milliseconds())}
-	s.publishAfterCommit(tx, "offer:new", reference, offer.DriverID)
+	s.Publisher.PublishAfterCommit(tx, "offer:new", reference, offer.DriverID)
 	job.OfferCount++
 	return s.moveDeadline(ctx, tx, job, offer.ExpiresAt)
 }

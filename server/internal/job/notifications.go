@@ -9,7 +9,6 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/i18n"
 	"vaiven/internal/notification"
-	"vaiven/internal/realtime"
 )
 
 // notifyParties notifies every party except actor. The parameters hold no name or address, so the
@@ -43,11 +42,5 @@ func (s *Service) notifyParties(ctx context.Context, tx *db.Tx, job *record, act
 }
 
 func (s *Service) publishJobUpdate(tx *db.Tx, job *record, profileIDs []uuid.UUID) {
-	s.publishAfterCommit(tx, "job:update", api.JobUpdate{JobID: job.ID, Status: job.Status}, profileIDs...)
-}
-
-func (s *Service) publishAfterCommit(tx *db.Tx, eventType string, data any, profileIDs ...uuid.UUID) {
-	tx.AfterCommit(func(context.Context) {
-		s.Publisher.Publish(realtime.Event{Type: eventType, Data: data}, profileIDs...)
-	})
+	s.Publisher.PublishAfterCommit(tx, "job:update", api.JobUpdate{JobID: job.ID, Status: job.Status}, profileIDs...)
 }

@@ -160,7 +160,7 @@ func (s *Service) endPendingOffer(ctx context.Context, tx *db.Tx, jobID uuid.UUI
 		return uuid.Nil, fmt.Errorf("end pending offer of job %s: %w", jobID, err)
 	}
 	if result != offerAccepted {
-		s.publishAfterCommit(tx, "offer:expired", api.OfferReference{ID: offer.ID, JobID: jobID}, offer.DriverID)
+		s.Publisher.PublishAfterCommit(tx, "offer:expired", api.OfferReference{ID: offer.ID, JobID: jobID}, offer.DriverID)
 	}
 	return offer.ID, nil
 }

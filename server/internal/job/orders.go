@@ -20,7 +20,7 @@ func (s *Service) placeOrder(ctx context.Context, tx *db.Tx, job *record, food a
 		return db.ReplaceNoRows(err, ErrRestaurantClosed)
 	}
 	job.restaurantOwnerID = &ownerID
-	s.publishAfterCommit(tx, "order:new", api.JobReference{JobID: job.ID}, ownerID)
+	s.Publisher.PublishAfterCommit(tx, "order:new", api.JobReference{JobID: job.ID}, ownerID)
 
 	if err := tx.InsertFoodOrder(ctx, db.InsertFoodOrderParams{JobID: job.ID, Subtotal: food.Subtotal, Note: note}); err != nil {
 		return err

@@ -1,7 +1,7 @@
 // Package job prices, creates and dispatches rides, parcels and food orders, and moves them through
 // their statuses.
 //
-// Transactions lock rows in one order: profile, job, offer, driver.
+// Transactions lock rows in one order: profile, job, offer, driver, vehicle.
 package job
 
 import (

@@ -59,6 +59,11 @@ func (p *Publisher) Publish(event Event, profileIDs ...uuid.UUID) {
 	p.enqueueEnvelope(envelope{ProfileIDs: profileIDs, Event: eventJSON})
 }
 
+// PublishAfterCommit publishes an event once tx has committed.
+func (p *Publisher) PublishAfterCommit(tx *db.Tx, eventType string, data any, profileIDs ...uuid.UUID) {
+	tx.AfterCommit(func(context.Context) { p.Publish(Event{Type: eventType, Data: data}, profileIDs...) })
+}
+
 // CloseSessionSockets closes the sockets of one session on every replica.
 func (p *Publisher) CloseSessionSockets(profileID, sessionID uuid.UUID) {
 	p.enqueueEnvelope(envelope{ProfileIDs: []uuid.UUID{profileID}, RevokedSessionID: sessionID})
