@@ -40,13 +40,14 @@ func (c *contractTransport) RoundTrip(request *http.Request) (*http.Response, er
 		return nil, err
 	}
 	if route, _, err := contractRouter.FindRoute(request); err == nil {
-		isJSON := strings.HasPrefix(response.Header.Get("Content-Type"), "application/json")
+		contentType := response.Header.Get("Content-Type")
+		isOtherFormat := contentType != "" && !strings.HasPrefix(contentType, "application/json")
 		err = openapi3filter.ValidateResponse(request.Context(), &openapi3filter.ResponseValidationInput{
 			RequestValidationInput: &openapi3filter.RequestValidationInput{Request: request, Route: route},
 			Status:                 response.StatusCode,
 			Header:                 response.Header,
 			Body:                   io.NopCloser(bytes.NewReader(body)),
-			Options:                &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: !isJSON},
+			Options:                &openapi3filter.Options{IncludeResponseStatus: true, ExcludeResponseBody: isOtherFormat},
 		})
 		assert.NoError(c.t, err, "response of %s %s violates the contract", request.Method, request.URL.Path)
 	}

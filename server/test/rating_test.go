@@ -85,3 +85,14 @@ func TestCreateRating_RejectsSelfRating(t *testing.T) {
 
 	requireError(t, ride.driver.sendRating(ride.ID, api.RatingTargetDriver, 5), http.StatusForbidden, "rating_target_not_allowed")
 }
+
+func TestCreateRating_OmitsBlankComment(t *testing.T) {
+	t.Parallel()
+	ride := createTestServer(t).createAcceptedRide()
+	ride.finishRide()
+
+	rating := api.Rating{Target: api.RatingTargetDriver, Stars: 5, Comment: new(" \n")}
+	requireSuccess(t, must(ride.customer.CreateRatingWithResponse(t.Context(), ride.ID, rating)))
+
+	assert.Equal(t, []api.Rating{{Target: api.RatingTargetDriver, Stars: 5}}, ride.customer.getJob(ride.ID).Ratings)
+}

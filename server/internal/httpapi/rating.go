@@ -8,6 +8,6 @@ import (
 
 // CreateRating handles POST /jobs/{id}/ratings.
 func (h *Handler) CreateRating(ctx context.Context, request api.CreateRatingRequestObject) (api.CreateRatingResponseObject, error) {
-	err := h.Ratings.CreateRating(ctx, getProfileID(ctx), request.ID, *request.Body)
-	return api.CreateRating201JSONResponse(*request.Body), err
+	rating, err := h.Ratings.CreateRating(ctx, getProfileID(ctx), request.ID, *request.Body)
+	return api.CreateRating201JSONResponse(rating), err
 }

@@ -14,6 +14,7 @@ import (
 	"vaiven/internal/db"
 	"vaiven/internal/idempotency"
 	"vaiven/internal/job"
+	"vaiven/internal/text"
 )
 
 // The reasons for which CreateRating rejects a party's rating.
@@ -37,26 +38,24 @@ type Service struct {
 }
 
 // CreateRating stores one rating per completed job and target.
-func (s *Service) CreateRating(ctx context.Context, authorID, jobID uuid.UUID, rating api.Rating) error {
-	return s.Store.WithTx(ctx, func(tx *db.Tx) error {
+func (s *Service) CreateRating(ctx context.Context, authorID, jobID uuid.UUID, rating api.Rating) (api.Rating, error) {
+	rating.Comment = text.TrimOptional(rating.Comment)
+	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.Rating, error) {
 		view, err := s.Jobs.LockView(ctx, tx, authorID, jobID)
 		if err != nil {
-			return err
+			return api.Rating{}, err
 		}
 		if err := checkRatingAllowed(view, rating.Target); err != nil {
-			return err
+			return api.Rating{}, err
 		}
 		err = tx.CreateRating(ctx, db.CreateRatingParams{
 			JobID: jobID, Target: string(rating.Target), AuthorID: authorID,
 			Stars: rating.Stars, Comment: rating.Comment, CreatedAt: s.Clock.Now(),
 		})
 		if err != nil {
-			return fmt.Errorf("create %s rating of job %s: %w", rating.Target, jobID, err)
+			return api.Rating{}, fmt.Errorf("create %s rating of job %s: %w", rating.Target, jobID, err)
 		}
-		if err := addToTargetTotal(ctx, tx, view, rating); err != nil {
-			return err
-		}
-		return idempotency.StoreResult(ctx, tx, nil)
+		return rating, addToTargetTotal(ctx, tx, view, rating)
 	})
 }
 
