@@ -16,11 +16,11 @@ func TestTerminatedConnection_FailsRequestAsUnavailableAndAllowsRetry(t *testing
 	t.Parallel()
 	server := createTestServer(t)
 	customer := server.createAccount("Ana")
-	finishCreation := customer.startBlockedCreation()
+	creation := customer.startBlockedCreation()
 
 	server.terminateConnections("wait_event_type = 'Lock'")
 
-	requireError(t, finishCreation(), http.StatusServiceUnavailable, "service_unavailable")
+	requireError(t, creation.commitAndGetResponse(), http.StatusServiceUnavailable, "service_unavailable")
 	requireSuccess(t, customer.createSavedAddress(withRepeatedKey))
 }
 

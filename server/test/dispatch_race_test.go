@@ -131,3 +131,17 @@ func TestRace_AcceptanceDuringVehicleDeletionIsRejected(t *testing.T) {
 
 	requireError(t, acceptance.commitAndGetResponse(), http.StatusConflict, "offer_expired")
 }
+
+func TestRace_AcceptanceDuringFleetDeletionIsNotServerError(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	partner := server.registerFleet().addOnlinePartner()
+	server.createAccount("Ana Pereira").createJob(buildParcelRequest())
+	offer := partner.getPendingOffer()
+
+	acceptance := server.blockRequest("DELETE FROM fleets", func() apiResponse {
+		return must(partner.AcceptOfferWithResponse(t.Context(), offer.ID))
+	})
+
+	requireError(t, acceptance.commitAndGetResponse(), http.StatusNotFound, "not_found")
+}

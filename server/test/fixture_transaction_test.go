@@ -7,7 +7,7 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-// blockedRequest is a request that waits for a row lock held by the test's transaction.
+// blockedRequest is a request that waits for a lock held by the test's transaction.
 type blockedRequest struct {
 	server   *testServer
 	tx       pgx.Tx
@@ -23,10 +23,14 @@ func (s *testServer) blockRequest(lockingStatement string, sendRequest func() ap
 	request.executeSQL(lockingStatement)
 
 	go func() { request.response <- sendRequest() }()
-	waitUntil(s.t, func() bool {
-		return s.countRows("pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))", connection.PgConn().PID()) > 0
-	})
+	s.waitForBlockedStatements(1)
 	return request
+}
+
+func (s *testServer) waitForBlockedStatements(statementCount int) {
+	waitUntil(s.t, func() bool {
+		return s.countRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == statementCount
+	})
 }
 
 func (r blockedRequest) executeSQL(statement string) {

@@ -30,24 +30,8 @@ func (s *testServer) simulateCrashAfterEachCommit() {
 }
 
 // startBlockedCreation returns once a creation with withRepeatedKey has its claim and waits for a lock.
-// finishCreation releases the lock and returns the response.
-func (a *account) startBlockedCreation() (finishCreation func() apiResponse) {
-	t := a.server.t
-	lockConnection := must(a.server.app.Store.OpenConnection(t.Context()))
-	must(lockConnection.Exec(t.Context(), "BEGIN; LOCK saved_addresses"))
-	responses := make(chan apiResponse, 1)
-	go func() { responses <- a.createSavedAddress(withRepeatedKey) }()
-	a.server.waitForBlockedStatements(1)
-	return func() apiResponse {
-		require.NoError(t, lockConnection.Close(t.Context()))
-		return <-responses
-	}
-}
-
-func (s *testServer) waitForBlockedStatements(statementCount int) {
-	waitUntil(s.t, func() bool {
-		return s.countRows("pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'") == statementCount
-	})
+func (a *account) startBlockedCreation() blockedRequest {
+	return a.server.blockRequest("LOCK saved_addresses", func() apiResponse { return a.createSavedAddress(withRepeatedKey) })
 }
 
 func TestEveryOperation_SucceedsOnceWhenRetriedAfterCrash(t *testing.T) {
@@ -113,11 +97,11 @@ func TestIdempotency_RejectsRepeatWhileOtherReplicaRunsRequest(t *testing.T) {
 	server := createTestServer(t)
 	customer := server.createAccount("Ana")
 	otherDevice := createTestServer(t, withSetting("DATABASE_URL", server.config.DatabaseURL)).signIn(customer.Phone)
-	finishCreation := customer.startBlockedCreation()
+	creation := customer.startBlockedCreation()
 
 	repeat := otherDevice.createSavedAddress(withRepeatedKey)
 
-	requireSuccess(t, finishCreation())
+	requireSuccess(t, creation.commitAndGetResponse())
 	requireError(t, repeat, http.StatusConflict, "request_in_progress")
 }
 
@@ -125,14 +109,14 @@ func TestIdempotency_CommitsOnceWhenRetryTakesOverStalledRequest(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
 	customer := server.createAccount("Ana")
-	finishCreation := customer.startBlockedCreation()
+	creation := customer.startBlockedCreation()
 	server.clock.Advance(15 * time.Second)
 
 	retryStatuses := make(chan int, 1)
 	go func() { retryStatuses <- customer.createSavedAddress(withRepeatedKey).StatusCode() }()
 	server.waitForBlockedStatements(2)
 
-	assert.Equal(t, http.StatusCreated, finishCreation().StatusCode())
+	assert.Equal(t, http.StatusCreated, creation.commitAndGetResponse().StatusCode())
 	assert.Equal(t, http.StatusServiceUnavailable, <-retryStatuses)
 	assert.Equal(t, []api.SavedAddress{*customer.createSavedAddress(withRepeatedKey).JSON201}, customer.listSavedAddresses())
 }

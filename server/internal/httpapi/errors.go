@@ -8,6 +8,7 @@ import (
 	"strconv"
 
 	"github.com/go-chi/chi/v5/middleware"
+	"github.com/jackc/pgerrcode"
 
 	"vaiven/api"
 	"vaiven/internal/apperror"
@@ -63,8 +64,13 @@ func (h *Handler) writeError(w http.ResponseWriter, r *http.Request, err error) 
 }
 
 func classifyInternalError(err error) *apperror.Error {
-	if db.IsConnectionError(err) || errors.Is(err, context.DeadlineExceeded) {
+	switch {
+	case db.IsConnectionError(err), errors.Is(err, context.DeadlineExceeded):
 		return apperror.ErrUnavailable
+	case db.HasErrorCode(err, pgerrcode.ForeignKeyViolation):
+		// An account deletion removed a record between the request's read and its write.
+		return apperror.ErrNotFound
+	default:
+		return errInternal
 	}
-	return errInternal
 }
