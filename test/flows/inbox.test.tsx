@@ -78,3 +78,18 @@ it('joins a fleet from its invite and opens the driver home', async () => {
   expect(await screen.findByRole('switch', { name: 'Online' })).toBeOnTheScreen();
   expect(await account.api.get('/me/driver')).toMatchObject({ fleetId: fleet.id });
 });
+
+it('opens a new fleet member from the notification that they joined', async () => {
+  const driver = await createAccount();
+  const operator = await createFleetOwner();
+  const invite = await operator.api.post<{ id: string }>(`/fleets/${operator.fleet.id}/drivers`, {
+    phone: driver.phone,
+  });
+  await driver.api.post(`/me/invites/${invite.id}/accept`, {});
+  await renderApp({ account: operator });
+  await pressControl('tab', 'Inbox, 1 unread');
+
+  await pressButton(/^Unread/);
+
+  expect(await screen.findByText('Suspend driver')).toBeOnTheScreen();
+});

@@ -44,7 +44,8 @@ export function NotificationCard({ notification, onOpenInvite }: Props): ReactEl
     if (!read) void markNotificationRead(id);
     if (jobId) navigation.navigate(category === 'message' ? 'Chat' : 'JobLink', { jobId });
     else if (vehicleId) navigation.navigate('VehicleForm', { vehicleId });
-    else if (inviteId) onOpenInvite(inviteId);
+    else if (inviteId && category === 'invite') onOpenInvite(inviteId);
+    else if (inviteId) navigation.navigate('FleetDriver', { inviteId });
   }
 
   return (
