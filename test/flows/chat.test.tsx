@@ -80,7 +80,7 @@ describe('chat', () => {
 
     await pressButton(/Not sent/);
 
-    await waitFor(() => expect(screen.queryByText(/Not sent|Sending/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/Not sent|Sending/)).not.toBeOnTheScreen());
     expect(screen.getAllByText('Blue door')).toHaveLength(1);
     expect(await listReceivedTexts(ride)).toEqual(['Blue door']);
   });
