@@ -30,7 +30,7 @@ func (h *Handler) enforceIdempotency(operation operation) middlewareFunc {
 				h.writeError(w, r, errInvalidIdempotencyKey)
 				return
 			}
-			switch firstResponse, err := claim.Acquire(r.Context(), h.Clock.Now(), requestTimeout); {
+			switch firstResponse, err := claim.Acquire(r.Context(), requestTimeout); {
 			case err != nil:
 				h.writeError(w, r, err)
 			case firstResponse != nil:
@@ -50,6 +50,7 @@ func (h *Handler) buildClaim(r *http.Request, successStatus int) *idempotency.Cl
 		Key:           r.Header.Get("Idempotency-Key"),
 		RequestPath:   strings.ToLower(r.URL.Path),
 		RequestHash:   requestHash[:],
+		ClaimedAt:     h.Clock.Now(),
 		SuccessStatus: successStatus,
 	}
 }

@@ -37,6 +37,7 @@ type Claim struct {
 	Key         string
 	RequestPath string
 	RequestHash []byte
+	ClaimedAt   time.Time
 	// SuccessStatus is the status that StoreResult stores.
 	SuccessStatus int
 
@@ -46,14 +47,14 @@ type Claim struct {
 
 // Acquire returns nil if the request may run, or the response of the same request if it has finished.
 // It takes over a claim whose process has disconnected from the database or exceeded requestTimeout.
-func (c *Claim) Acquire(ctx context.Context, now time.Time, requestTimeout time.Duration) (*Response, error) {
+func (c *Claim) Acquire(ctx context.Context, requestTimeout time.Duration) (*Response, error) {
 	claimCount, err := c.Store.ClaimIdempotencyKey(ctx, db.ClaimIdempotencyKeyParams{
 		ProfileID:       c.ProfileID,
 		Key:             c.Key,
 		RequestPath:     c.RequestPath,
 		RequestHash:     c.RequestHash,
-		ClaimedAt:       now,
-		AbandonedBefore: now.Add(-requestTimeout - finishTimeout),
+		ClaimedAt:       c.ClaimedAt,
+		AbandonedBefore: c.ClaimedAt.Add(-requestTimeout - finishTimeout),
 	})
 	switch {
 	case db.IsConstraintViolation(err, "idempotency_records_profile_id_fkey"):
@@ -101,10 +102,10 @@ func (c *Claim) Finish(ctx context.Context, response Response) error {
 	})
 }
 
-// releaseKey deletes the claim, unless it has a response.
+// releaseKey deletes the claim, unless it has a response or belongs to another attempt.
 func (c *Claim) releaseKey(ctx context.Context) error {
 	return db.RetryStatement(ctx, finishTimeout, func(ctx context.Context) error {
-		return c.Store.ReleaseIdempotencyKey(ctx, db.ReleaseIdempotencyKeyParams{ProfileID: c.ProfileID, Key: c.Key, RequestHash: c.RequestHash})
+		return c.Store.ReleaseIdempotencyKey(ctx, db.ReleaseIdempotencyKeyParams{ProfileID: c.ProfileID, Key: c.Key, ClaimedAt: c.ClaimedAt})
 	})
 }
 

@@ -59,6 +59,10 @@ func (s *Service) CreateJob(ctx context.Context, customerID uuid.UUID, idempoten
 			return Viewer{}, err
 		}
 		job, err := s.insertJob(ctx, tx, params, request, priced.food)
+		if db.IsConstraintViolation(err, "jobs_unique_idempotency_key") {
+			// A concurrent attempt has created the job. The client's retry receives its response.
+			return Viewer{}, apperror.ErrUnavailable
+		}
 		if err != nil {
 			return Viewer{}, fmt.Errorf("insert %s job: %w", request.Type, err)
 		}

@@ -20,7 +20,8 @@ WHERE profile_id = @profile_id AND key = @key AND request_hash = @request_hash
 RETURNING key;
 
 -- name: ReleaseIdempotencyKey :exec
-DELETE FROM idempotency_records WHERE profile_id = $1 AND key = $2 AND request_hash = $3 AND response_status IS NULL;
+-- claimed_at distinguishes the attempts with one key.
+DELETE FROM idempotency_records WHERE profile_id = $1 AND key = $2 AND claimed_at = $3 AND response_status IS NULL;
 
 -- name: DeleteOldIdempotencyRecords :exec
 DELETE FROM idempotency_records WHERE claimed_at < @cutoff;
