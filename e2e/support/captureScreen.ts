@@ -4,7 +4,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export const REGULAR_VIEWPORT = { width: 390, height: 844 };
-const SMALL_VIEWPORT = { width: 320, height: 568 };
+const OTHER_VIEWPORTS = { small: { width: 320, height: 568 }, wide: { width: 430, height: 932 } };
 
 /** A screen with a spinner or a countdown never gives two equal images. */
 const MAX_CAPTURE_COUNT = 5;
@@ -44,22 +44,33 @@ async function checkAccessibility(page: Page, name: string) {
   expect.soft(descriptions, `accessibility violations in ${name}`).toEqual([]);
 }
 
-/** Writes `screenshots/<name>-light.png`, `-dark.png` and optionally `-small.png`, and runs axe. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  // Chromium reports the change in the next frame, unless a render reads the new value first.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
+/**
+ * Writes `screenshots/<name>-light.png` and `-dark.png`, and runs axe. `small` adds `-small.png`
+ * and `-wide.png`.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
   { small = false }: CaptureOptions = {},
 ) {
   for (const colorScheme of ['light', 'dark'] as const) {
-    await page.emulateMedia({ colorScheme });
+    await setColorScheme(page, colorScheme);
     await saveStableImage(page, `${name}-${colorScheme}`);
     await checkAccessibility(page, `${name}-${colorScheme}`);
   }
-  await page.emulateMedia({ colorScheme: 'light' });
+  await setColorScheme(page, 'light');
 
   if (small) {
-    await page.setViewportSize(SMALL_VIEWPORT);
-    await saveStableImage(page, `${name}-small`);
+    for (const [suffix, viewport] of Object.entries(OTHER_VIEWPORTS)) {
+      await page.setViewportSize(viewport);
+      await saveStableImage(page, `${name}-${suffix}`);
+    }
     await page.setViewportSize(REGULAR_VIEWPORT);
   }
 }
