@@ -11,6 +11,12 @@ const MAX_CAPTURE_COUNT = 5;
 
 export type CaptureOptions = { small?: boolean };
 
+/** Chromium reports the change to the page in its next frame. */
+async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+}
+
 /** Saves the first image that equals the one before it. */
 async function saveStableImage(page: Page, name: string) {
   await page.evaluate(() =>
