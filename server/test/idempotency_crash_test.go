@@ -120,3 +120,41 @@ func TestIdempotency_CommitsOnceWhenRetryTakesOverStalledRequest(t *testing.T) {
 	assert.Equal(t, http.StatusServiceUnavailable, <-retryStatuses)
 	assert.Equal(t, []api.SavedAddress{*customer.createSavedAddress(withRepeatedKey).JSON201}, customer.listSavedAddresses())
 }
+
+func TestIdempotency_CreatesOneJobWhenRetryTakesOverStalledRequest(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	customer := server.createAccount("Ana")
+	requestParcel := func() apiResponse { return customer.requestJob(buildParcelRequest(), withRepeatedKey) }
+	creation := server.blockRequest("LOCK parcel_details", requestParcel)
+	server.clock.Advance(15 * time.Second)
+
+	retryResponses := make(chan apiResponse, 1)
+	go func() { retryResponses <- requestParcel() }()
+	server.waitForBlockedStatements(2)
+
+	requireSuccess(t, creation.commitAndGetResponse())
+	requireError(t, <-retryResponses, http.StatusServiceUnavailable, "service_unavailable")
+	requireSuccess(t, requestParcel())
+	assert.Equal(t, 1, server.countRows("jobs"))
+}
+
+func TestIdempotency_KeepsRunningClaimWhenRepeatLosesItsConnection(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	customer := server.createAccount("Ana")
+	creation := customer.startBlockedCreation()
+	server.clock.Advance(time.Second)
+	server.executeSQL(`
+		CREATE FUNCTION terminate_connection() RETURNS trigger LANGUAGE plpgsql AS $$
+		BEGIN
+			PERFORM pg_terminate_backend(pg_backend_pid());
+			RETURN NULL;
+		END $$;
+		CREATE TRIGGER terminate_connection BEFORE INSERT ON idempotency_records EXECUTE FUNCTION terminate_connection()`)
+
+	repeat := customer.createSavedAddress(withRepeatedKey)
+
+	requireSuccess(t, creation.commitAndGetResponse())
+	requireError(t, repeat, http.StatusServiceUnavailable, "service_unavailable")
+}
