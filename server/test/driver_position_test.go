@@ -76,6 +76,17 @@ func TestReportLocation_RejectsInvalidPosition(t *testing.T) {
 	}
 }
 
+func TestReportLocation_RejectsMissingCoordinate(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	driver := server.createOnlineDriver(100)
+
+	for _, body := range []string{`{"lat": -34.9}`, `{"lng": -56.2}`, `{"lat": -34.9, "lng": null}`, `null`} {
+		response := server.sendRawRequest(driver.Token, http.MethodPost, "/me/location", body)
+		assert.Equal(t, http.StatusBadRequest, response.status, "body %s", body)
+	}
+}
+
 func TestNearbyDrivers_ListsCoarsePositionsOfAvailableCars(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)

@@ -43,11 +43,6 @@ func (h *Handler) ListOwnTrips(ctx context.Context, request api.ListOwnTripsRequ
 	return api.ListOwnTrips200JSONResponse(trips), err
 }
 
-// ReportLocation handles POST /me/location.
-func (h *Handler) ReportLocation(ctx context.Context, request api.ReportLocationRequestObject) (api.ReportLocationResponseObject, error) {
-	return api.ReportLocation204Response{}, h.Drivers.ReportPosition(getProfileID(ctx), getCaller(ctx).SessionID, *request.Body)
-}
-
 // ListNearbyDrivers handles GET /drivers/nearby.
 func (h *Handler) ListNearbyDrivers(ctx context.Context, request api.ListNearbyDriversRequestObject) (api.ListNearbyDriversResponseObject, error) {
 	positions, err := h.Drivers.ListNearbyCars(ctx, getProfileID(ctx), geo.Point(request.Params))

@@ -5,7 +5,6 @@ import (
 	"net/http"
 
 	"github.com/go-chi/chi/v5"
-	"github.com/go-chi/chi/v5/middleware"
 
 	"vaiven/api"
 	"vaiven/internal/apperror"
@@ -34,7 +33,11 @@ func NewRouter(h *Handler) (http.Handler, error) {
 
 	limiters := h.newRateLimiters()
 	err = chi.Walk(generatedRoutes, func(method, path string, endpoint http.Handler, _ ...middlewareFunc) error {
-		router.With(h.selectMiddleware(findOperation(contract, method, path), limiters)...).Method(method, path, endpoint)
+		operation := findOperation(contract, method, path)
+		if operation.ID == "reportLocation" {
+			endpoint = http.HandlerFunc(h.serveLocationReport)
+		}
+		router.With(h.selectMiddleware(operation, limiters)...).Method(method, path, endpoint)
 		return nil
 	})
 	return router, err
@@ -47,7 +50,7 @@ func (h *Handler) selectMiddleware(operation operation, limiters rateLimiters) [
 		return []middlewareFunc{h.recordMetrics(operation)}
 	case "reportLocation":
 		// Every online driver calls this every 5 s, so it makes no query and writes no log line.
-		return []middlewareFunc{h.recordMetrics(operation), h.verifyTokenOnly, middleware.RequestSize(maxJSONBodyBytes)}
+		return []middlewareFunc{h.recordMetrics(operation), h.verifyTokenOnly}
 	}
 
 	chain := []middlewareFunc{
