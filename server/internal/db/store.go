@@ -38,6 +38,8 @@ func Open(ctx context.Context, databaseURL string) (*Store, error) {
 	poolConfig.ConnConfig.ConnectTimeout = cmp.Or(poolConfig.ConnConfig.ConnectTimeout, defaultConnectTimeout)
 	// A unique name lets other replicas see in pg_stat_activity that this process has died.
 	poolConfig.ConnConfig.RuntimeParams["application_name"] = "vaiven-" + rand.Text()
+	// At the default of 4, which assumes a spinning disk, a fleet's lists scan the drivers of all fleets.
+	poolConfig.ConnConfig.RuntimeParams["random_page_cost"] = "1.1"
 	poolConfig.AfterConnect = configureConnection
 	if !strings.Contains(databaseURL, "pool_max_conns") {
 		poolConfig.MaxConns = max(poolConfig.MaxConns, minDefaultPoolSize)
