@@ -1,34 +1,73 @@
+import { waitFor } from '@testing-library/react-native';
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer } from 'expo-audio';
 import { Vibration } from 'react-native';
 
+import { setAppState } from '../../../../test/setAppState';
 import { createNativeRinger } from '../nativeRinger';
 
 const player = { loop: false, play: jest.fn(), pause: jest.fn(), seekTo: jest.fn() };
-
 jest.mocked(createAudioPlayer).mockReturnValue(player as unknown as AudioPlayer);
 
-it('plays in silent mode', () => {
+async function startRinger() {
+  const ringer = createNativeRinger();
+  ringer.start();
+  await waitFor(() => expect(player.play).toHaveBeenCalled());
+  return ringer;
+}
+
+function refuseNextAudioSession() {
+  player.play.mockImplementationOnce(() => {
+    throw new Error('Session activation failed');
+  });
+}
+
+it('leaves the audio mode unchanged until it first rings', () => {
   createNativeRinger();
+
+  expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
+it('plays in silent mode', async () => {
+  await startRinger();
 
   expect(setAudioModeAsync).toHaveBeenCalledWith(
     expect.objectContaining({ playsInSilentMode: true }),
   );
 });
 
-it('repeats the sound and the vibration', () => {
-  createNativeRinger().start();
+it('repeats the sound and the vibration', async () => {
+  await startRinger();
 
   expect(player.loop).toBe(true);
-  expect(player.play).toHaveBeenCalled();
   expect(Vibration.vibrate).toHaveBeenCalledWith(expect.any(Array), true);
 });
 
-it('stops the sound and the vibration', () => {
+it('stops the sound and the vibration, also before the player is ready', async () => {
   const ringer = createNativeRinger();
-  ringer.start();
 
+  ringer.start();
   ringer.stop();
 
-  expect(player.pause).toHaveBeenCalled();
+  await waitFor(() => expect(player.pause).toHaveBeenCalled());
+  expect(player.pause.mock.invocationCallOrder[0]).toBeGreaterThan(
+    Math.max(...player.play.mock.invocationCallOrder),
+  );
   expect(Vibration.cancel).toHaveBeenCalled();
+});
+
+it('vibrates when the system refuses the audio session', async () => {
+  refuseNextAudioSession();
+
+  await startRinger();
+
+  expect(Vibration.vibrate).toHaveBeenCalled();
+});
+
+it('retries a refused sound on a return to the foreground', async () => {
+  refuseNextAudioSession();
+  await startRinger();
+
+  setAppState('active');
+
+  await waitFor(() => expect(player.play).toHaveBeenCalledTimes(2));
 });
