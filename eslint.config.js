@@ -55,9 +55,8 @@ const RESTRICTED_SYNTAX = [
     message: 'Hermes has only Intl.Collator, Intl.DateTimeFormat and Intl.NumberFormat.',
   },
   {
-    selector:
-      "MemberExpression[property.name='formatToParts'][object.callee.property.name='NumberFormat'], Property[key.name='notation']",
-    message: 'Hermes on iOS lacks NumberFormat.formatToParts and the notation option.',
+    selector: "MemberExpression[property.name='formatToParts'], Property[key.name='notation']",
+    message: 'Hermes on iOS has no reliable formatToParts and no notation option.',
   },
   {
     selector: "Literal[value='web'], Property[key.name='web']",

@@ -6,6 +6,7 @@ const FORBIDDEN_LINES = [
   'export const storage = localStorage;',
   "export const rules = new Intl.PluralRules('es');",
   "export const color = '#FF0000';",
+  'export const parts = new Intl.DateTimeFormat().formatToParts();',
   'export const isDevelopment = __DEV__;',
 ];
 

@@ -2,11 +2,11 @@ import { getHostSettings } from '../hostSettings';
 
 const formattersByTimeZone: Record<string, Intl.DateTimeFormat> = {};
 
-type DateTimeParts = Partial<Record<Intl.DateTimeFormatPartTypes, string>>;
+type DateTimeParts = Record<'year' | 'month' | 'day' | 'hour' | 'minute', string | undefined>;
 
 function getHostDateTimeParts(timestamp: string): DateTimeParts {
   const { timeZone } = getHostSettings();
-  const formatter = (formattersByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-GB', {
+  const formatter = (formattersByTimeZone[timeZone] ??= new Intl.DateTimeFormat('en-US', {
     timeZone,
     year: 'numeric',
     month: '2-digit',
@@ -15,8 +15,9 @@ function getHostDateTimeParts(timestamp: string): DateTimeParts {
     minute: '2-digit',
     hourCycle: 'h23',
   }));
-  const parts = formatter.formatToParts(new Date(timestamp));
-  return Object.fromEntries(parts.map((part) => [part.type, part.value]));
+  // Hermes on iOS has no reliable formatToParts, so this reads "01/08/2027, 21:05".
+  const [month, day, year, hour, minute] = formatter.format(new Date(timestamp)).split(/\D+/);
+  return { year, month, day, hour, minute };
 }
 
 /** Returns the calendar date (YYYY-MM-DD) of an ISO 8601 `timestamp` in the host's time zone. */
