@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist, withInfoPlist } from 'expo/config-plugins';
 
 const APP_IDENTIFIER = 'app.vaiven.mobile';
 
@@ -42,6 +43,23 @@ function readApiUrl(): string | undefined {
     throw new Error(`API_URL must start with https:// or http://, but is "${apiUrl}".`);
   }
   return apiUrl?.replace(/\/+$/, '');
+}
+
+/** expo-notifications adds it for remote notifications, and a free Apple account cannot sign it. */
+function removePushEntitlement(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** expo-task-manager adds it for background fetch, which the app does not use. */
+function removeFetchBackgroundMode(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (modConfig) => {
+    const infoPlist = modConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return modConfig;
+  });
 }
 
 const apiUrl = readApiUrl();
@@ -121,4 +139,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default removePushEntitlement(removeFetchBackgroundMode(config));

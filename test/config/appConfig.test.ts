@@ -87,8 +87,12 @@ describe('with every setting', () => {
     ]);
   });
 
-  it('enables background location on iOS', () => {
-    expect(config.ios.infoPlist.UIBackgroundModes).toContain('location');
+  it('enables only the location background mode on iOS', () => {
+    expect(config.ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+  });
+
+  it('has no iOS entitlement', () => {
+    expect(config._internal.modResults.ios.entitlements).toEqual({});
   });
 
   it('registers the vaiven scheme', () => {
