@@ -1,3 +1,4 @@
+import { RoleAccentProvider } from '../features/role/components/RoleAccentProvider';
 import { CreditsScreen } from '../screens/account/CreditsScreen';
 import { DeleteAccountScreen } from '../screens/account/DeleteAccountScreen';
 import { IdentifierVerificationScreen } from '../screens/account/IdentifierVerificationScreen';
@@ -10,7 +11,6 @@ import { ProfileSetupScreen } from '../screens/auth/ProfileSetupScreen';
 import { SignInCodeScreen } from '../screens/auth/SignInCodeScreen';
 import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
-import { withAccent } from '../theme';
 import { Stack } from './navigators';
 
 export const signInRoutes = (
@@ -30,9 +30,13 @@ export const profileSetupRoutes = (
 
 export const accountRoutes = (
   <Stack.Group>
-    {/* Only the fleet role opens these two from its header. The other roles have them as tabs. */}
-    <Stack.Screen name="Profile" component={withAccent('fleet', ProfileOverviewScreen)} />
-    <Stack.Screen name="Inbox" component={withAccent('fleet', InboxScreen)} />
+    {/* The fleet's header and links open these two above the tabs. */}
+    <Stack.Group
+      screenLayout={({ children }) => <RoleAccentProvider>{children}</RoleAccentProvider>}
+    >
+      <Stack.Screen name="Profile" component={ProfileOverviewScreen} />
+      <Stack.Screen name="Inbox" component={InboxScreen} />
+    </Stack.Group>
     <Stack.Screen name="ProfileEdit" component={ProfileEditScreen} />
     <Stack.Screen name="IdentifierVerification" component={IdentifierVerificationScreen} />
     <Stack.Screen name="SavedAddresses" component={SavedAddressesScreen} />
