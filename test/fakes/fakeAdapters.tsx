@@ -20,7 +20,7 @@ const WINDOW_METRICS = {
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };
 
-function FakeSafeAreaProvider({ children }: PropsWithChildren) {
+export function FakeSafeAreaProvider({ children }: PropsWithChildren) {
   return <SafeAreaProvider initialMetrics={WINDOW_METRICS}>{children}</SafeAreaProvider>;
 }
 

@@ -3,6 +3,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { useForm } from 'react-hook-form';
 
 import { FormScaffold, FormTextField, requireText } from '..';
+import { pressButton } from '../../../test/userActions';
 import { renderComponent } from './renderComponent';
 
 function NameForm() {
@@ -24,10 +25,6 @@ function NameForm() {
 async function renderEditedForm(name: string) {
   renderComponent(<NameForm />);
   await userEvent.type(screen.getByLabelText('Name'), name);
-}
-
-async function pressButton(name: string) {
-  await userEvent.press(screen.getByRole('button', { name }));
 }
 
 it('shows an error beside a blank required field', async () => {

@@ -30,6 +30,14 @@ describe('MapPanel', () => {
 });
 
 describe('showToast', () => {
+  it('presents the message as an alert that does not contain Retry', () => {
+    renderComponent(<AppText>Home</AppText>);
+
+    act(() => showToast({ message: 'That took too long.', onRetry: jest.fn() }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/That took too long\.$/);
+  });
+
   it('runs the action again and hides on Retry', async () => {
     const onRetry = jest.fn();
     renderComponent(<AppText>Home</AppText>);

@@ -35,19 +35,17 @@ export function Notice({
   const { colors } = useTheme();
   const { background, foreground } = toneColors[tone];
   return (
-    <Row
-      role={tone === 'danger' ? 'alert' : undefined}
-      align="flex-start"
-      style={[styles.notice, { backgroundColor: colors[background] }]}
-    >
+    <Row align="flex-start" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon} color={foreground} />
       <Column flex gap="xs">
-        {title ? (
-          <AppText variant="row" color={foreground}>
-            {title}
-          </AppText>
-        ) : null}
-        <AppText>{message}</AppText>
+        <Column accessible role={tone === 'danger' ? 'alert' : undefined} gap="xs">
+          {title ? (
+            <AppText variant="row" color={foreground}>
+              {title}
+            </AppText>
+          ) : null}
+          <AppText>{message}</AppText>
+        </Column>
         {action && (
           <Row style={styles.action}>
             <TextLink {...action} color={foreground} />

@@ -29,11 +29,14 @@ export function ToastCard({ message, tone = 'error', onRetry }: ToastContent): R
   }
 
   return (
-    <Row role="alert" style={styles.card}>
-      <IconBadge {...toneBadges[tone]} size={36} />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
+    <Row style={styles.card}>
+      {/* Retry stays outside: a screen reader cannot reach the children of an accessible view. */}
+      <Row accessible flex role="alert">
+        <IconBadge {...toneBadges[tone]} size={36} />
+        <AppText variant="label" style={styles.message}>
+          {message}
+        </AppText>
+      </Row>
       {onRetry && (
         <Button label={t('common.retry')} variant="soft" size="compact" onPress={retryAction} />
       )}
