@@ -16,7 +16,12 @@ const usesRoads = process.argv.includes('--roads');
 const isLoopbackOnly = host === LOOPBACK_ADDRESS;
 const lanApiUrl = `http://${host}:${API_PORT}`;
 const localApiUrl = `http://${LOOPBACK_ADDRESS}:${API_PORT}`;
-const expoEnvironment = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+const expoEnvironment = {
+  // Offline, Expo CLI does not send its account name, without which Expo Go refuses on an iPhone.
+  EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+};
 
 function findLanAddress(): string | undefined {
   return Object.values(networkInterfaces())
@@ -29,7 +34,11 @@ function startProcesses(): Promise<unknown> {
     {
       name: 'server',
       command: 'go -C server run ./dev',
-      env: { HTTP_ADDR: `${isLoopbackOnly ? host : ''}:${API_PORT}`, PUBLIC_URL: lanApiUrl, ...(usesRoads && { VALHALLA_URL }) },
+      env: {
+        HTTP_ADDR: `${isLoopbackOnly ? host : ''}:${API_PORT}`,
+        PUBLIC_URL: lanApiUrl,
+        ...(usesRoads && { VALHALLA_URL }),
+      },
     },
     {
       name: 'phone',
@@ -43,7 +52,8 @@ function startProcesses(): Promise<unknown> {
     },
     ...(usesRoads ? [{ name: 'roads', command: 'node dev/roads/server.js' }] : []),
   ];
-  return concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: 'auto' }).result;
+  return concurrently(commands, { killOthersOn: ['failure', 'success'], prefixColors: 'auto' })
+    .result;
 }
 
 async function waitForServer(): Promise<void> {
@@ -63,6 +73,8 @@ function printAddresses(): void {
   Expo Go            scan the code, or open ${expoGoUrl}
   Development build  http://${host}:${PHONE_PORT}
   Browser preview    http://localhost:${PREVIEW_PORT}
+
+Expo Go on an iPhone needs an Expo account: see docs/phone-builds.md.
 `);
 }
 

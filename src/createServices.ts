@@ -1,6 +1,5 @@
-import { AppState } from 'react-native';
-
 import { startLocalNotifications } from './features/alerts/localNotifications';
+import { startForegroundEvents } from './features/connection/foregroundEvents';
 import { startPeriodicRefetch } from './features/connection/periodicRefetch';
 import { startReachabilityChecks } from './features/connection/reachability';
 import { startSocketSync } from './features/connection/socketSync';
@@ -8,8 +7,8 @@ import { startLocationReporting } from './features/location/locationReporting';
 import { startLocaleSync } from './features/session/localeSync';
 import { startSessionLifecycle } from './features/session/sessionLifecycle';
 import { startSessionRestore } from './features/session/sessionRestore';
+import { startSignOutHandler } from './features/session/signOut';
 import { startTokenRefresh } from './features/session/tokenRefresh';
-import { appForegrounded } from './redux/appEvents';
 import { createAppStore, type AppStore } from './redux/store';
 import type { ServiceContext } from './redux/types';
 import type { Adapters } from './services/adapters';
@@ -33,6 +32,7 @@ export function createServices(adapters: Adapters): Services {
   startLocaleSync(context);
   startSessionRestore(context);
   startSessionLifecycle(context);
+  startSignOutHandler(context);
   startLocationReporting(context);
   startLocalNotifications(context);
   const stopFunctions = [
@@ -40,16 +40,10 @@ export function createServices(adapters: Adapters): Services {
     startReachabilityChecks(context),
     startSocketSync(context),
     startPeriodicRefetch(context),
+    startForegroundEvents(context),
   ];
 
-  const appStateSubscription = AppState.addEventListener('change', (appState) => {
-    if (appState === 'active') {
-      dispatch(appForegrounded());
-    }
-  });
-
   function stop(): Promise<void> {
-    appStateSubscription.remove();
     stopFunctions.forEach((stopFunction) => stopFunction());
     return stopStore();
   }

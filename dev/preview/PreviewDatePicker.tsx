@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { t } from '../../src/i18n';
 import type { DatePickerProps } from '../../src/services/adapters';
 import { radii, spacing, typography, useTheme } from '../../src/theme';
 
@@ -15,7 +14,7 @@ export function PreviewDatePicker({
     <input
       required
       type="date"
-      aria-label={t('system.date')}
+      aria-label="Date"
       defaultValue={value}
       min={minimumDate}
       max={maximumDate}

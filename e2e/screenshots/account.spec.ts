@@ -135,11 +135,17 @@ test('fleet invite', async ({ openApp, captureScreen }) => {
 });
 
 test('Spanish', async ({ openApp, captureScreen }) => {
-  const page = await openApp({ account: await createAccount(), language: 'es' });
+  const account = await createAccount();
+  await requestRide(account);
+  const page = await openApp({ account, language: 'es' });
   await page.getByRole('tab', { name: 'Perfil' }).click();
   await captureScreen(page, 'account/profile-es', { small: true });
   await clickButtons(page, 'Cambiar de rol');
   await captureScreen(page, 'account/roles-es', { small: true });
   await clickButtons(page, 'Volver', 'Eliminar cuenta');
   await captureScreen(page, 'account/delete-es', { small: true });
+  await clickButtons(page, 'Volver');
+  await page.getByRole('tab', { name: 'Avisos' }).click();
+  await expect(page.getByRole('button', { name: 'Marcar leídos' })).toBeVisible();
+  await captureScreen(page, 'account/inbox-es', { small: true });
 });

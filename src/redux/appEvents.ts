@@ -8,4 +8,6 @@ export const appForegrounded = createAction('app/foregrounded');
 /** The location task ran. Android pauses timers in the background, so this replaces them there. */
 export const trackingTicked = createAction('app/trackingTicked');
 
+export const signOutRequested = createAction('app/signOutRequested');
+
 export const socketEventReceived = createAction<SocketEvent>('app/socketEventReceived');

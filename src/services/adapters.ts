@@ -82,14 +82,12 @@ export type DatePickerProps = {
   minimumDate?: string;
   maximumDate?: string;
   onChange: (date: string) => void;
-  onDismiss: () => void;
 };
 
-export type DatePickerAdapter = {
-  /** A dialog has its own window and buttons; an inline picker needs a sheet around it. */
-  presentation: 'dialog' | 'inline';
-  View: ComponentType<DatePickerProps>;
-};
+/** A dialog has its own window and buttons; an inline picker needs a sheet around it. */
+export type DatePickerAdapter =
+  | { presentation: 'dialog'; openDialog: (props: DatePickerProps) => void }
+  | { presentation: 'inline'; View: ComponentType<DatePickerProps> };
 
 export type CrashReporterAdapter = {
   setUserId: (userId: string | undefined) => void;

@@ -1,5 +1,9 @@
-/** After `denied` the system can prompt again; after `blocked` only its settings can grant access. */
-export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'blocked' | 'servicesOff';
+/**
+ * After `denied` the system can prompt again; after `blocked` only its settings can grant access.
+ * With `approximate` access, positions can be kilometers off, which is too far for a pickup.
+ */
+export type LocationAccess =
+  'granted' | 'undetermined' | 'denied' | 'blocked' | 'approximate' | 'servicesOff';
 
 export type DevicePosition = {
   lat: number;

@@ -1,4 +1,4 @@
-import { screen, userEvent, within } from '@testing-library/react-native';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 
 import { createAccount, generatePhone, getLatestCode, type Account } from '../api/accounts';
 import { requestRide } from '../api/jobs';
@@ -119,15 +119,38 @@ describe('leaving', () => {
     await pressButton('Delete forever');
   }
 
-  it('signs out after a confirmation', async () => {
-    const { app } = await renderProfile();
-
+  async function signOut() {
     await pressButton('Sign out');
     const sheet = within(await screen.findByLabelText('Sign out of Vaiven?'));
     await userEvent.press(sheet.getByRole('button', { name: 'Sign out' }));
-
     await screen.findByRole('button', { name: 'Send code' });
-    expect(await app.fakes.tokenStorage.readToken()).toBeFalsy();
+  }
+
+  it('revokes the token at sign-out', async () => {
+    const { account } = await renderProfile();
+
+    await signOut();
+
+    await waitFor(() => expect(account.api.get('/me')).rejects.toThrow(/401/));
+  });
+
+  it('signs out without a connection', async () => {
+    const { app } = await renderProfile();
+    await app.setOffline(true);
+
+    await signOut();
+
+    expect(await app.fakes.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('revokes the token of an offline sign-out when the connection returns', async () => {
+    const { account, app } = await renderProfile();
+    await app.setOffline(true);
+    await signOut();
+
+    await app.setOffline(false);
+
+    await waitFor(() => expect(account.api.get('/me')).rejects.toThrow(/401/));
   });
 
   it('deletes the account and returns to Welcome', async () => {

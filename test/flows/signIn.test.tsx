@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { signOutRequested } from '../../src/redux/appEvents';
 import { advanceServerClock, createAccount, generatePhone, getLatestCode } from '../api/accounts';
+import { registerCleanup } from '../cleanups';
 import { renderApp } from '../renderApp';
+import { startTestServer } from '../server/testServer';
 import { fillField, pressButton, pressControl } from '../userActions';
 
 const CODE_LIFETIME_MS = 600_000;
@@ -43,7 +46,22 @@ it('acceptance 1: a new phone and a name lead to Customer home and an empty Acti
   expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
 });
 
-it('signs in to one account with the national and the international form of a number', async () => {
+it('gives 06 12 34 56 78 and +33612345678 one account on a host in region FR', async () => {
+  registerCleanup(await startTestServer({ PHONE_REGION: 'FR' }));
+  const app = await renderApp();
+  await requestCode('Phone number', '06 12 34 56 78');
+  await enterLatestCode('+33612345678');
+  await completeProfile();
+  await screen.findByText('Where to today?');
+  app.store.dispatch(signOutRequested());
+
+  await requestCode('Phone number', '+33612345678');
+  await enterLatestCode('+33612345678');
+
+  expect(await screen.findByText(/Lucía/)).toBeOnTheScreen();
+});
+
+it('signs in with the national number of a selected country', async () => {
   await createAccount({ name: 'Amélie Roux', phone: '+33612345678' });
   await renderApp();
 

@@ -11,6 +11,8 @@ const START_TIMEOUT_MS = 300_000;
 
 export const BINARY_NAME = 'vaiven-dev';
 
+export type ServerSettings = Record<string, string>;
+
 async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -26,7 +28,7 @@ function checkReadiness(url: string) {
 }
 
 /** Runs the server's dev entry, built in `directory`, without the simulation. */
-export async function startServerProcess(directory: string, databaseName: string, isSeeded: boolean) {
+export async function startServerProcess(directory: string, databaseName: string, settings: ServerSettings) {
   const address = `127.0.0.1:${await findFreePort()}`;
   const url = `http://${address}`;
   const child = spawn(path.join(directory, BINARY_NAME), {
@@ -35,9 +37,10 @@ export async function startServerProcess(directory: string, databaseName: string
       ...process.env,
       DATABASE_URL: getDatabaseUrl(databaseName),
       HTTP_ADDR: address,
-      SEED: String(isSeeded),
+      SEED: 'false',
       SIMULATION: 'false',
       UPLOAD_DIRECTORY: path.join(directory, 'uploads'),
+...settings,
     },
   });
   const exit = once(child, 'exit');

@@ -23,7 +23,7 @@ export async function createServerTemplate({ isSeeded }: { isSeeded: boolean }) 
   process.env.TEST_SERVER_TEMPLATE = JSON.stringify({ directory, databaseName });
 
   execFileSync('go', ['-C', 'server', 'build', '-o', path.join(directory, BINARY_NAME), './dev']);
-  const server = await startServerProcess(directory, databaseName, isSeeded);
+  const server = await startServerProcess(directory, databaseName, { SEED: String(isSeeded) });
   await server.stop();
 }
 

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { t } from '../../i18n';
 import { api } from '../../redux/api';
 import { selectProfile } from '../../redux/api/selectors';
-import { socketEventReceived } from '../../redux/appEvents';
+import { appForegrounded, socketEventReceived } from '../../redux/appEvents';
 import { languageSelected } from '../../redux/slices/preferencesSlice';
 import { sessionEnded, tokenReceived } from '../../redux/slices/sessionSlice';
 import type { ServiceContext } from '../../redux/types';
@@ -42,7 +42,11 @@ export function startLocalNotifications({
   });
 
   startListening({ predicate: needsPermission, effect: () => notifications.requestPermission() });
-  startListening({ actionCreator: sessionEnded, effect: () => notifications.dismissAll() });
+  // The open app shows the same events, and an answered offer must not stay in the tray.
+  startListening({
+    matcher: isAnyOf(appForegrounded, sessionEnded),
+    effect: () => notifications.dismissAll(),
+  });
 
   startListening({
     actionCreator: socketEventReceived,

@@ -1,5 +1,3 @@
-import { isAnyOf } from '@reduxjs/toolkit';
-
 import { showToast } from '../../components';
 import { t } from '../../i18n';
 import { api } from '../../redux/api';
@@ -55,7 +53,7 @@ export function startSessionLifecycle({
   });
 
   startListening({
-    matcher: isAnyOf(endpoints.signOut.matchFulfilled, endpoints.deleteAccount.matchFulfilled),
+    matcher: endpoints.deleteAccount.matchFulfilled,
     effect: () => {
       dispatch(sessionEnded('signedOut'));
     },

@@ -1,6 +1,5 @@
 export const system = {
   sessionExpired: 'Your session has ended. Please sign in again.',
-  date: 'Date',
   backToHome: 'Back to home',
   error: {
     timeout: 'This is taking too long. Please try again.',
@@ -28,6 +27,10 @@ export const system = {
     blocked: {
       title: 'Location access is blocked',
       remedy: 'To use your location, allow it for Vaiven in Settings.',
+    },
+    approximate: {
+      title: 'Precise location is off',
+      remedy: 'To use your location, turn on precise location for Vaiven in Settings.',
     },
     servicesOff: {
       title: "Your phone's location is off",

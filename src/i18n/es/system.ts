@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export const system: Translation<typeof source> = {
   sessionExpired: 'Tu sesión terminó. Volvé a ingresar.',
-  date: 'Fecha',
   backToHome: 'Volver al inicio',
   error: {
     timeout: 'Está demorando demasiado. Probá de nuevo.',
@@ -31,6 +30,10 @@ export const system: Translation<typeof source> = {
     blocked: {
       title: 'El acceso a tu ubicación está bloqueado',
       remedy: 'Para usar tu ubicación, dale permiso a Vaiven en Ajustes.',
+    },
+    approximate: {
+      title: 'La ubicación precisa está apagada',
+      remedy: 'Para usar tu ubicación, activá la ubicación precisa para Vaiven en Ajustes.',
     },
     servicesOff: {
       title: 'La ubicación del teléfono está apagada',

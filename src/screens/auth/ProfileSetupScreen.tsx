@@ -13,12 +13,14 @@ import { formatIdentifier } from '../../features/identifier/identifier';
 import { FormPhoneField } from '../../features/phone/components/FormPhoneField';
 import { useProfile } from '../../features/session/useProfile';
 import { t } from '../../i18n';
-import { useSignOutMutation, useUpdateProfileMutation } from '../../redux/api';
+import { useUpdateProfileMutation } from '../../redux/api';
+import { signOutRequested } from '../../redux/appEvents';
+import { useAppDispatch } from '../../redux/hooks';
 
 export function ProfileSetupScreen(): ReactElement {
   const profile = useProfile();
   const [updateProfile] = useUpdateProfileMutation();
-  const [signOut, { isLoading: isSigningOut }] = useSignOutMutation();
+  const dispatch = useAppDispatch();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: createProfileValues(profile),
   });
@@ -66,8 +68,7 @@ export function ProfileSetupScreen(): ReactElement {
         variant="text"
         size="compact"
         label={t('auth.setup.switchAccount')}
-        busy={isSigningOut}
-        onPress={() => void runAction(() => signOut().unwrap())}
+        onPress={() => dispatch(signOutRequested())}
       />
     </FormScaffold>
   );

@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import type { Adapters } from '../adapters';
 import { getBuildSettings } from '../buildSettings';
 import { nativeDatePicker } from './nativeDatePicker';
 import { nativeHaptics } from './nativeHaptics';
+import { nativeKeepAwake } from './nativeKeepAwake';
 import { nativeLinks } from './nativeLinks';
 import { nativeLocation } from './nativeLocation';
 import { nativeMapAdapter } from './nativeMapAdapter';
 import { createNativeNetwork } from './nativeNetwork';
-import { nativeNotifications } from './nativeNotifications';
+import { createNativeNotifications } from './nativeNotifications';
 import { nativePhotos } from './nativePhotos';
 import { createNativeRinger } from './nativeRinger';
 import { nativeSharing } from './nativeSharing';
@@ -24,12 +24,12 @@ export function createNativeAdapters(): Adapters {
     crashReporter: createSentryReporter(sentryDsn),
     datePicker: nativeDatePicker,
     haptics: nativeHaptics,
-    keepAwake: { activate: activateKeepAwakeAsync, deactivate: deactivateKeepAwake },
+    keepAwake: nativeKeepAwake,
     links: nativeLinks,
     location: nativeLocation,
     map: nativeMapAdapter,
     network: createNativeNetwork(apiUrl),
-    notifications: nativeNotifications,
+    notifications: createNativeNotifications('ring.wav'),
     photos: nativePhotos,
     ringer: createNativeRinger(),
     SafeAreaProvider,

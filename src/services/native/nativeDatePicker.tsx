@@ -1,4 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+} from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
@@ -8,36 +11,48 @@ import { getActiveLanguage } from '../../i18n';
 import { useTheme } from '../../theme';
 import type { DatePickerAdapter, DatePickerProps } from '../adapters';
 
-const isInline = Platform.OS === 'ios';
+type SharedProps = Pick<
+  AndroidNativeProps,
+  'value' | 'minimumDate' | 'maximumDate' | 'onValueChange'
+>;
 
 // The picker shows instants in the device's time zone, so both conversions use that zone, not UTC.
-function NativeDatePicker({
+function toSharedProps({
   value,
   minimumDate,
   maximumDate,
   onChange,
-  onDismiss,
-}: DatePickerProps): ReactElement {
+}: DatePickerProps): SharedProps {
+  return {
+    value: parseISO(value),
+    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseISO(maximumDate) : undefined,
+    onValueChange: (_event, date) => onChange(format(date, 'yyyy-MM-dd')),
+  };
+}
+
+function InlineDatePicker(props: DatePickerProps): ReactElement {
   const { colors } = useTheme();
   return (
     <DateTimePicker
+      {...toSharedProps(props)}
       mode="date"
-      display={isInline ? 'inline' : 'default'}
+      display="inline"
       locale={getActiveLanguage()}
       accentColor={colors.accent}
-      value={parseISO(value)}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      maximumDate={maximumDate ? parseISO(maximumDate) : undefined}
-      onValueChange={(_event, date) => onChange(format(date, 'yyyy-MM-dd'))}
-      onDismiss={onDismiss}
       style={styles.picker}
     />
   );
 }
 
-export const nativeDatePicker: DatePickerAdapter = {
-  presentation: isInline ? 'inline' : 'dialog',
-  View: NativeDatePicker,
-};
+// On Android the component resets the open dialog to `value` whenever its parent renders.
+function openDialog(props: DatePickerProps): void {
+  DateTimePickerAndroid.open({ ...toSharedProps(props), mode: 'date' });
+}
+
+export const nativeDatePicker: DatePickerAdapter =
+  Platform.OS === 'android'
+    ? { presentation: 'dialog', openDialog }
+    : { presentation: 'inline', View: InlineDatePicker };
 
 const styles = StyleSheet.create({ picker: { alignSelf: 'center' } });

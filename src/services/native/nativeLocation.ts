@@ -26,7 +26,11 @@ async function getAccess(): Promise<LocationAccess> {
   if (!(await Location.hasServicesEnabledAsync())) {
     return 'servicesOff';
   }
-  const { status, canAskAgain } = await Location.getForegroundPermissionsAsync();
+  const { status, granted, canAskAgain, android, ios } =
+    await Location.getForegroundPermissionsAsync();
+  if (granted && (android?.accuracy === 'coarse' || ios?.accuracy === 'reduced')) {
+    return 'approximate';
+  }
   return status === Location.PermissionStatus.DENIED && !canAskAgain ? 'blocked' : status;
 }
 

@@ -2,12 +2,12 @@ import { useState, type ReactElement } from 'react';
 
 import { ConfirmSheet, ListRow } from '../../../components';
 import { t } from '../../../i18n';
-import { useSignOutMutation } from '../../../redux/api';
-import { runAction } from '../../connection/runAction';
+import { signOutRequested } from '../../../redux/appEvents';
+import { useAppDispatch } from '../../../redux/hooks';
 
 export function SignOutRow(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const [signOut, { isLoading }] = useSignOutMutation();
+  const dispatch = useAppDispatch();
   return (
     <>
       <ListRow
@@ -17,14 +17,12 @@ export function SignOutRow(): ReactElement {
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
-        requiresConnection
         visible={isConfirming}
         illustration="wave"
         title={t('account.signOut.title')}
         message={t('account.signOut.message')}
         confirmLabel={t('account.signOut.action')}
-        busy={isLoading}
-        onConfirm={() => runAction(() => signOut().unwrap())}
+        onConfirm={() => dispatch(signOutRequested())}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -80,6 +80,14 @@ it('dismisses the notification of an expired offer', async () => {
   expect(dismiss).toHaveBeenCalledWith('offer-1');
 });
 
+it('dismisses its notifications on a return to the foreground', async () => {
+  const { dismissAll } = await deliverInBackground([OFFER_EVENT]);
+
+  setAppState('active');
+
+  expect(dismissAll).toHaveBeenCalledTimes(1);
+});
+
 it('asks for permission at the first booking, not at launch', async () => {
   const { fakes, store } = await startServices({ responses: { 'POST /jobs': buildJob() } });
   expect(fakes.notifications.requestPermission).not.toHaveBeenCalled();

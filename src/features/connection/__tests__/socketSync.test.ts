@@ -4,6 +4,7 @@ import { buildJob } from '../../../../test/buildJob';
 import { setAppState } from '../../../../test/setAppState';
 import { startServices } from '../../../../test/startServices';
 import { api } from '../../../redux/api';
+import { signOutRequested } from '../../../redux/appEvents';
 import { selectIsReconnecting } from '../../../redux/slices/connectionSlice';
 import { selectLivePosition } from '../../../redux/slices/livePositionsSlice';
 import { selectSessionToken } from '../../../redux/slices/sessionSlice';
@@ -74,9 +75,19 @@ it('refetches after a reconnection', async () => {
 it('refetches on a return to the foreground', async () => {
   const { getCachedStatus } = await startWithStaleJob();
 
+  setAppState('background');
   setAppState('active');
 
   await waitFor(() => expect(getCachedStatus()).toBe('arrived'));
+});
+
+it('does not refetch after a system prompt', async () => {
+  const { store } = await startWithStaleJob();
+
+  setAppState('inactive');
+  setAppState('active');
+
+  expect(store.dispatch(api.util.getRunningQueriesThunk())).toEqual([]);
 });
 
 it('replaces the socket when the network changes', async () => {
@@ -100,7 +111,7 @@ it('stores driver:position without refetching the job', async () => {
 it('closes the socket at sign-out', async () => {
   const { socketServer, store } = await startWithStaleJob();
 
-  await store.dispatch(api.endpoints.signOut.initiate());
+  store.dispatch(signOutRequested());
 
   await expect(socketServer.waitForClientCount(0)).resolves.toBe(true);
 });

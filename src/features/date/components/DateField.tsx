@@ -28,20 +28,24 @@ export function DateField({
   const [draftDate, setDraftDate] = useState(getToday);
 
   function openPicker(): void {
-    setDraftDate(value ?? getToday());
-    setIsOpen(true);
+    const initialDate = value ?? getToday();
+    if (datePicker.presentation === 'dialog') {
+      datePicker.openDialog({ value: initialDate, minimumDate, maximumDate, onChange });
+    } else {
+      setDraftDate(initialDate);
+      setIsOpen(true);
+    }
   }
 
   function closePicker(): void {
     setIsOpen(false);
   }
 
-  function confirmDate(date: string): void {
+  function confirmDate(): void {
     closePicker();
-    onChange(date);
+    onChange(draftDate);
   }
 
-  const pickerProps = { value: draftDate, minimumDate, maximumDate, onDismiss: closePicker };
   return (
     <>
       <PressableField
@@ -50,16 +54,19 @@ export function DateField({
         value={value && formatCalendarDate(value, 'full')}
         onPress={openPicker}
       />
-      {datePicker.presentation === 'dialog' ? (
-        isOpen && <datePicker.View {...pickerProps} onChange={confirmDate} />
-      ) : (
+      {datePicker.presentation === 'inline' && (
         <ModalSheet
           visible={isOpen}
           title={fieldProps.label}
           onClose={closePicker}
-          footer={<Button label={t('common.done')} onPress={() => confirmDate(draftDate)} />}
+          footer={<Button label={t('common.done')} onPress={confirmDate} />}
         >
-          <datePicker.View {...pickerProps} onChange={setDraftDate} />
+          <datePicker.View
+            value={draftDate}
+            minimumDate={minimumDate}
+            maximumDate={maximumDate}
+            onChange={setDraftDate}
+          />
         </ModalSheet>
       )}
     </>

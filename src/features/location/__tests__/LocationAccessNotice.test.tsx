@@ -6,6 +6,7 @@ import { LocationAccessNotice } from '../components/LocationAccessNotice';
 it.each([
   ['denied', 'Location access is off', 'openSettings'],
   ['blocked', 'Location access is blocked', 'openSettings'],
+  ['approximate', 'Precise location is off', 'openSettings'],
   ['servicesOff', "Your phone's location is off", 'openLocationSettings'],
 ] as const)('explains %s and links to the settings', async (locationAccess, title, linkName) => {
   const { fakes } = await renderWithProviders(<LocationAccessNotice purpose="driver" />, {

@@ -5,6 +5,7 @@ import { SAMPLE_ONLINE_DRIVER, SAMPLE_PROFILE } from '../../../../test/fakes/sam
 import { setAppState } from '../../../../test/setAppState';
 import { startServices } from '../../../../test/startServices';
 import { api, type DriverProfile } from '../../../redux/api';
+import { signOutRequested } from '../../../redux/appEvents';
 
 const OFFLINE_DRIVER = { ...SAMPLE_ONLINE_DRIVER, online: false };
 
@@ -60,7 +61,7 @@ it('stops on going offline', async () => {
 it('stops at sign-out', async () => {
   const { store, fakes } = await startTrackedDriver();
 
-  await store.dispatch(api.endpoints.signOut.initiate());
+  store.dispatch(signOutRequested());
 
   await waitFor(() => expect(fakes.location.stopTracking).toHaveBeenCalled());
 });

@@ -9,7 +9,7 @@ import {
 import { SAVED_STATE_KEY } from '../../../../test/savedState';
 import { startServices } from '../../../../test/startServices';
 import { formatMinorUnits, setLanguagePreference } from '../../../i18n';
-import { api } from '../../../redux/api';
+import { signOutRequested } from '../../../redux/appEvents';
 import { cartNoteSet } from '../../../redux/slices/cartSlice';
 import { languageSelected, selectLanguagePreference } from '../../../redux/slices/preferencesSlice';
 import { selectSessionStatus } from '../../../redux/slices/sessionSlice';
@@ -44,7 +44,7 @@ it("removes the account's saved data at sign-out", async () => {
     expect(await fakes.stateStorage.getItem(SAVED_STATE_KEY)).toContain('No onions'),
   );
 
-  await store.dispatch(api.endpoints.signOut.initiate());
+  store.dispatch(signOutRequested());
 
   await waitFor(async () =>
     expect(await fakes.stateStorage.getItem(SAVED_STATE_KEY)).not.toMatch(/No onions|Ana Pereira/),
@@ -55,7 +55,7 @@ it('keeps the language preference at sign-out', async () => {
   const { store } = await startServices();
   store.dispatch(languageSelected('en'));
 
-  await store.dispatch(api.endpoints.signOut.initiate());
+  store.dispatch(signOutRequested());
 
   expect(selectLanguagePreference(store.getState())).toBe('en');
 });
@@ -63,7 +63,7 @@ it('keeps the language preference at sign-out', async () => {
 it('gives the crash reporter the user id only while signed in', async () => {
   const { store, fakes } = await startServices();
 
-  await store.dispatch(api.endpoints.signOut.initiate());
+  store.dispatch(signOutRequested());
 
   expect(fakes.crashReporter.setUserId.mock.calls).toEqual([[SAMPLE_PROFILE.id], [undefined]]);
 });

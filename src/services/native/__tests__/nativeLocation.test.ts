@@ -67,6 +67,20 @@ it.each([
   },
 );
 
+it.each([{ android: { accuracy: 'coarse' } }, { ios: { accuracy: 'reduced' } }])(
+  'maps a grant with %j to approximate',
+  async (details) => {
+    location.hasServicesEnabledAsync.mockResolvedValue(true);
+    location.getForegroundPermissionsAsync.mockResolvedValue({
+      status: 'granted',
+      granted: true,
+      ...details,
+    } as Location.LocationPermissionResponse);
+
+    expect(await nativeLocation.getAccess()).toBe('approximate');
+  },
+);
+
 it('requests a new position when there is no recent one', async () => {
   location.getLastKnownPositionAsync.mockResolvedValue(null);
   location.getCurrentPositionAsync.mockResolvedValue(createLocation(-34));

@@ -1,8 +1,9 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { nativeNotifications } from '../nativeNotifications';
+import { createNativeNotifications } from '../nativeNotifications';
 
+const nativeNotifications = createNativeNotifications('ring.wav');
 const notifications = jest.mocked(Notifications);
 
 const RESPONSE = {
