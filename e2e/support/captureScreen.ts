@@ -52,7 +52,7 @@ async function checkAccessibility(page: Page, name: string) {
 
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
-  // Chromium reports the change in the next frame, unless a render reads the new value first.
+  // Chromium reports the change in the next frame.
   await page.evaluate(() => new Promise(requestAnimationFrame));
 }
 

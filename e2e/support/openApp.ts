@@ -25,6 +25,20 @@ export type OpenAppOptions = Omit<PreviewSettings, 'apiUrl'> & {
   preparePage?: (page: Page) => Promise<unknown>;
 };
 
+/**
+ * Chromium drops a media query's change event if a render reads `matches` before the next frame,
+ * which leaves the app in the previous color scheme. Reads therefore go to a second list.
+ */
+function isolateMediaQueryReads() {
+  const createQueryList = window.matchMedia.bind(window);
+  window.matchMedia = (query) => {
+    const readList = createQueryList(query);
+    return Object.defineProperty(createQueryList(query), 'matches', {
+      get: () => readList.matches,
+    });
+  };
+}
+
 /** Opens the preview in its own browser context and appends its warnings to `consoleMessages`. */
 export async function openApp(
   browser: Browser,
@@ -41,6 +55,7 @@ export async function openApp(
     permissions: ['clipboard-read', 'clipboard-write'],
   });
   registerCleanup(() => context.close());
+  await context.addInitScript(isolateMediaQueryReads);
 
   const settings: PreviewSettings = { apiUrl: getServerUrl(), hasDevTools: false, ...overrides };
   await context.addInitScript(
