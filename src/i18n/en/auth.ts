@@ -31,8 +31,7 @@ export const auth = {
     resendIn: 'New code in {{time}}',
     resent: 'We sent you a new code.',
     lockedTitle: 'Too many wrong codes',
-    lockedMessage:
-      'To keep the account safe, codes are paused for a few minutes. Then you can ask for a new one.',
+    lockedMessage: 'To keep your account safe, wait a few minutes and then ask for a new code.',
   },
   setup: {
     title: 'About you',

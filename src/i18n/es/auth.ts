@@ -34,8 +34,7 @@ export const auth: Translation<typeof source> = {
     resendIn: 'Otro código en {{time}}',
     resent: 'Te enviamos un código nuevo.',
     lockedTitle: 'Demasiados códigos incorrectos',
-    lockedMessage:
-      'Para proteger la cuenta, pausamos los códigos por unos minutos. Después podés pedir otro.',
+    lockedMessage: 'Para proteger tu cuenta, esperá unos minutos y después pedí otro código.',
   },
   setup: {
     title: 'Sobre vos',

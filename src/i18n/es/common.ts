@@ -24,7 +24,7 @@ export const common: Translation<typeof source> = {
   today: 'Hoy',
   total: 'Total',
   yesterday: 'Ayer',
-  offline: 'Sin conexión. Nos reconectamos solos.',
+  offline: 'Sin conexión. Intentando reconectar…',
   unread: { one: '{{label}}, {{count}} sin leer', other: '{{label}}, {{count}} sin leer' },
   secondsLeft: { one: 'Queda {{count}} segundo', other: 'Quedan {{count}} segundos' },
   step: 'Paso {{position}} de {{total}}: {{name}}',
