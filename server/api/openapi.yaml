@@ -2220,6 +2220,7 @@ components:
         inviteId: { type: string, format: uuid }
         name: { type: string }
         plate: { type: string }
+        kind: { $ref: '#/components/schemas/DriverKind' }
         activity: { $ref: '#/components/schemas/DriverActivity' }
         lat: { $ref: '#/components/schemas/Latitude' }
         lng: { $ref: '#/components/schemas/Longitude' }

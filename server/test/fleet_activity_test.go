@@ -57,12 +57,21 @@ func TestListFleetPositions_ShowsMemberOnlyWhileOnline(t *testing.T) {
 	member := operator.addOnlineMember("Diego", "SBA 1234")
 
 	assert.Equal(t, []api.FleetPosition{{
-		InviteID: member.inviteID, Name: "Diego", Plate: new("SBA 1234"),
+		InviteID: member.inviteID, Name: "Diego", Plate: new("SBA 1234"), Kind: new(api.DriverKindDriver),
 		Activity: api.DriverActivityOnline, Lat: pickupPoint.Lat, Lng: pickupPoint.Lng,
 	}}, operator.listPositions())
 
 	requireSuccess(t, member.goOffline())
 	assert.Empty(t, operator.listPositions())
+}
+
+func TestListFleetPositions_ReportsPartnerKind(t *testing.T) {
+	t.Parallel()
+	operator := createTestServer(t).registerFleet()
+
+	operator.addOnlinePartner()
+
+	assert.Equal(t, new(api.DriverKindPartner), operator.listPositions()[0].Kind)
 }
 
 func TestListFleetPositions_HidesInvitedDriver(t *testing.T) {

@@ -83,6 +83,7 @@ func (s *Service) ListPositions(ctx context.Context, ownerID, fleetID uuid.UUID)
 			InviteID: row.ID,
 			Name:     row.Name,
 			Plate:    row.Plate,
+			Kind:     &row.Kind,
 			Activity: api.DriverActivity(row.Activity),
 			Lat:      row.Lat,
 			Lng:      row.Lng,

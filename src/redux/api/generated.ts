@@ -1673,6 +1673,7 @@ export type FleetPosition = {
   inviteId: string;
   name: string;
   plate?: string;
+  kind?: DriverKind;
   activity: DriverActivity;
   lat: Latitude;
   lng: Longitude;

@@ -35,9 +35,10 @@ LIMIT @row_limit::integer;
 SELECT * FROM fleet_drivers WHERE vehicle_id = ANY (@vehicle_ids::uuid[]);
 
 -- name: ListFleetPositions :many
-SELECT fleet_drivers.id, fleet_drivers.name, fleet_drivers.activity, vehicles.plate,
+SELECT fleet_drivers.id, fleet_drivers.name, fleet_drivers.activity, driver_profiles.kind, vehicles.plate,
     driver_positions.lat, driver_positions.lng, driver_positions.heading, driver_positions.reported_at
 FROM fleet_drivers
+JOIN driver_profiles ON driver_profiles.profile_id = fleet_drivers.driver_profile_id
 JOIN driver_positions ON driver_positions.driver_id = fleet_drivers.driver_profile_id
 LEFT JOIN vehicles ON vehicles.id = fleet_drivers.vehicle_id
 WHERE fleet_drivers.fleet_id = @fleet_id AND fleet_drivers.activity <> 'offline'
