@@ -13,6 +13,7 @@ export {
   parseMinorUnits,
 } from './format/money';
 export { formatDecimal } from './format/numbers';
+export { getServerTime, synchronizeServerClock } from './format/serverClock';
 export { formatTimeAgo, formatTimestamp } from './format/timestamps';
 export { getHostSettings, setHostSettings } from './hostSettings';
 export {

@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addCalendarDays, getToday } from '../../src/i18n';
 import { addOnlineFleetMember, completeRideAndGoOffline } from '../api/fleets';
 import { createFleetOwner } from '../api/roles';
+import { registerCleanup } from '../cleanups';
 import type { FakeAdapters } from '../fakes/fakeAdapters';
 import { renderApp } from '../renderApp';
 import { fillField, pressButton, pressControl } from '../userActions';
@@ -88,6 +89,17 @@ describe('Earnings', () => {
 
     expect(await screen.findByRole('button', { name: /^\d+ \w+, \$244$/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Camila Suárez, $122, 1 trip' })).toBeOnTheScreen();
+  });
+
+  it("uses the server's date for Today when the phone's clock is a day behind", async () => {
+    const getRealTime = Date.now;
+    const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() - 86_400_000);
+    registerCleanup(() => clockSpy.mockRestore());
+    await renderReport('Earnings');
+
+    await pressControl('radio', 'Today');
+
+    expect(await screen.findByText('2 trips · $122 average')).toBeOnTheScreen();
   });
 
   it("opens a driver's trips for the same period", async () => {

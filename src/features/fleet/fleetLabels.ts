@@ -1,5 +1,5 @@
 import type { Tone } from '../../components';
-import { formatTimeAgo, t } from '../../i18n';
+import { formatTimeAgo, getServerTime, t } from '../../i18n';
 import type { DriverActivity, FleetInvite, Vehicle } from '../../redux/api';
 import { formatPhone } from '../phone/phoneInput';
 import { getDocumentWarning, type StatusLabel } from '../vehicle/vehicleLabels';
@@ -53,6 +53,6 @@ export function getLastSeenLabel({
   lastSeenAgeMs,
 }: Pick<FleetInvite, 'lastSeenAgeMs'>): string | undefined {
   if (lastSeenAgeMs === undefined) return undefined;
-  const lastSeenAt = new Date(Date.now() - lastSeenAgeMs).toISOString();
+  const lastSeenAt = new Date(getServerTime() - lastSeenAgeMs).toISOString();
   return t('fleet.drivers.lastSeen', { time: formatTimeAgo(lastSeenAt) });
 }

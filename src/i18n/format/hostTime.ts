@@ -1,4 +1,5 @@
 import { getHostSettings } from '../hostSettings';
+import { getServerTime } from './serverClock';
 
 const formattersByTimeZone: Record<string, Intl.DateTimeFormat> = {};
 
@@ -28,7 +29,7 @@ export function toCalendarDate(timestamp: string): string {
 
 /** Returns the current calendar date in the host's time zone. */
 export function getToday(): string {
-  return toCalendarDate(new Date().toISOString());
+  return toCalendarDate(new Date(getServerTime()).toISOString());
 }
 
 /** Formats an ISO 8601 `timestamp` as "8:12" in the host's time zone. */

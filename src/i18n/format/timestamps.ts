@@ -3,6 +3,7 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { t } from '../translate';
 import { formatCalendarDate } from './calendarDates';
 import { formatTimeOfDay, toCalendarDate } from './hostTime';
+import { getServerTime } from './serverClock';
 
 /** Formats an ISO 8601 `timestamp` as "8 Jan 2027, 8:12" in the host's time zone. */
 export function formatTimestamp(timestamp: string): string {
@@ -11,7 +12,7 @@ export function formatTimestamp(timestamp: string): string {
 
 /** Formats the time since an ISO 8601 `timestamp` as "just now", "5 min ago" or "2 days ago". */
 export function formatTimeAgo(timestamp: string): string {
-  const minutes = differenceInMinutes(new Date(), timestamp);
+  const minutes = differenceInMinutes(getServerTime(), timestamp);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return t('common.timeAgo.now');
   if (hours < 1) return t('common.timeAgo.minutes', { value: minutes });

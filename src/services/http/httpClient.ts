@@ -1,6 +1,6 @@
 import { create } from 'axios';
 
-import { getActiveLanguage } from '../../i18n';
+import { getActiveLanguage, synchronizeServerClock } from '../../i18n';
 import { hasUnknownOutcome, toApiError, type ApiError } from './apiError';
 import { createIdempotencyKeys } from './idempotencyKeys';
 
@@ -49,6 +49,9 @@ export function createHttpClient(apiUrl: string): HttpClient {
         onUploadProgress:
           onUploadProgress && ((event): void => onUploadProgress(event.progress ?? 0)),
       });
+      if (response.headers.date) {
+        synchronizeServerClock(String(response.headers.date));
+      }
       return { data: response.data };
     } catch (error) {
       return { error: toApiError(error) };
