@@ -19,6 +19,25 @@ async function renderParcel({ isPickedUp = true } = {}) {
   return { fakes, network, customer, job, wrongCode: job.dropCode === '0000' ? '1111' : '0000' };
 }
 
+async function renderOrder() {
+  const account = await createOnlineDriver({ kind: 'partner' });
+  const owner = await createRestaurantOwner({ items: [{ name: 'Fainá', price: 12_000 }] });
+  const customer = await createAccount();
+  const job = await placeOrder(customer, owner);
+  await owner.api.post(`/orders/${job.id}/accept`);
+  await acceptOffer(account);
+  await renderApp({ account, role: 'partner' });
+  await pressButton('Continue job');
+  return { customer, job };
+}
+
+async function pickUpWithPhoto() {
+  await pressButton('Take photo');
+  await screen.findByRole('button', { name: /^Remove/ });
+  await pressButton('Picked up');
+  await screen.findByRole('button', { name: 'Complete delivery' });
+}
+
 async function submitDropCode(code: string) {
   await fillField('Ask for the drop-off code', code);
   await pressButton('Complete delivery');
@@ -28,11 +47,8 @@ describe('a parcel', () => {
   it('sends the optional photo with Picked up', async () => {
     const { customer, job } = await renderParcel({ isPickedUp: false });
 
-    await pressButton('Take photo');
-    await screen.findByRole('button', { name: /^Remove/ });
-    await pressButton('Picked up');
+    await pickUpWithPhoto();
 
-    await screen.findByRole('button', { name: 'Complete delivery' });
     const { parcel } = await customer.api.get<Job>(`/jobs/${job.id}`);
     expect(parcel?.pickupPhotoUrl).toMatch(/^\/files\//);
   });
@@ -82,15 +98,17 @@ describe('a parcel', () => {
 });
 
 describe('a food order', () => {
-  it('shows the lines and the subtotal at the restaurant, then the total to collect', async () => {
-    const account = await createOnlineDriver({ kind: 'partner' });
-    const owner = await createRestaurantOwner({ items: [{ name: 'Fainá', price: 12_000 }] });
-    const job = await placeOrder(await createAccount(), owner);
-    await owner.api.post(`/orders/${job.id}/accept`);
-    await acceptOffer(account);
-    await renderApp({ account, role: 'partner' });
+  it('sends the optional photo with Picked up', async () => {
+    const { customer, job } = await renderOrder();
 
-    await pressButton('Continue job');
+    await pickUpWithPhoto();
+
+    const { food } = await customer.api.get<Job>(`/jobs/${job.id}`);
+    expect(food?.pickupPhotoUrl).toMatch(/^\/files\//);
+  });
+
+  it('shows the lines and the subtotal at the restaurant, then the total to collect', async () => {
+    await renderOrder();
     expect(await screen.findByText('Fainá')).toBeOnTheScreen();
     expect(screen.root).toHaveTextContent(/Pay the restaurant\$120/);
 
