@@ -65,6 +65,16 @@ describe('new order', () => {
     expect(await screen.findByText('New · 1')).toBeVisible();
   });
 
+  it('appears after a restart that restored an empty list', async () => {
+    const { app, owner, customer } = await renderOwner();
+    await screen.findByText('Waiting for orders');
+    await app.restart();
+
+    await placeOrder(customer, owner);
+
+    expect(await screen.findByText('New · 1')).toBeVisible();
+  });
+
   it('opens from a banner in another role', async () => {
     await renderNewOrder('customer');
 

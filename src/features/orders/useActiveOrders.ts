@@ -1,7 +1,5 @@
-import { useListJobsQuery, useReceivedAt, type Job } from '../../redux/api';
+import { useListActiveOrdersQuery, useReceivedAt, type Job } from '../../redux/api';
 import { filterByStage } from './orderStages';
-
-const MAX_PAGE_SIZE = 100;
 
 type ActiveOrders = {
   orders: Job[] | undefined;
@@ -12,7 +10,7 @@ type ActiveOrders = {
 };
 
 export function useActiveOrders(): ActiveOrders {
-  const query = useListJobsQuery({ role: 'restaurant', status: 'active', limit: MAX_PAGE_SIZE });
+  const query = useListActiveOrdersQuery();
   const receivedAtMs = useReceivedAt(query);
   const orders = query.data?.items;
   return {

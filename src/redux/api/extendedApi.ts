@@ -16,6 +16,7 @@ import type {
   RestaurantList,
   VehicleList,
 } from './generated';
+import { isRestoredEntry } from './offlineCache';
 import { taggedApi } from './taggedApi';
 
 /** Null requests the first page. */
@@ -23,12 +24,14 @@ type Cursor = string | null;
 
 type Filter<Arguments> = Omit<Arguments, 'cursor'>;
 
+const ACTIVE_ORDER_FILTER: ListJobsApiArg = { role: 'restaurant', status: 'active', limit: 100 };
+
 const infiniteQueryOptions = {
   initialPageParam: null,
   getNextPageParam: (lastPage: { nextCursor: Cursor }): Cursor => lastPage.nextCursor,
 };
 
-/** The endpoints that the generator cannot derive: infinite queries and a caller-supplied key. */
+/** The endpoints that the generator cannot derive: paged queries and a caller-supplied key. */
 export const api = taggedApi.injectEndpoints({
   endpoints: (build) => ({
     listJobPages: build.infiniteQuery<JobList, Filter<ListJobsApiArg>, Cursor>({
@@ -38,6 +41,23 @@ export const api = taggedApi.injectEndpoints({
         params: { ...queryArg, cursor },
       }),
       providesTags: (data, _error, filter) => getJobListTags(data?.pages[0], filter),
+    }),
+    // The console groups orders by stage and rings for any new one, so it needs every page.
+    listActiveOrders: build.query<JobList, void>({
+      queryFn: async (_arguments, _queryApi, _options, baseQuery) => {
+        const list: JobList = { items: [], nextCursor: null };
+        do {
+          const params = { ...ACTIVE_ORDER_FILTER, cursor: list.nextCursor };
+          const { data, error } = await baseQuery({ url: '/jobs', params });
+          if (error) return { error };
+          const page = data as JobList;
+          list.items.push(...page.items);
+          list.nextCursor = page.nextCursor;
+        } while (list.nextCursor);
+        return { data: list };
+      },
+      providesTags: (list) => getJobListTags(list, ACTIVE_ORDER_FILTER),
+      forceRefetch: isRestoredEntry,
     }),
     listNotificationPages: build.infiniteQuery<
       NotificationList,
@@ -124,6 +144,7 @@ export const api = taggedApi.injectEndpoints({
 
 export const {
   useCreateKeyedMessageMutation: useCreateMessageMutation,
+  useListActiveOrdersQuery,
   useListFleetDriverPagesInfiniteQuery,
   useListFleetTripPagesInfiniteQuery,
   useListJobPagesInfiniteQuery,

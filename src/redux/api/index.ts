@@ -2,6 +2,7 @@ export { isApiError, type ApiError } from './isApiError';
 export {
   api,
   useCreateMessageMutation,
+  useListActiveOrdersQuery,
   useListFleetDriverPagesInfiniteQuery,
   useListFleetTripPagesInfiniteQuery,
   useListJobPagesInfiniteQuery,

@@ -21,11 +21,11 @@ function isNeededOffline({ endpointName, originalArgs, data }: CacheEntry): bool
     case 'getConfig':
     case 'getProfile':
     case 'getDriverProfile':
+    case 'listActiveOrders':
       return true;
     case 'getJob':
       return (data as Job).active;
     case 'listJobs':
-    case 'listJobPages':
       return (originalArgs as ListJobsApiArg).status === 'active';
     case 'getRestaurant':
       // Its owner requests a restaurant without a position.
