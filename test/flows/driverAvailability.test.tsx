@@ -41,6 +41,18 @@ describe('the role form', () => {
 
     expect(await screen.findByText('Ready to deliver?')).toBeOnTheScreen();
   });
+
+  it("does not offer to replace a driver's vehicle when adding the partner role", async () => {
+    await renderApp({ account: await createDriver(), role: 'driver' });
+    await screen.findByText('Ready to drive?');
+
+    await pressControl('tab', 'Profile');
+    await pressButton('Switch role');
+    await pressButton(/Become a partner/);
+
+    await screen.findByRole('button', { name: 'Start delivering' });
+    expect(screen.queryByText('I have my own vehicle')).not.toBeOnTheScreen();
+  });
 });
 
 describe('going online', () => {

@@ -13,6 +13,8 @@ import {
 } from '../../features/vehicle/vehicleForm';
 import { t } from '../../i18n';
 import { useRegisterDriverMutation, type DriverKind } from '../../redux/api';
+import { selectDriverProfile } from '../../redux/api/selectors';
+import { useAppSelector } from '../../redux/hooks';
 import type { ScreenProps } from '../screenProps';
 
 const KIND_OPTIONS = [
@@ -25,8 +27,10 @@ export function DriverFormScreen({ route }: ScreenProps<'DriverForm'>): ReactEle
   const defaultKind = useProfile().roles.includes('driver') ? 'partner' : 'driver';
   const [registerDriver] = useRegisterDriverMutation();
   const [kind, setKind] = useState<DriverKind>(route.params?.kind ?? defaultKind);
+  // An account has one own vehicle, which a second role must not replace.
+  const canAddVehicle = !useAppSelector(selectDriverProfile)?.ownVehicle;
   // Until the switch is used, a vehicle is included for rides only.
-  const [hasVehicle = kind === 'driver', setHasVehicle] = useState<boolean>();
+  const [hasVehicle = canAddVehicle && kind === 'driver', setHasVehicle] = useState<boolean>();
   const form = useForm({ defaultValues: createVehicleFormValues() });
 
   async function registerRole(values: VehicleFormValues): Promise<void> {
@@ -58,19 +62,21 @@ export function DriverFormScreen({ route }: ScreenProps<'DriverForm'>): ReactEle
         value={kind}
         onChange={setKind}
       />
-      <ListGroup>
-        <ListRow
-          title={t('driver.form.hasVehicle')}
-          subtitle={t(`driver.form.vehicleHint.${kind}`)}
-          trailing={
-            <Toggle
-              label={t('driver.form.hasVehicle')}
-              value={hasVehicle}
-              onChange={setHasVehicle}
-            />
-          }
-        />
-      </ListGroup>
+      {canAddVehicle && (
+        <ListGroup>
+          <ListRow
+            title={t('driver.form.hasVehicle')}
+            subtitle={t(`driver.form.vehicleHint.${kind}`)}
+            trailing={
+              <Toggle
+                label={t('driver.form.hasVehicle')}
+                value={hasVehicle}
+                onChange={setHasVehicle}
+              />
+            }
+          />
+        </ListGroup>
+      )}
       {hasVehicle && <VehicleFields form={form} />}
     </FormScaffold>
   );
