@@ -55,11 +55,23 @@ test('fleet vehicles', async ({ openApp, captureScreen }) => {
   await expect(page.getByRole('radio', { name: /All \d/ })).toBeVisible();
   await captureScreen(page, 'fleet/vehicles', { small: true });
   await page.getByRole('radio', { name: 'Documents' }).click();
-  await page.getByRole('button', { name: 'Expires in' }).first().click();
+  await captureLoadingStates(page, {
+    name: 'fleet/vehicle-edit',
+    url: /\/vehicles\/./,
+    openScreen: () => page.getByRole('button', { name: 'Expires in' }).first().click(),
+  });
   await expect(page.getByRole('button', { name: 'Save vehicle' })).toBeVisible();
   await captureScreen(page, 'fleet/vehicle-edit');
   await page.getByRole('button', { name: 'Delete vehicle' }).click();
   await captureScreen(page, 'fleet/vehicle-delete');
+
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('radio', { name: 'Unassigned' }).click();
+  await page.getByRole('button', { name: 'Available' }).first().click();
+  await page.getByRole('button', { name: 'Assign driver' }).click();
+  await expect(page.getByText("Hasn't joined yet").first()).toBeVisible();
+  await captureScreen(page, 'fleet/driver-picker');
 });
 
 test('fleet drivers', async ({ openApp, captureScreen }) => {

@@ -1,8 +1,8 @@
 import type { Job } from '../../src/redux/api';
 import { createAccount } from '../../test/api/accounts';
-import { acceptOffer } from '../../test/api/jobs';
+import { acceptOffer, placeOrder } from '../../test/api/jobs';
 import { CITY_CENTER, offsetNorth } from '../../test/api/positions';
-import { createOnlineDriver } from '../../test/api/roles';
+import { createOnlineDriver, createRestaurantOwner } from '../../test/api/roles';
 import { registerCleanup } from '../../test/cleanups';
 import { expect, test } from '../fixtures';
 import { captureLoadingStates } from '../support/captureLoadingStates';
@@ -99,6 +99,30 @@ test('orders in Spanish, from another role', async ({ openApp, captureScreen }) 
   await captureScreen(page, 'restaurant/menu-es', { small: true });
 });
 
+test('suspended restaurant with long names', async ({ openApp, captureScreen }) => {
+  const name = 'Milanesa napolitana con papas fritas, ensalada y huevo frito';
+  const owner = await createRestaurantOwner({ name, items: [{ name, price: 125_050 }] });
+  const order = await placeOrder(await createAccount(), owner);
+  // Only `vaiven admin` suspends a restaurant, so the response is replaced.
+  const json = { ...owner.restaurant, isOpen: false, suspended: true };
+  const page = await openApp({
+    account: owner,
+    role: 'restaurant',
+    preparePage: (newPage) =>
+      newPage.route(`**/restaurants/${json.id}`, (route) => route.fulfill({ json })),
+  });
+  await expect(page.getByText('Your restaurant is suspended')).toBeVisible();
+  await captureScreen(page, 'restaurant/orders-suspended-long-names', { small: true });
+
+  await owner.api.post(`/orders/${order.id}/reject`, { reason: 'We are closed' });
+  await expect(page.getByText('New · 1')).toBeHidden();
+  await expect(page.getByText('Your restaurant is suspended')).toBeVisible();
+  await captureScreen(page, 'restaurant/orders-suspended');
+
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await captureScreen(page, 'restaurant/menu-long-names', { small: true });
+});
+
 test('menu editor', async ({ openApp, captureScreen }) => {
   const page = await openApp({ account: await signInAsRestaurant(), role: 'restaurant' });
   await page.getByRole('tab', { name: 'Menu' }).click();
@@ -158,4 +182,8 @@ test('new restaurant', async ({ openApp, captureScreen }) => {
   await page.getByRole('tab', { name: 'Orders' }).click();
   await expect(page.getByText("You're closed")).toBeVisible();
   await captureScreen(page, 'restaurant/orders-closed');
+
+  await clickButton(page, /^Order history/);
+  await expect(page.getByText('No past orders yet')).toBeVisible();
+  await captureScreen(page, 'restaurant/history-empty');
 });

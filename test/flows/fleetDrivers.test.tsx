@@ -2,6 +2,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import type { DriverProfile, VehicleInput } from '../../src/redux/api';
 import { addFleetMember, addFleetVehicle, addOnlineFleetMember } from '../api/fleets';
+import { CITY_CENTER } from '../api/positions';
 import { createFleetOwner } from '../api/roles';
 import { renderApp } from '../renderApp';
 import { fillField, pressButton, pressControl } from '../userActions';
@@ -116,6 +117,19 @@ describe('managing a member', () => {
 });
 
 describe('the live map', () => {
+  it('draws a partner as a courier', async () => {
+    const owner = await createFleetOwner();
+    const { api } = await addFleetMember(owner);
+    await api.post('/me/driver', { kind: 'partner' });
+    await api.put('/me/driver/online', { online: true, kind: 'partner', ...CITY_CENTER });
+    await renderApp({ account: owner, role: 'fleet' });
+
+    await pressControl('tab', 'Drivers');
+    await pressControl('tab', 'Live map');
+
+    expect(await screen.findByLabelText('Camila Suárez, Online')).toHaveProp('kind', 'courier');
+  });
+
   it('has a marker for each online member that opens their card', async () => {
     const owner = await createFleetOwner();
     await addFleetMember(owner, { name: 'Bruno Acosta' });

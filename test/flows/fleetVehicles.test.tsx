@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { VehicleInput, VehicleList } from '../../src/redux/api';
 import { createAccount } from '../api/accounts';
-import { addFleetVehicle, addOnlineFleetMember } from '../api/fleets';
+import { addFleetMember, addFleetVehicle, addOnlineFleetMember } from '../api/fleets';
 import { acceptOffer, requestRide } from '../api/jobs';
 import { createFleetOwner } from '../api/roles';
 import { renderApp } from '../renderApp';
@@ -70,6 +70,20 @@ describe('the vehicle form', () => {
     await saveVehicle();
 
     expect(await listVehicles()).toMatchObject([{ docStatus: 'none' }]);
+  });
+
+  it('assigns the vehicle to a driver', async () => {
+    const owner = await createFleetOwner();
+    const { id } = await addFleetVehicle(owner);
+    const member = await addFleetMember(owner);
+    await renderApp({ account: owner, role: 'fleet' });
+
+    await pressButton(/^Peugeot 208/);
+    await pressButton(/^Assign driver/);
+    await pressButton(/^Camila Suárez/);
+
+    await screen.findByRole('button', { name: 'Camila Suárez, Driver' });
+    expect(await member.api.get('/me/driver')).toMatchObject({ vehicle: { id } });
   });
 
   it('deletes an edited vehicle without asking to discard the changes', async () => {

@@ -10,7 +10,7 @@ import {
 import { useActivityPolling } from './useActivityPolling';
 import { useFleetId } from './useFleetId';
 import { useRefetchOnReturn } from './useRefetchOnReturn';
-import { useSearchText } from './useSearchText';
+import { useSearchText } from '../search/useSearchText';
 
 export type VehicleListing = {
   search: ReturnType<typeof useSearchText>;

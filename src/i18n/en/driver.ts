@@ -10,7 +10,7 @@ export const driver = {
     kindDescription: { driver: 'Taxi rides', partner: 'Parcels and food' },
     hasVehicle: 'I have my own vehicle',
     vehicleHint: {
-      driver: 'Or add it later, or use a fleet’s.',
+      driver: "You can add it later or use a fleet's.",
       partner: "You don't need one to deliver.",
     },
     submit: { driver: 'Start driving', partner: 'Start delivering' },

@@ -42,7 +42,7 @@ export const jobProgress = {
       address: "I can't reach the address",
       unreachable: 'Nobody answers',
       unsafe: "I don't feel safe",
-      other: 'Something else',
+      other: 'Another reason',
     },
     noShow: "Customer didn't show up",
     noShowIn: 'Available in {{time}}',

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '../../components';
+import { FormPlaceholder, Notice } from '../../components';
 import { VehicleEditor } from '../../features/vehicle/components/VehicleEditor';
-import { VehicleEditorFallback } from '../../features/vehicle/components/VehicleEditorFallback';
 import { getVehicleName } from '../../features/vehicle/vehicleLabels';
 import { t } from '../../i18n';
 import { useGetDriverProfileQuery, useSaveOwnVehicleMutation } from '../../redux/api';
@@ -13,7 +12,7 @@ export function OwnVehicleScreen(): ReactElement {
   const title = t('driver.ownVehicle.title');
 
   if (!driver) {
-    return <VehicleEditorFallback title={title} isError={isError} onRetry={() => void refetch()} />;
+    return <FormPlaceholder title={title} isError={isError} onRetry={refetch} />;
   }
   return (
     <VehicleEditor

@@ -1,17 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '../../components';
 import { ConsoleScaffold } from '../../features/fleet/components/ConsoleScaffold';
+import { FleetDriverCard } from '../../features/fleet/components/FleetDriverCard';
 import { FleetDriverList } from '../../features/fleet/components/FleetDriverList';
 import { FleetMap } from '../../features/fleet/components/FleetMap';
+import { getFleetDriverStatus } from '../../features/fleet/fleetLabels';
 import { t } from '../../i18n';
+import type { FleetInvite } from '../../redux/api';
 import { spacing } from '../../theme';
 
 const VIEWS = ['list', 'map'] as const;
 
 export function DriversScreen(): ReactElement {
+  const navigation = useNavigation();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+
+  function renderDriver(driver: FleetInvite): ReactElement {
+    return (
+      <FleetDriverCard
+        driver={driver}
+        status={getFleetDriverStatus(driver)}
+        onPress={() => navigation.navigate('FleetDriver', { inviteId: driver.id })}
+      />
+    );
+  }
 
   return (
     <ConsoleScaffold title={t('fleet.tabs.drivers')}>
@@ -23,7 +38,14 @@ export function DriversScreen(): ReactElement {
           onChange={setView}
         />
       </View>
-      {view === 'list' ? <FleetDriverList /> : <FleetMap />}
+      {view === 'list' ? (
+        <FleetDriverList
+          renderItem={renderDriver}
+          onInvite={() => navigation.navigate('DriverInvite')}
+        />
+      ) : (
+        <FleetMap />
+      )}
     </ConsoleScaffold>
   );
 }

@@ -2,7 +2,13 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormIntro, FormScaffold, FormTextField, requireText } from '../../components';
+import {
+  FormIntro,
+  FormPlaceholder,
+  FormScaffold,
+  FormTextField,
+  requireText,
+} from '../../components';
 import { runAction } from '../../features/connection/runAction';
 import { ExplanationList } from '../../features/fleet/components/ExplanationList';
 import { useOpenRoleHome } from '../../features/session/useOpenRoleHome';
@@ -22,7 +28,7 @@ export function FleetFormScreen({ route }: ScreenProps<'FleetForm'>): ReactEleme
   const fleetId = route.params?.fleetId;
   const mode = fleetId ? 'rename' : 'register';
   const openRoleHome = useOpenRoleHome();
-  const { data: fleet } = useGetFleetQuery(fleetId ?? skipToken);
+  const { data: fleet, isError, refetch } = useGetFleetQuery(fleetId ?? skipToken);
   const [createFleet] = useCreateFleetMutation();
   const [updateFleet] = useUpdateFleetMutation();
   const { control, handleSubmit, formState } = useForm<FleetInput>({
@@ -36,9 +42,14 @@ export function FleetFormScreen({ route }: ScreenProps<'FleetForm'>): ReactEleme
     openRoleHome('fleet');
   }
 
+  const title = t(`fleet.form.${mode}.title`);
+  if (fleetId && !fleet) {
+    return <FormPlaceholder title={title} isError={isError} onRetry={refetch} />;
+  }
+
   return (
     <FormScaffold
-      title={t(`fleet.form.${mode}.title`)}
+      title={title}
       submitLabel={t(`fleet.form.${mode}.submit`)}
       onSubmit={() => void runAction(handleSubmit(saveFleet))}
       isSubmitting={formState.isSubmitting}

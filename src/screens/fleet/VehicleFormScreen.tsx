@@ -1,12 +1,12 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 
-import { ListGroup, ListRow } from '../../components';
+import { FormPlaceholder } from '../../components';
+import { DriverAssignment } from '../../features/fleet/components/DriverAssignment';
 import { DriverLinkCard } from '../../features/fleet/components/DriverLinkCard';
 import { MissingRecordView } from '../../features/fleet/components/MissingRecordView';
 import { useFleetId } from '../../features/fleet/useFleetId';
 import { VehicleEditor } from '../../features/vehicle/components/VehicleEditor';
-import { VehicleEditorFallback } from '../../features/vehicle/components/VehicleEditorFallback';
 import { t } from '../../i18n';
 import {
   isApiError,
@@ -18,7 +18,7 @@ import {
 } from '../../redux/api';
 import type { ScreenProps } from '../screenProps';
 
-export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleForm'>): ReactElement {
+export function VehicleFormScreen({ route }: ScreenProps<'VehicleForm'>): ReactElement {
   const vehicleId = route.params?.vehicleId;
   const fleetId = useFleetId();
   const { currentData: vehicle, error, refetch } = useGetVehicleQuery(vehicleId ?? skipToken);
@@ -34,29 +34,14 @@ export function VehicleFormScreen({ route, navigation }: ScreenProps<'VehicleFor
 
   if (isApiError(error) && error.status === 404) return <MissingRecordView record="vehicle" />;
   if (vehicleId && !vehicle) {
-    return (
-      <VehicleEditorFallback
-        title={title}
-        isError={Boolean(error)}
-        onRetry={() => void refetch()}
-      />
-    );
+    return <FormPlaceholder title={title} isError={Boolean(error)} onRetry={refetch} />;
   }
   return (
     <VehicleEditor key={vehicleId} title={title} vehicle={vehicle} onSave={saveVehicle}>
       {vehicle?.driver && (
         <DriverLinkCard driver={vehicle.driver} subtitle={t('fleet.vehicles.driver')} />
       )}
-      {vehicle?.active && !vehicle.driver && (
-        <ListGroup>
-          <ListRow
-            icon="user-plus"
-            title={t('fleet.vehicles.noDriver')}
-            subtitle={t('fleet.vehicles.chooseDriver')}
-            onPress={() => navigation.popTo('RoleHome', { screen: 'Drivers' })}
-          />
-        </ListGroup>
-      )}
+      {vehicle?.active && !vehicle.driver && <DriverAssignment vehicle={vehicle} />}
     </VehicleEditor>
   );
 }

@@ -7,9 +7,10 @@ import { DeclineOrderSheet } from '../../features/orders/components/DeclineOrder
 import { NoOrdersView } from '../../features/orders/components/NoOrdersView';
 import { OpenToggle } from '../../features/orders/components/OpenToggle';
 import { ShiftOverview } from '../../features/orders/components/ShiftOverview';
+import { SuspensionNotice } from '../../features/orders/components/SuspensionNotice';
 import { filterByStage, getOrderStage, sortByStage } from '../../features/orders/orderStages';
 import { useActiveOrders } from '../../features/orders/useActiveOrders';
-import { useOwnRestaurantId } from '../../features/restaurant/useOwnRestaurantId';
+import { useOwnRestaurantId } from '../../features/ownRestaurant/useOwnRestaurantId';
 import { t } from '../../i18n';
 import { useGetRestaurantQuery, useGetRestaurantSummaryQuery, type Job } from '../../redux/api';
 
@@ -26,6 +27,7 @@ export function ActiveOrdersScreen(): ReactElement {
   const overview = (
     <ShiftOverview summary={summaryQuery.data} isOpen={restaurant?.isOpen === true} />
   );
+  const listHeading = hasOrders ? restaurant?.suspended && <SuspensionNotice /> : overview;
 
   function getStageTitle(order: Job): string {
     const stage = getOrderStage(order);
@@ -52,12 +54,12 @@ export function ActiveOrdersScreen(): ReactElement {
           />
         )}
         header={
-          (alerts.length > 0 || !hasOrders) && (
+          (alerts.length > 0 || listHeading) && (
             <>
               {alerts.map((order) => (
                 <CancelledOrderAlert key={order.id} order={order} />
               ))}
-              {!hasOrders && overview}
+              {listHeading}
             </>
           )
         }

@@ -5,8 +5,8 @@ import { Button, EmptyView, FloatingActionButton, PagedList, TabScaffold } from 
 import { EditableCategoryRow } from '../../features/menuEditor/components/EditableCategoryRow';
 import { EditableDishRow } from '../../features/menuEditor/components/EditableDishRow';
 import { listEditorEntries } from '../../features/menuEditor/editorEntries';
-import { OwnRestaurantCard } from '../../features/restaurant/components/OwnRestaurantCard';
-import { useOwnRestaurantId } from '../../features/restaurant/useOwnRestaurantId';
+import { OwnRestaurantCard } from '../../features/ownRestaurant/components/OwnRestaurantCard';
+import { useOwnRestaurantId } from '../../features/ownRestaurant/useOwnRestaurantId';
 import { t } from '../../i18n';
 import { useGetMenuQuery, useGetRestaurantQuery } from '../../redux/api';
 

@@ -1,19 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyView, PagedList, StackScaffold } from '../../components';
 import { JobRow } from '../../features/job/components/JobRow';
 import { getJobDayHeading } from '../../features/job/jobLabels';
 import { TodaySalesCard } from '../../features/orders/components/TodaySalesCard';
-import { useOwnRestaurantId } from '../../features/restaurant/useOwnRestaurantId';
+import { useOwnRestaurantId } from '../../features/ownRestaurant/useOwnRestaurantId';
 import { t } from '../../i18n';
 import {
   useGetRestaurantSummaryQuery,
   useListJobPagesInfiniteQuery,
   usePagedItems,
 } from '../../redux/api';
-import type { ScreenProps } from '../screenProps';
 
-export function PastOrdersScreen({ navigation }: ScreenProps<'OrderHistory'>): ReactElement {
+export function PastOrdersScreen(): ReactElement {
+  const navigation = useNavigation();
   const summaryQuery = useGetRestaurantSummaryQuery(useOwnRestaurantId());
   const orders = usePagedItems(
     useListJobPagesInfiniteQuery({ role: 'restaurant', status: 'past' }),

@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 
-import { RestaurantForm } from '../../features/restaurant/components/RestaurantForm';
+import { FormPlaceholder } from '../../components';
+import { RestaurantForm } from '../../features/ownRestaurant/components/RestaurantForm';
 import { useOpenRoleHome } from '../../features/session/useOpenRoleHome';
 import { useProfile } from '../../features/session/useProfile';
 import { t } from '../../i18n';
@@ -11,10 +13,9 @@ import {
   useUpdateRestaurantMutation,
   type RestaurantInput,
 } from '../../redux/api';
-import type { ScreenProps } from '../screenProps';
-import { PendingForm } from './PendingForm';
 
-export function RestaurantFormScreen({ navigation }: ScreenProps<'RestaurantForm'>): ReactElement {
+export function RestaurantFormScreen(): ReactElement {
+  const navigation = useNavigation();
   const openRoleHome = useOpenRoleHome();
   // The id at mount: registering adds one to the profile, which must not switch the form to editing.
   const [id] = useState(useProfile().restaurantId);
@@ -34,7 +35,13 @@ export function RestaurantFormScreen({ navigation }: ScreenProps<'RestaurantForm
   }
 
   if (id !== undefined && !query.data) {
-    return <PendingForm title={t('restaurant.details.editTitle')} query={query} />;
+    return (
+      <FormPlaceholder
+        title={t('restaurant.details.editTitle')}
+        isError={query.isError}
+        onRetry={query.refetch}
+      />
+    );
   }
   return <RestaurantForm restaurant={query.data} onSave={saveRestaurant} />;
 }

@@ -1,10 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { AppText, CircleButton, Column, QuantityStepper, Row } from '../../../components';
+import {
+  AppText,
+  CircleButton,
+  Column,
+  QuantityStepper,
+  Row,
+  useIsNarrowLayout,
+} from '../../../components';
 import { formatMinorUnits, t } from '../../../i18n';
 import type { OrderLine } from '../../../redux/api';
 import { DishImage } from '../../restaurant/components/DishImage';
-import { useIsNarrowLayout } from '../../restaurant/useIsNarrowLayout';
 
 type Props = {
   line: OrderLine;

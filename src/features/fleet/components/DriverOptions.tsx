@@ -10,7 +10,7 @@ import {
 import { getFleetDriverName } from '../fleetLabels';
 import type { DriverOption } from '../tripFilter';
 import { useFleetId } from '../useFleetId';
-import { useSearchText } from '../useSearchText';
+import { useSearchText } from '../../search/useSearchText';
 import { FleetDriverAvatar } from './FleetDriverAvatar';
 import { NoMatchesView } from './NoMatchesView';
 

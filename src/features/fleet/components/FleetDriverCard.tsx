@@ -1,11 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText, Column, Pill, Row, Surface, TitleBlock } from '../../../components';
+import {
+  AppText,
+  Column,
+  Pill,
+  Row,
+  Surface,
+  TitleBlock,
+  useIsNarrowLayout,
+} from '../../../components';
 import { t } from '../../../i18n';
 import type { FleetInvite } from '../../../redux/api';
-import { getVehicleName } from '../../vehicle/vehicleLabels';
-import { getFleetDriverName, getFleetDriverStatus, getLastSeenLabel } from '../fleetLabels';
+import { getVehicleName, type StatusLabel } from '../../vehicle/vehicleLabels';
+import { getFleetDriverName, getLastSeenLabel } from '../fleetLabels';
 import { FleetDriverAvatar } from './FleetDriverAvatar';
 
 function getSubtitle({ status, vehicle }: FleetInvite): string {
@@ -13,31 +20,45 @@ function getSubtitle({ status, vehicle }: FleetInvite): string {
   return t(status === 'invited' ? 'fleet.drivers.notJoined' : 'fleet.drivers.noVehicle');
 }
 
-export function FleetDriverCard({ driver }: { driver: FleetInvite }): ReactElement {
-  const navigation = useNavigation();
+type Props = { driver: FleetInvite; status: StatusLabel; onPress: () => void };
+
+export function FleetDriverCard({ driver, status, onPress }: Props): ReactElement {
+  const isNarrow = useIsNarrowLayout();
   const name = getFleetDriverName(driver);
   const subtitle = getSubtitle(driver);
-  const status = getFleetDriverStatus(driver);
   const lastSeen = getLastSeenLabel(driver);
+  const activity = (
+    <>
+      <Pill {...status} />
+      {lastSeen && (
+        <AppText variant="caption" color="textMuted">
+          {lastSeen}
+        </AppText>
+      )}
+    </>
+  );
 
   return (
     <Surface
       padding="md"
+      gap="sm"
       label={[name, subtitle, status.label, lastSeen].filter(Boolean).join(', ')}
-      onPress={() => navigation.navigate('FleetDriver', { inviteId: driver.id })}
+      onPress={onPress}
     >
       <Row>
         <FleetDriverAvatar name={driver.name} size={44} />
         <TitleBlock title={name} subtitle={subtitle} numberOfLines={2} />
-        <Column gap="xs" align="flex-end">
-          <Pill {...status} />
-          {lastSeen && (
-            <AppText variant="caption" color="textMuted">
-              {lastSeen}
-            </AppText>
-          )}
-        </Column>
+        {!isNarrow && (
+          <Column gap="xs" align="flex-end">
+            {activity}
+          </Column>
+        )}
       </Row>
+      {isNarrow && (
+        <Row wrap gap="xs" justify="space-between">
+          {activity}
+        </Row>
+      )}
     </Surface>
   );
 }

@@ -1,18 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { EmptyView, FloatingActionButton, PagedList, SearchField } from '../../../components';
 import { t } from '../../../i18n';
-import { useListFleetDriverPagesInfiniteQuery, usePagedItems } from '../../../redux/api';
+import {
+  useListFleetDriverPagesInfiniteQuery,
+  usePagedItems,
+  type FleetInvite,
+} from '../../../redux/api';
 import { useActivityPolling } from '../useActivityPolling';
 import { useFleetId } from '../useFleetId';
 import { useRefetchOnReturn } from '../useRefetchOnReturn';
-import { useSearchText } from '../useSearchText';
-import { FleetDriverCard } from './FleetDriverCard';
+import { useSearchText } from '../../search/useSearchText';
 import { NoMatchesView } from './NoMatchesView';
 
-export function FleetDriverList(): ReactElement {
-  const navigation = useNavigation();
+type Props = { renderItem: (driver: FleetInvite) => ReactElement; onInvite: () => void };
+
+export function FleetDriverList({ renderItem, onInvite }: Props): ReactElement {
   const search = useSearchText();
   const driversQuery = useListFleetDriverPagesInfiniteQuery(
     { id: useFleetId(), q: search.query },
@@ -21,10 +24,7 @@ export function FleetDriverList(): ReactElement {
   const drivers = usePagedItems(driversQuery);
   useRefetchOnReturn(driversQuery);
   const hasNoDrivers = drivers.items?.length === 0 && !search.query;
-  const inviteAction = {
-    label: t('fleet.drivers.invite'),
-    onPress: (): void => navigation.navigate('DriverInvite'),
-  };
+  const inviteAction = { label: t('fleet.drivers.invite'), onPress: onInvite };
 
   return (
     <>
@@ -32,7 +32,7 @@ export function FleetDriverList(): ReactElement {
         {...drivers}
         hasFloatingButton
         keyExtractor={(driver) => driver.id}
-        renderItem={(driver) => <FleetDriverCard driver={driver} />}
+        renderItem={renderItem}
         header={
           !hasNoDrivers && (
             <SearchField

@@ -34,6 +34,7 @@ export function FleetMap(): ReactElement {
           <VehicleMarker
             key={position.inviteId}
             position={position}
+            kind={position.kind}
             isOwn={position.activity === 'on_job'}
             isStale={position.ageMs > STALE_POSITION_MS}
             caption={position === selectedPosition ? getFirstName(position.name) : undefined}

@@ -9,6 +9,7 @@ export function NoTripsView(): ReactElement {
 
   return (
     <EmptyView
+      compact
       illustration="map"
       title={t('earnings.emptyTitle')}
       message={t('fleet.reports.emptyMessage')}

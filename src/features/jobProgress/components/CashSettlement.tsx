@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Column, Gradient, Illustration } from '../../../components';
+import { AppText, Column, GradientCard, Illustration } from '../../../components';
 import { formatMinorUnits, t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
-import { radii, spacing } from '../../../theme';
 
 type Props = { job: Job };
 
@@ -13,12 +11,12 @@ export function CashSettlement({ job }: Props): ReactElement {
   const earned = formatMinorUnits(job.fareFinal ?? job.fareEstimate);
 
   return (
-    <Gradient style={styles.card}>
+    <GradientCard>
       <Column flex gap="none">
         <AppText variant="label" color="onGradientMuted">
           {t('jobProgress.collectCash')}
         </AppText>
-        <AppText variant="display" color="onGradient">
+        <AppText variant="display" color="onGradient" numberOfLines={1} adjustsFontSizeToFit>
           {formatMinorUnits(job.total)}
         </AppText>
         <AppText variant="metadata" color="onGradientMuted">
@@ -31,16 +29,6 @@ export function CashSettlement({ job }: Props): ReactElement {
         </AppText>
       </Column>
       <Illustration name="cash" size={72} />
-    </Gradient>
+    </GradientCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.tile,
-  },
-});

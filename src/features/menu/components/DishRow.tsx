@@ -1,12 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Surface } from '../../../components';
+import { AppText, Surface, useIsNarrowLayout } from '../../../components';
 import { formatMinorUnits } from '../../../i18n';
 import type { MenuItem } from '../../../redux/api';
 import { MIN_TOUCH_SIZE, spacing } from '../../../theme';
 import { DishImage } from '../../restaurant/components/DishImage';
-import { useIsNarrowLayout } from '../../restaurant/useIsNarrowLayout';
 import { DISH_TEXT_LINE_COUNT } from '../menuLayout';
 import type { QuantityHandler } from '../useMenuCart';
 import { DishQuantity } from './DishQuantity';

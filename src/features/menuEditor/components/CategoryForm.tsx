@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
+  DeleteButton,
   FormIntro,
   FormScaffold,
   FormTextField,
@@ -18,7 +19,6 @@ import {
   type MenuCategoryInput,
 } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
-import { DeleteButton } from './DeleteButton';
 
 const SUGGESTIONS = [
   { key: 'starters', illustration: 'salad' },
@@ -71,10 +71,10 @@ export function CategoryForm({ restaurantId, category }: Props): ReactElement {
         category && (
           <DeleteButton
             label={t('restaurant.category.delete')}
-            recordName={category.name}
-            consequence={describeDeletion(category)}
-            isDeleting={isDeleting}
-            onDelete={() => deleteCategory(category.id)}
+            title={t('restaurant.deleteTitle', { name: category.name })}
+            message={describeDeletion(category)}
+            busy={isDeleting}
+            onConfirm={() => runAction(() => deleteCategory(category.id))}
           />
         )
       }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { FormScaffold } from '../../../components';
+import { DeleteButton, FormScaffold } from '../../../components';
 import { t } from '../../../i18n';
 import {
   useCreateMenuItemMutation,
@@ -13,7 +13,6 @@ import {
 } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
 import { createDishValues, toMenuItemInput, type DishValues } from '../dishValues';
-import { DeleteButton } from './DeleteButton';
 import { DishFields } from './DishFields';
 
 type Props = {
@@ -57,10 +56,10 @@ export function DishForm({ categories, categoryId, item }: Props): ReactElement 
         item && (
           <DeleteButton
             label={t('restaurant.dish.delete')}
-            recordName={item.name}
-            consequence={t('restaurant.dish.deleteMessage')}
-            isDeleting={isDeleting}
-            onDelete={() => deleteDish(item.id)}
+            title={t('restaurant.deleteTitle', { name: item.name })}
+            message={t('restaurant.dish.deleteMessage')}
+            busy={isDeleting}
+            onConfirm={() => runAction(() => deleteDish(item.id))}
           />
         )
       }

@@ -2,13 +2,20 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row, Surface, TitleBlock, Toggle, Touchable, useIsOffline } from '../../../components';
+import {
+  Row,
+  Surface,
+  TitleBlock,
+  Toggle,
+  Touchable,
+  useIsNarrowLayout,
+  useIsOffline,
+} from '../../../components';
 import { formatMinorUnits, t } from '../../../i18n';
 import { useUpdateMenuItemMutation, type MenuItem, type MenuItemUpdate } from '../../../redux/api';
 import { spacing } from '../../../theme';
 import { runAction } from '../../connection/runAction';
 import { DishImage } from '../../restaurant/components/DishImage';
-import { useIsNarrowLayout } from '../../restaurant/useIsNarrowLayout';
 import { MoveButtons } from './MoveButtons';
 
 type Props = { item: MenuItem; index: number; siblingCount: number; isReordering: boolean };

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,6 +13,7 @@ import {
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { createThemedStyles, radii, spacing } from '../../../theme';
+import { useOpenRoleHome } from '../../session/useOpenRoleHome';
 import { AcceptCountdown } from './AcceptCountdown';
 
 type Props = {
@@ -26,7 +26,7 @@ type Props = {
 export function NewOrderBanner({ order, orderCount, receivedAtMs }: Props): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const navigation = useNavigation();
+  const openRoleHome = useOpenRoleHome();
   const [isHidden, setIsHidden] = useState(false);
   if (isHidden) return null;
 
@@ -34,11 +34,7 @@ export function NewOrderBanner({ order, orderCount, receivedAtMs }: Props): Reac
   return (
     <Entrance style={[styles.banner, { top: insets.top + spacing.sm }]}>
       <Row role="alert" gap="sm">
-        <Touchable
-          label={title}
-          style={styles.link}
-          onPress={() => navigation.navigate('JobLink', { jobId: order.id })}
-        >
+        <Touchable label={title} style={styles.link} onPress={() => openRoleHome('restaurant')}>
           <IllustrationTile name="bell" />
           <Column flex gap="xs" align="flex-start">
             <AppText variant="section" color="accent">

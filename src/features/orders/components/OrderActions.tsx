@@ -9,9 +9,12 @@ import { runAction } from '../../connection/runAction';
 type Props = { order: Job; onDecline: () => void };
 
 export function OrderActions({ order, onDecline }: Props): ReactElement | null {
-  const [acceptOrder, { isLoading: isAccepting }] = useAcceptOrderMutation();
-  const [markOrderReady, { isLoading: isMarkingReady }] = useMarkOrderReadyMutation();
+  const [acceptOrder, acceptance] = useAcceptOrderMutation();
+  const [markOrderReady, readyUpdate] = useMarkOrderReadyMutation();
   const { id, allowedActions } = order;
+  // A button stays busy after its request succeeds, until the refetched order replaces it.
+  const isAccepting = acceptance.isLoading || acceptance.isSuccess;
+  const isMarkingReady = readyUpdate.isLoading || readyUpdate.isSuccess;
 
   if (allowedActions.includes('accept_order')) {
     return (

@@ -6,11 +6,9 @@ import { formatMinorUnits } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { getFirstName, getItemCountLabel, getPartyName } from '../../job/jobLabels';
 
-export function OrderHeading({
-  order: { reference, customer, food },
-}: {
-  order: Job;
-}): ReactElement {
+export function OrderHeading({ order }: { order: Job }): ReactElement {
+  const { reference, customer, food } = order;
+
   return (
     <View accessible style={styles.heading}>
       <AppText variant="section" numberOfLines={1}>

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { CircleButton, FormScaffold, showToast } from '../../../components';
+import { DeleteButton, FormScaffold, showToast } from '../../../components';
 import { t } from '../../../i18n';
-import type { Vehicle, VehicleInput } from '../../../redux/api';
+import { useDeleteVehicleMutation, type Vehicle, type VehicleInput } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
 import { createVehicleFormValues, toVehicleInput, type VehicleFormValues } from '../vehicleForm';
-import { DeleteVehicleSheet } from './DeleteVehicleSheet';
 import { VehicleFields } from './VehicleFields';
 import { VehiclePreview } from './VehiclePreview';
 
@@ -20,16 +19,29 @@ type Props = {
   children?: ReactNode;
 };
 
+function describeDeletion({ driver }: Vehicle): string {
+  return driver
+    ? t('vehicle.deletion.assignedMessage', { name: driver.name })
+    : t('vehicle.deletion.message');
+}
+
 /** A full-screen vehicle form that goes back after a save or a deletion. */
 export function VehicleEditor({ title, vehicle, onSave, children }: Props): ReactElement {
   const navigation = useNavigation();
   const form = useForm({ defaultValues: createVehicleFormValues(vehicle) });
   const { isDirty, isSubmitting } = form.formState;
-  const [isDeleteSheetVisible, setIsDeleteSheetVisible] = useState(false);
+  const [deleteVehicle, deletion] = useDeleteVehicleMutation();
+  const isDeleting = deletion.isLoading || deletion.isSuccess;
 
   async function saveVehicle(values: VehicleFormValues): Promise<void> {
     await onSave(toVehicleInput(values));
     showToast({ message: t('vehicle.form.saved'), tone: 'success' });
+    navigation.goBack();
+  }
+
+  async function deleteAndClose(id: string): Promise<void> {
+    await deleteVehicle(id).unwrap();
+    showToast({ message: t('vehicle.deletion.done'), tone: 'success' });
     navigation.goBack();
   }
 
@@ -44,30 +56,23 @@ export function VehicleEditor({ title, vehicle, onSave, children }: Props): Reac
       title={title}
       actions={
         vehicle && (
-          <CircleButton
-            icon="trash-2"
-            variant="neutral"
+          <DeleteButton
             label={t('vehicle.deletion.action')}
-            onPress={() => setIsDeleteSheetVisible(true)}
+            title={t('vehicle.deletion.title', { plate: vehicle.plate })}
+            message={describeDeletion(vehicle)}
+            busy={isDeleting}
+            onConfirm={() => runAction(() => deleteAndClose(vehicle.id))}
           />
         )
       }
       submitLabel={t('vehicle.form.save')}
       onSubmit={submitForm}
       isSubmitting={isSubmitting}
-      isDirty={isDirty && !isDeleteSheetVisible}
+      isDirty={isDirty && !isDeleting}
     >
       <VehiclePreview control={form.control} />
       {children}
       <VehicleFields form={form} />
-      {vehicle && (
-        <DeleteVehicleSheet
-          visible={isDeleteSheetVisible}
-          vehicle={vehicle}
-          onDeleted={navigation.goBack}
-          onClose={() => setIsDeleteSheetVisible(false)}
-        />
-      )}
     </FormScaffold>
   );
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Column, Gradient, Illustration, PlateBadge } from '../../../components';
+import { AppText, Column, GradientCard, Illustration, PlateBadge } from '../../../components';
 import { t } from '../../../i18n';
-import { radii, spacing } from '../../../theme';
 import { normalizePlate, type VehicleFormValues } from '../vehicleForm';
 import { getVehicleName, getVehicleSpecification } from '../vehicleLabels';
 
@@ -20,7 +18,7 @@ export function VehiclePreview({ control }: Props): ReactElement {
   });
 
   return (
-    <Gradient style={styles.card}>
+    <GradientCard>
       <Column flex gap="md" align="flex-start">
         <Column gap="none">
           <AppText variant="section" color="onGradient" numberOfLines={2}>
@@ -33,16 +31,6 @@ export function VehiclePreview({ control }: Props): ReactElement {
         <PlateBadge plate={normalizePlate(plate) || BLANK_PLATE} />
       </Column>
       <Illustration name={rideClass} size={88} />
-    </Gradient>
+    </GradientCard>
   );
 }
-
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderRadius: radii.tile,
-  },
-});

@@ -27,5 +27,5 @@ export function VehicleSummary({ vehicle }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   // The plate wraps to its own line when it would leave less than this width.
-  description: { minWidth: 124 },
+  description: { minWidth: 140 },
 });

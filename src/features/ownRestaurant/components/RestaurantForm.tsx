@@ -8,8 +8,8 @@ import type { AddressDraft } from '../../../redux/slices/addressDraftsSlice';
 import { FormAddressField } from '../../address/components/FormAddressField';
 import { runAction } from '../../connection/runAction';
 import { PhotoField } from '../../photo/components/PhotoField';
-import { listCuisineSuggestions } from '../cuisines';
-import { CuisineCircles } from './CuisineCircles';
+import { listCuisineSuggestions } from '../../restaurant/cuisines';
+import { CuisineCircles } from '../../restaurant/components/CuisineCircles';
 
 type Values = {
   name: string;

@@ -6,7 +6,7 @@ import { Icon, RatingSummary, Row, Surface, TitleBlock } from '../../../componen
 import { t } from '../../../i18n';
 import type { Restaurant } from '../../../redux/api';
 import { spacing } from '../../../theme';
-import { RestaurantCover } from './RestaurantCover';
+import { RestaurantCover } from '../../restaurant/components/RestaurantCover';
 
 export function OwnRestaurantCard({ restaurant }: { restaurant: Restaurant }): ReactElement {
   const navigation = useNavigation();

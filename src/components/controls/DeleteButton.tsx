@@ -1,25 +1,23 @@
 import { useState, type ReactElement } from 'react';
 
-import { CircleButton, ConfirmSheet } from '../../../components';
-import { t } from '../../../i18n';
-import { runAction } from '../../connection/runAction';
+import { t } from '../../i18n';
+import { ConfirmSheet } from '../sheets/ConfirmSheet';
+import { CircleButton } from './CircleButton';
 
 type Props = {
   label: string;
-  recordName: string;
-  consequence: string;
-  isDeleting: boolean;
-  onDelete: () => Promise<void>;
+  /** The question that the confirmation asks. */
+  title: string;
+  /** States the consequence of deleting. */
+  message: string;
+  busy: boolean;
+  onConfirm: () => unknown;
 };
 
-export function DeleteButton({
-  label,
-  recordName,
-  consequence,
-  isDeleting,
-  onDelete,
-}: Props): ReactElement {
+/** A header button that asks for confirmation in a sheet. */
+export function DeleteButton({ label, ...sheetProps }: Props): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
+
   return (
     <>
       <CircleButton
@@ -29,15 +27,12 @@ export function DeleteButton({
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
+        {...sheetProps}
         destructive
         requiresConnection
         visible={isConfirming}
         illustration="trash"
-        title={t('restaurant.deleteTitle', { name: recordName })}
-        message={consequence}
         confirmLabel={t('common.delete')}
-        busy={isDeleting}
-        onConfirm={() => runAction(onDelete)}
         onClose={() => setIsConfirming(false)}
       />
     </>
