@@ -14,7 +14,7 @@ import (
 
 const (
 	concurrentJobCount = 16
-	// driverCountPerKind is low enough that some jobs wait for a driver or end as no_driver.
+	// driverCountPerKind is low enough that some jobs wait for a driver.
 	driverCountPerKind  = 9
 	jobCountPerCustomer = 8
 	// jobTimeout covers the wait for a driver and five expired offers.
