@@ -1,10 +1,11 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
 /** Waits until a control is enabled, and presses it. `role` is button, tab, radio or switch. */
 export async function pressControl(role: string, name: Name) {
-  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  await screen.findByRole(role, { name, disabled: false });
+  // The control can remount before `findByRole` resolves.
   await userEvent.press(screen.getByRole(role, { name }));
 }
 
