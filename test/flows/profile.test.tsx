@@ -112,7 +112,7 @@ describe('roles', () => {
   });
 });
 
-describe('leaving', () => {
+describe('sign-out and deletion', () => {
   async function deleteAccount() {
     await pressButton('Delete account');
     await pressButton('Delete my account');

@@ -42,7 +42,7 @@ it('requires an address and a label', async () => {
   expect(screen.getByText('Fill in this field.')).toBeOnTheScreen();
 });
 
-it('renames an address and keeps its place', async () => {
+it('renames an address and keeps its text', async () => {
   await renderSavedAddresses();
 
   await pressButton('Home, Canelones 1420');

@@ -11,7 +11,7 @@ import {
   requireText,
 } from '../../components';
 import { DeleteAddressButton } from '../../features/account/components/DeleteAddressButton';
-import { PlacesMap } from '../../features/account/components/PlacesMap';
+import { SavedAddressMap } from '../../features/account/components/SavedAddressMap';
 import { FormAddressField } from '../../features/address/components/FormAddressField';
 import { getSavedAddressIcon } from '../../features/address/savedAddressIcon';
 import { runAction } from '../../features/connection/runAction';
@@ -78,7 +78,7 @@ export function SavedAddressFormScreen({
       onSubmit={() => runAction(handleSubmit(saveAddress))}
     >
       {address ? (
-        <PlacesMap places={[{ ...address, label }]} />
+        <SavedAddressMap addresses={[{ ...address, label }]} />
       ) : (
         <FormIntro
           illustration="house"

@@ -9,7 +9,7 @@ import {
   PagedList,
   StackScaffold,
 } from '../../components';
-import { PlacesMap } from '../../features/account/components/PlacesMap';
+import { SavedAddressMap } from '../../features/account/components/SavedAddressMap';
 import { getSavedAddressIcon } from '../../features/address/savedAddressIcon';
 import { t } from '../../i18n';
 import { useListSavedAddressesQuery } from '../../redux/api';
@@ -31,7 +31,7 @@ export function SavedAddressesScreen({ navigation }: ScreenProps<'SavedAddresses
         isError={isError}
         onRefresh={refetch}
         hasFloatingButton={hasAddresses}
-        header={hasAddresses && <PlacesMap places={data.items} />}
+        header={hasAddresses && <SavedAddressMap addresses={data.items} />}
         keyExtractor={(address) => address.id}
         renderItem={({ id, label, text }) => (
           <ListGroup>

@@ -6,19 +6,19 @@ import type { SavedAddressInput } from '../../../redux/api';
 import { useAdapters } from '../../../services/AdaptersContext';
 import { MapCanvas } from '../../map/components/MapCanvas';
 
-export function PlacesMap({ places }: { places: SavedAddressInput[] }): ReactElement {
+export function SavedAddressMap({ addresses }: { addresses: SavedAddressInput[] }): ReactElement {
   const { map } = useAdapters();
   const { height } = useWindowDimensions();
   return (
     <Surface padding="none" style={{ height: height * 0.3 }}>
-      <MapCanvas fitPoints={places} topInset={0} isInteractive={false}>
-        {places.map((place, index) => (
+      <MapCanvas fitPoints={addresses} topInset={0} isInteractive={false}>
+        {addresses.map((address, index) => (
           <map.Marker
             key={index}
             kind="pickup"
-            position={place}
-            caption={place.label}
-            accessibilityLabel={place.text}
+            position={address}
+            caption={address.label}
+            accessibilityLabel={address.text}
           />
         ))}
       </MapCanvas>
