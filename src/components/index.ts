@@ -63,7 +63,7 @@ export { useLoopProgress } from './motion/useLoopProgress';
 export { CountdownRing } from './progress/CountdownRing';
 export { ProgressBar } from './progress/ProgressBar';
 export { StepProgress } from './progress/StepProgress';
-export { Timeline, type TimelineEntry } from './progress/Timeline';
+export { Timeline } from './progress/Timeline';
 export { useRemainingSeconds } from './progress/useRemainingSeconds';
 export { FocusedStatusBar } from './scaffolds/FocusedStatusBar';
 export { FooterBar } from './scaffolds/FooterBar';

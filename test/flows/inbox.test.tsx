@@ -79,6 +79,18 @@ it('joins a fleet from its invite and opens the driver home', async () => {
   expect(await account.api.get('/me/driver')).toMatchObject({ fleetId: fleet.id });
 });
 
+it('explains the notification of an invite that has been accepted', async () => {
+  await renderInboxWithInvite();
+  await pressButton('View invite');
+  await pressButton('Join fleet');
+  await screen.findByRole('switch', { name: 'Online' });
+  await pressControl('tab', /^Inbox/);
+
+  await pressButton(/Taxis del Sur invited you/);
+
+  expect(await screen.findByText('This invite is no longer open.')).toBeOnTheScreen();
+});
+
 it('opens a new fleet member from the notification that they joined', async () => {
   const driver = await createAccount();
   const operator = await createFleetOwner();

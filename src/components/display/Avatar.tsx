@@ -12,9 +12,11 @@ const variantColors = {
 
 type Props = { name: string; size?: number; variant?: keyof typeof variantColors };
 
+/** A capitalized word takes precedence over a particle, such as "de" in "María de los Ángeles". */
 function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
+  const [firstWord = '', ...otherWords] = name.trim().split(/\s+/);
+  const secondWord = otherWords.find((word) => word !== word.toLowerCase()) ?? otherWords[0] ?? '';
+  return [firstWord, secondWord]
     .map((word) => Array.from(word)[0])
     .join('')
     .toUpperCase();

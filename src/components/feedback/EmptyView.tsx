@@ -49,5 +49,5 @@ export function EmptyView({
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: spacing.md },
   texts: { width: '100%', maxWidth: 300 },
-  action: { paddingHorizontal: spacing.xxl },
+  action: { minWidth: 160, marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 });

@@ -28,7 +28,7 @@ const markers = {
   upcoming: <Circle size={MARKER_SIZE} color="control" />,
 };
 
-export type TimelineEntry = {
+type TimelineEntry = {
   title: string;
   detail?: string;
   time?: string;

@@ -132,6 +132,7 @@ export const account: Translation<typeof source> = {
     confirm: 'Unirme a la flota',
     later: 'Ahora no',
     joined: 'Te uniste a {{fleet}}.',
+closed: 'Esta invitación ya no está vigente.',
   },
   credits: {
     title: 'Créditos',

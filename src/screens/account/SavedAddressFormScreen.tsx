@@ -2,15 +2,13 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
-  Column,
-  FilterChips,
+  Column, DeleteButton, FilterChips,
   FormIntro,
   FormScaffold,
   FormTextField,
   Icon,
   requireText,
 } from '../../components';
-import { DeleteAddressButton } from '../../features/account/components/DeleteAddressButton';
 import { SavedAddressMap } from '../../features/account/components/SavedAddressMap';
 import { FormAddressField } from '../../features/address/components/FormAddressField';
 import { getSavedAddressIcon } from '../../features/address/savedAddressIcon';
@@ -65,9 +63,7 @@ export function SavedAddressFormScreen({
       title={t(savedAddress ? 'account.addresses.editTitle' : 'account.addresses.addTitle')}
       actions={
         savedAddress && (
-          <DeleteAddressButton
-            label={savedAddress.label}
-            isDeleting={isDeleting}
+          <DeleteButton label={t('account.addresses.delete')} title={t('account.addresses.deleteTitle', { label: savedAddress.label })} message={t('account.addresses.deleteMessage')} busy={isDeleting}
             onConfirm={() => void runAction(() => removeAddress(savedAddress.id))}
           />
         )

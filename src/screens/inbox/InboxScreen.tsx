@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, EmptyView, PagedList, TabScaffold } from '../../components';
+import { Button, EmptyView, PagedList, showToast, TabScaffold } from '../../components';
 import { runAction } from '../../features/connection/runAction';
 import { InviteCard } from '../../features/inbox/components/InviteCard';
 import { NotificationCard } from '../../features/inbox/components/NotificationCard';
@@ -24,6 +24,14 @@ export function InboxScreen(): ReactElement {
   const [openInviteId, setOpenInviteId] = useState<string>();
   const activeRole = useActiveRole();
   const openRoleHome = useOpenRoleHome();
+
+function openInvite(inviteId: string): void {
+  if (invitesQuery.data?.items.every(({ id }) => id !== inviteId)) {
+    showToast({ message: t('account.invite.closed'), tone: 'info' });
+  } else {
+    setOpenInviteId(inviteId);
+  }
+}
 
   return (
     <TabScaffold
@@ -52,7 +60,7 @@ export function InboxScreen(): ReactElement {
         keyExtractor={(notification) => notification.id}
         getSectionTitle={(notification) => formatDayHeading(toCalendarDate(notification.createdAt))}
         renderItem={(notification) => (
-          <NotificationCard notification={notification} onOpenInvite={setOpenInviteId} />
+          <NotificationCard notification={notification} onOpenInvite={openInvite} />
         )}
         header={
           invites.length > 0 &&

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText, Avatar, CircleButton, Column, Gradient } from '../../../components';
+import { AppText, Avatar, CircleButton, Column, GradientCard } from '../../../components';
 import { t } from '../../../i18n';
-import { radii, spacing } from '../../../theme';
 import { formatPhone } from '../../phone/phoneInput';
 import { useProfile } from '../../session/useProfile';
 
@@ -11,7 +9,7 @@ export function IdentityCard({ onEdit }: { onEdit: () => void }): ReactElement {
   const { name, phone, email } = useProfile();
   const contactLines = [phone && formatPhone(phone), email].filter(Boolean);
   return (
-    <Gradient style={styles.card}>
+    <GradientCard >
       <Avatar name={name} size={56} variant="glass" />
       <Column flex gap="none">
         <AppText variant="section" color="onGradient" numberOfLines={2}>
@@ -29,17 +27,7 @@ export function IdentityCard({ onEdit }: { onEdit: () => void }): ReactElement {
         label={t('account.edit.title')}
         onPress={onEdit}
       />
-    </Gradient>
+    </GradientCard>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: 20,
-    borderRadius: radii.tile,
-  },
-});
