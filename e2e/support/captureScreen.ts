@@ -50,12 +50,6 @@ async function checkAccessibility(page: Page, name: string) {
   expect.soft(descriptions, `accessibility violations in ${name}`).toEqual([]);
 }
 
-async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  // Chromium reports the change in the next frame.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-}
-
 /**
  * Writes `screenshots/<name>-light.png` and `-dark.png`, and runs axe. `small` adds `-small.png`
  * and `-wide.png`.
