@@ -58,6 +58,23 @@ test('closed restaurant with long names', async ({ openApp, captureScreen }) => 
   await captureScreen(page, 'food/menu-closed', { small: true });
 });
 
+test('menu without dishes, then with a sold-out one', async ({ openApp, captureScreen }) => {
+  const position = offsetNorth(CITY_CENTER, 80_000);
+  const { api, category } = await createRestaurantOwner({ position, items: [] });
+  const page = await openApp({ account: await createAccount(), position });
+  await openMenu(page, 'La Esquina');
+  await expect(page.getByText('No dishes yet')).toBeVisible();
+  await captureScreen(page, 'food/menu-empty', { small: true });
+
+  const itemsPath = `/categories/${category.id}/items`;
+  await api.post(itemsPath, { name: 'Fainá', price: 9000, available: false });
+  await api.post(itemsPath, { name: LONG_NAME, price: 1_250_050, available: true });
+  await page.goto('/');
+  await openMenu(page, 'La Esquina');
+  await clickButton(page, `Add ${LONG_NAME}`);
+  await captureScreen(page, 'food/menu-sold-out', { small: true });
+});
+
 test('menu', async ({ openApp, captureScreen }) => {
   const page = await openApp({ account: await createAccount() });
   await captureLoadingStates(page, {

@@ -66,6 +66,20 @@ describe('restaurant list', () => {
   });
 });
 
+describe('menu', () => {
+  it('leads back to the restaurant list when it has no dishes', async () => {
+    await createRestaurantOwner({ items: [] });
+    await renderApp({ account: await createAccount() });
+    await pressButton('Food');
+    await openMenu();
+    await screen.findByText('No dishes yet');
+
+    await pressButton('See other restaurants');
+
+    expect(await screen.findByRole('button', { name: /^La Esquina, Open/ })).toBeOnTheScreen();
+  });
+});
+
 describe('cart', () => {
   it('acceptance 6: asks to clear the cart for an item of another restaurant', async () => {
     await addFromBothRestaurants();

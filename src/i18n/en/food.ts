@@ -62,7 +62,6 @@ export const food = {
     addMore: 'Add more dishes',
     note: 'Note for the restaurant',
     notePlaceholder: 'Allergies, no onions…',
-    subtotal: 'Subtotal',
     deliveryFee: 'Delivery fee · {{distance}}',
     payCash: 'Pay in cash',
     payCashDetail: 'Pay the courier when your order arrives.',

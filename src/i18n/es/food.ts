@@ -65,7 +65,6 @@ export const food: Translation<typeof source> = {
     addMore: 'Agregar más platos',
     note: 'Nota para el restaurante',
     notePlaceholder: 'Alergias, sin cebolla…',
-    subtotal: 'Subtotal',
     deliveryFee: 'Envío · {{distance}}',
     payCash: 'Pago en efectivo',
     payCashDetail: 'Le pagás al repartidor cuando llega tu pedido.',

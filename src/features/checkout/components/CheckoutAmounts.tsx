@@ -20,7 +20,7 @@ export function CheckoutAmounts({ quote, isLoading }: Props): ReactElement {
     <Surface gap="md">
       {quote?.food && (
         <>
-          <AmountRow label={t('food.checkout.subtotal')} amount={quote.food.subtotal} />
+          <AmountRow label={t('job.amounts.subtotal')} amount={quote.food.subtotal} />
           <AmountRow
             label={t('food.checkout.deliveryFee', { distance: formatMeters(quote.distanceM) })}
             amount={quote.food.deliveryFee}
