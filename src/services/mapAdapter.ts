@@ -46,8 +46,5 @@ export type MapAdapter = {
 
 export const MARKER_ANIMATION_MS = 1000;
 
-/** Distance in points between fitted bounds and the edges of the visible area. */
-export const BOUNDS_PADDING = { horizontal: 64, vertical: 44 } as const;
-
 /** Width and height in points of every marker image. */
 export const MARKER_SIZE = 48;

@@ -6,11 +6,8 @@ import { MapContainer } from 'react-leaflet';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import {
-  BOUNDS_PADDING,
-  type MapBounds,
-  type MapViewProps,
-} from '../../../src/services/mapAdapter';
+import type { MapBounds, MapViewProps } from '../../../src/services/mapAdapter';
+import { calculateBoundsPadding } from '../../../src/services/mapPadding';
 import { useTheme } from '../../../src/theme';
 import { BasemapLayer } from './BasemapLayer';
 
@@ -46,10 +43,12 @@ export function PreviewMapView({
   useEffect(() => {
     if (!map || height === 0) return;
     map.invalidateSize({ pan: false });
-    if (!bounds) return;
+    const visibleHeight = height - topInset - bottomInset;
+    if (visibleHeight <= 0 || !bounds) return;
+    const { horizontal, vertical } = calculateBoundsPadding(visibleHeight);
     map.flyToBounds(toLeafletBounds(bounds), {
-      paddingTopLeft: [BOUNDS_PADDING.horizontal, topInset + BOUNDS_PADDING.vertical],
-      paddingBottomRight: [BOUNDS_PADDING.horizontal, bottomInset + BOUNDS_PADDING.vertical],
+      paddingTopLeft: [horizontal, topInset + vertical],
+      paddingBottomRight: [horizontal, bottomInset + vertical],
       animate: isAnimated,
       duration: 0.5,
     });

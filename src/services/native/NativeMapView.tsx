@@ -3,17 +3,10 @@ import { StyleSheet, type LayoutRectangle } from 'react-native';
 import MapView from 'react-native-maps';
 
 import { useTheme } from '../../theme';
-import { BOUNDS_PADDING, type MapViewProps } from '../mapAdapter';
+import type { MapViewProps } from '../mapAdapter';
+import { calculateBoundsPadding } from '../mapPadding';
 import { createGoogleMapStyle } from './googleMapStyle';
 import { toRegion } from './mapCoordinates';
-
-// Both platforms add edgePadding to mapPadding.
-const EDGE_PADDING = {
-  top: BOUNDS_PADDING.vertical,
-  bottom: BOUNDS_PADDING.vertical,
-  left: BOUNDS_PADDING.horizontal,
-  right: BOUNDS_PADDING.horizontal,
-};
 
 export function NativeMapView({
   initialBounds,
@@ -31,20 +24,21 @@ export function NativeMapView({
   const [isMapReady, setIsMapReady] = useState(false);
   // Google Maps throws when it is padded or fitted before it exists and has a size.
   const isReady = isMapReady && layout !== undefined;
-  // It also throws when the padding leaves no area to fit the bounds in.
-  const canFit = isReady && layout.height > topInset + bottomInset + 2 * BOUNDS_PADDING.vertical;
+  const visibleHeight = isReady ? layout.height - topInset - bottomInset : 0;
 
   useEffect(() => {
-    if (!canFit || !bounds) return;
+    if (visibleHeight <= 0 || !bounds) return;
+    const { horizontal, vertical } = calculateBoundsPadding(visibleHeight);
     const corners = [
       { latitude: bounds.south, longitude: bounds.west },
       { latitude: bounds.north, longitude: bounds.east },
     ];
     mapRef.current?.fitToCoordinates(corners, {
-      edgePadding: EDGE_PADDING,
+      // Both platforms add edgePadding to mapPadding.
+      edgePadding: { top: vertical, bottom: vertical, left: horizontal, right: horizontal },
       animated: isInteractive,
     });
-  }, [canFit, bounds, topInset, bottomInset, isInteractive]);
+  }, [visibleHeight, bounds, isInteractive]);
 
   async function reportCenter(): Promise<void> {
     if (!onCenterChange || !layout || !mapRef.current) return;

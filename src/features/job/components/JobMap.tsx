@@ -8,10 +8,10 @@ import { useRoutePoints } from '../../map/useRoutePoints';
 import { getDrop, getPickup, isUnderWay } from '../jobStops';
 import { DriverMarker } from './DriverMarker';
 
-type Props = { job: Job; topInset?: number; bottomInset: number };
+type Props = { job: Job; bottomInset: number };
 
 /** Shows an active job: its whole route until it has a driver, then the leg to the next stop. */
-export function JobMap({ job, topInset, bottomInset }: Props): ReactElement {
+export function JobMap({ job, bottomInset }: Props): ReactElement {
   const { driverPosition } = job;
   const pickup = getPickup(job);
   const drop = getDrop(job);
@@ -23,7 +23,6 @@ export function JobMap({ job, topInset, bottomInset }: Props): ReactElement {
     <MapCanvas
       fitPoints={[origin, nextStop, ...(routePoints ?? [])]}
       followKey={job.status}
-      topInset={topInset}
       bottomInset={bottomInset}
     >
       {routePoints && !driverPosition ? <RouteLine points={routePoints} /> : null}

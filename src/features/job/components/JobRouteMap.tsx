@@ -16,7 +16,7 @@ export function JobRouteMap({ job, bottomInset = 0 }: Props): ReactElement {
   const drop = getDrop(job);
   const routePoints = useRoutePoints(pickup, drop);
   return (
-    <Surface padding="none" style={{ height: VISIBLE_HEIGHT + bottomInset, pointerEvents: 'none' }}>
+    <Surface padding="none" style={{ height: VISIBLE_HEIGHT + bottomInset }}>
       <TripMap
         pickup={pickup}
         drop={drop}

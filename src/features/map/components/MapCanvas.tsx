@@ -45,7 +45,7 @@ export function MapCanvas({
   const bounds = useMemo(() => ({ south, west, north, east }), [south, west, north, east]);
 
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}>
       <map.View
         initialBounds={bounds}
         bounds={isFollowing ? bounds : undefined}
@@ -72,5 +72,7 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
+  // A native map consumes touches, which would stop the list around it from scrolling.
+  inert: { pointerEvents: 'none' },
   recenter: { position: 'absolute', right: spacing.lg },
 });

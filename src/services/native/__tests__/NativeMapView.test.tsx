@@ -64,8 +64,16 @@ describe('NativeMapView', () => {
     expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
   });
 
+  it('fits with less padding above a tall sheet', () => {
+    renderReadyMap({ bottomInset: 640 });
+
+    expect(mapCommands.fitToCoordinates.mock.lastCall?.[1]).toMatchObject({
+      edgePadding: { top: 14, bottom: 14 },
+    });
+  });
+
   it('does not fit when the insets leave no area', () => {
-    renderReadyMap({ bottomInset: 650 });
+    renderReadyMap({ bottomInset: 700 });
 
     expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
   });
