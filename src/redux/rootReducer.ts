@@ -6,6 +6,7 @@ import { cartSlice } from './slices/cartSlice';
 import { connectionSlice } from './slices/connectionSlice';
 import { livePositionsSlice } from './slices/livePositionsSlice';
 import { locationAccessSlice } from './slices/locationAccessSlice';
+import { outboxSlice } from './slices/outboxSlice';
 import { parcelDraftSlice } from './slices/parcelDraftSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { roleSlice } from './slices/roleSlice';
@@ -18,6 +19,7 @@ const combinedReducer = combineSlices(
   connectionSlice,
   livePositionsSlice,
   locationAccessSlice,
+  outboxSlice,
   parcelDraftSlice,
   preferencesSlice,
   roleSlice,

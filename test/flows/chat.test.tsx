@@ -85,6 +85,18 @@ describe('chat', () => {
     expect(await listReceivedTexts(ride)).toEqual(['Blue door']);
   });
 
+  it('keeps a failed message when the chat is closed and reopened', async () => {
+    const { app } = await openEmptyChat();
+    app.network.loseNextResponse(/^POST .*\/messages$/);
+    await pressButton('Thanks!');
+    await screen.findByText(/^Not sent/);
+
+    await pressButton('Back');
+    await pressButton('Chat');
+
+    expect(await screen.findByText('Not sent. Tap to retry')).toBeOnTheScreen();
+  });
+
   it('is read-only after the ride', async () => {
     const ride = await createAcceptedRide();
     await sendDriverMessage(ride, 'Two minutes');

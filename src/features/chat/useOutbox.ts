@@ -1,53 +1,50 @@
 import { nanoid } from '@reduxjs/toolkit';
-import { useState } from 'react';
+import { useEffect } from 'react';
 
-import { isApiError, useCreateMessageMutation } from '../../redux/api';
 import { showToast } from '../../components';
-
-export type OutgoingMessage = {
-  /** Every attempt sends the same key, so the server stores the message once. */
-  idempotencyKey: string;
-  text: string;
-  hasFailed: boolean;
-  /** The id of the stored message, once an attempt has succeeded. */
-  messageId?: string;
-};
+import { isApiError, useCreateMessageMutation, type Job, type Message } from '../../redux/api';
+import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import {
+  outgoingMessageRemoved,
+  outgoingMessageSet,
+  selectOutbox,
+  type OutgoingMessage,
+} from '../../redux/slices/outboxSlice';
 
 type Outbox = {
-  /** Newest first. */
+  /** The conversation's outgoing messages that `storedMessages` lacks, newest first. */
   messages: OutgoingMessage[];
   sendMessage: (text: string) => void;
   retryMessage: (message: OutgoingMessage) => void;
 };
 
-export function useOutbox(jobId: string): Outbox {
-  const [messages, setMessages] = useState<OutgoingMessage[]>([]);
+export function useOutbox({ id: jobId, driverId }: Job, storedMessages: Message[] = []): Outbox {
+  const dispatch = useAppDispatch();
   const [createMessage] = useCreateMessageMutation();
+  const messages = useAppSelector(selectOutbox).filter(
+    (message) => message.jobId === jobId && message.driverId === driverId,
+  );
+  const isStored = ({ messageId }: OutgoingMessage): boolean =>
+    storedMessages.some(({ id }) => id === messageId);
+  const storedKey = messages.find(isStored)?.idempotencyKey;
 
-  function updateMessage(idempotencyKey: string, changes: Partial<OutgoingMessage>): void {
-    setMessages((current) =>
-      current.map((message) =>
-        message.idempotencyKey === idempotencyKey ? { ...message, ...changes } : message,
-      ),
-    );
-  }
+  useEffect(() => {
+    if (storedKey) dispatch(outgoingMessageRemoved(storedKey));
+  }, [dispatch, storedKey]);
 
-  async function postMessage({ idempotencyKey, text }: OutgoingMessage): Promise<void> {
+  async function postMessage(message: Omit<OutgoingMessage, 'hasFailed'>): Promise<void> {
+    const { text, idempotencyKey } = message;
+    dispatch(outgoingMessageSet({ ...message, hasFailed: false }));
     const { data, error } = await createMessage({ id: jobId, text, idempotencyKey });
-    updateMessage(idempotencyKey, { messageId: data?.id, hasFailed: !data });
+    // The end of the session aborts the request and has already emptied the outbox.
+    if (error && !isApiError(error)) return;
+    dispatch(outgoingMessageSet({ ...message, messageId: data?.id, hasFailed: !data }));
     if (isApiError(error) && error.status !== undefined) showToast({ message: error.message });
   }
 
-  function sendMessage(text: string): void {
-    const message = { idempotencyKey: nanoid(), text, hasFailed: false };
-    setMessages((current) => [message, ...current]);
-    void postMessage(message);
-  }
-
-  function retryMessage(message: OutgoingMessage): void {
-    updateMessage(message.idempotencyKey, { hasFailed: false });
-    void postMessage(message);
-  }
-
-  return { messages, sendMessage, retryMessage };
+  return {
+    messages: messages.filter((message) => !isStored(message)),
+    sendMessage: (text) => void postMessage({ idempotencyKey: nanoid(), jobId, driverId, text }),
+    retryMessage: (message) => void postMessage(message),
+  };
 }

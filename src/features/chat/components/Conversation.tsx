@@ -20,13 +20,9 @@ export function Conversation({ job }: { job: Job }): ReactElement {
   const { items, isError, onRefresh, onLoadMore } = usePagedItems(
     useListMessagePagesInfiniteQuery({ id: job.id }),
   );
-  const outbox = useOutbox(job.id);
+  const outbox = useOutbox(job, items);
+  const messages = [...outbox.messages, ...(items ?? [])];
   useReadReceipt(job, items?.[0]?.id);
-
-  const unlistedMessages = outbox.messages.filter(
-    ({ messageId }) => !items?.some(({ id }) => id === messageId),
-  );
-  const messages = [...unlistedMessages, ...(items ?? [])];
 
   function renderMessages(): ReactElement {
     if (messages.length > 0) {

@@ -4,9 +4,9 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Touchable } from '../../../components';
 import { formatTimeOfDay, t } from '../../../i18n';
 import type { Message } from '../../../redux/api';
+import type { OutgoingMessage } from '../../../redux/slices/outboxSlice';
 import { spacing } from '../../../theme';
 import { useProfile } from '../../session/useProfile';
-import type { OutgoingMessage } from '../useOutbox';
 import { MessageBubble } from './MessageBubble';
 
 type Props = {

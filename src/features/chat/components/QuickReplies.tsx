@@ -30,7 +30,6 @@ export function QuickReplies({ sender, onSend }: Props): ReactElement | null {
           variant="soft"
           size="compact"
           label={reply}
-
           onPress={() => onSend(reply)}
         />
       ))}
