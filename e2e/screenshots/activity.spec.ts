@@ -1,7 +1,8 @@
 import { createAccount } from '../../test/api/accounts';
+import { addOnlineFleetMember } from '../../test/api/fleets';
 import { acceptOffer, placeOrder, requestParcel, requestRide } from '../../test/api/jobs';
 import { completeRide } from '../../test/api/rides';
-import { createRestaurantOwner } from '../../test/api/roles';
+import { createFleetOwner, createRestaurantOwner } from '../../test/api/roles';
 import { expect, test } from '../fixtures';
 import { captureLoadingStates } from '../support/captureLoadingStates';
 import { clickButton } from '../support/clickButton';
@@ -55,4 +56,16 @@ test("a driver's receipt with a recomputed fare and a deleted customer", async (
   const page = await openApp({ account: driver, role: 'driver', path });
   await expect(page.getByText('The fare was recalculated')).toBeVisible();
   await captureScreen(page, 'ride/receipt-anonymised');
+});
+
+test("a fleet's receipt", async ({ openApp, captureScreen }) => {
+  const owner = await createFleetOwner();
+  const driver = await addOnlineFleetMember(owner, 'Camila Suárez', 'SCA 1093');
+  const job = await requestRide(await createAccount());
+  await acceptOffer(driver);
+  await completeRide({ driver, job });
+
+  const page = await openApp({ account: owner, role: 'fleet', path: `/jobs/${job.id}` });
+  await expect(page.getByText('SCA 1093')).toBeVisible();
+  await captureScreen(page, 'ride/receipt-fleet');
 });

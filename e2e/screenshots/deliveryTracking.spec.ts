@@ -1,6 +1,7 @@
 import { openAsBlob } from 'node:fs';
 
 import type { UploadedFile } from '../../src/redux/api';
+import type { Account } from '../../test/api/accounts';
 import { acceptOffer, placeOrder, requestParcel } from '../../test/api/jobs';
 import { createOnlineDriver, createRestaurantOwner } from '../../test/api/roles';
 import { expect, test } from '../fixtures';
@@ -21,6 +22,14 @@ function createCourier() {
   });
 }
 
+async function pickUpWithPhoto({ api }: Account, jobPath: string) {
+  const photo = new FormData();
+  photo.append('file', await openAsBlob('assets/brand/icon.png'), 'photo.png');
+  const { url } = await api.post<UploadedFile>('/files', photo);
+  await api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
+  await api.post(`${jobPath}/pick-up`, { pickupPhotoUrl: url });
+}
+
 test('a parcel', async ({ openApp, captureScreen }) => {
   const customer = await createResident();
   const courier = await createCourier();
@@ -30,11 +39,7 @@ test('a parcel', async ({ openApp, captureScreen }) => {
   await expect(page.getByRole('heading', { name: 'Nico is on the way' })).toBeVisible();
   await captureScreen(page, 'ride/parcel-accepted', { small: true });
 
-  const photo = new FormData();
-  photo.append('file', await openAsBlob('assets/brand/icon.png'), 'photo.png');
-  const { url } = await courier.api.post<UploadedFile>('/files', photo);
-  await courier.api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
-  await courier.api.post(`${path}/pick-up`, { pickupPhotoUrl: url });
+  await pickUpWithPhoto(courier, path);
   await page.getByRole('img', { name: 'Pickup photo' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'ride/parcel-picked-up');
 });
@@ -64,10 +69,12 @@ test('a food order and its receipts', async ({ openApp, captureScreen }) => {
   await expect(spanishPage.getByText('Código de entrega')).toBeVisible();
   await captureScreen(spanishPage, 'ride/order-es', { small: true });
 
-  await courier.api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
-  await courier.api.post(`${path}/pick-up`, {});
+  await pickUpWithPhoto(courier, path);
   await expect(page.getByRole('heading', { name: 'Your order is on its way' })).toBeVisible();
   await captureScreen(page, 'ride/order-picked-up');
+
+  await page.getByRole('img', { name: 'Pickup photo' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'ride/order-pickup-photo');
 
   await courier.api.post(`${path}/complete`, { dropCode });
   await expect(page.getByRole('heading', { name: 'Enjoy your meal' })).toBeVisible();

@@ -9,14 +9,17 @@ import { getJobIllustration } from '../../job/jobAppearance';
 import { getJobHeadline } from '../../job/jobHeadline';
 import { getFirstName } from '../../job/jobLabels';
 import { isUnderWay } from '../../job/jobStops';
+import { STALE_POSITION_MS } from '../../map/positionAge';
 
 /** A rider who is waiting sees the ETA and the car to look for. */
 function getBannerTexts(job: Job): { title: string; subtitle: string } {
   const headline = getJobHeadline(job);
-  const { driver, vehicle } = job;
+  const { driver, vehicle, driverPosition } = job;
   if (job.type !== 'ride' || !driver || !vehicle || isUnderWay(job)) return headline;
 
-  const etaS = job.status === 'accepted' ? job.driverPosition?.etaS : undefined;
+  const isPositionCurrent =
+    driverPosition !== undefined && driverPosition.ageMs <= STALE_POSITION_MS;
+  const etaS = job.status === 'accepted' && isPositionCurrent ? driverPosition.etaS : undefined;
   return {
     title:
       etaS === undefined

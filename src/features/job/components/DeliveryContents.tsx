@@ -12,7 +12,8 @@ import { PickupPhoto } from './PickupPhoto';
 /** Shows the parcel or the order lines of a delivery, and nothing for a ride. */
 export function DeliveryContents({ job }: { job: Job }): ReactElement | null {
   const { parcel, food } = job;
-  if (!parcel && !food) return null;
+  const delivery = parcel ?? food;
+  if (!delivery) return null;
 
   return (
     <Surface padding="md" gap="md">
@@ -33,8 +34,8 @@ export function DeliveryContents({ job }: { job: Job }): ReactElement | null {
         ) : null}
       </Row>
       {food ? <OrderLines lines={food.lines} /> : null}
-      <NoteQuote note={(parcel ?? food)?.note} />
-      {parcel?.pickupPhotoUrl ? <PickupPhoto url={parcel.pickupPhotoUrl} /> : null}
+      <NoteQuote note={delivery.note} />
+      {delivery.pickupPhotoUrl ? <PickupPhoto url={delivery.pickupPhotoUrl} /> : null}
     </Surface>
   );
 }

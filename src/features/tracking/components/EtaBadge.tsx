@@ -5,9 +5,10 @@ import { AppText, Icon } from '../../../components';
 import { formatDuration, t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { createThemedStyles, radii, spacing } from '../../../theme';
+import { isUnderWay } from '../../job/jobStops';
 import { useDriverPosition } from '../../job/useDriverPosition';
 
-/** Shows the minutes to the next stop, unless the driver's position is stale or unknown. */
+/** Shows the minutes until the driver arrives, unless the driver's position is stale or unknown. */
 export function EtaBadge({ job }: { job: Job }): ReactElement | null {
   const styles = useStyles();
   const { position, isStale } = useDriverPosition(job);
@@ -22,16 +23,18 @@ export function EtaBadge({ job }: { job: Job }): ReactElement | null {
     );
   }
   if (position?.etaS === undefined) return null;
+  // Until pickup, the position's ETA ends at the restaurant, but the customer waits at the drop-off.
+  const etaS = position.etaS + (job.type === 'food' && !isUnderWay(job) ? job.durationS : 0);
 
   return (
     <View
       accessible
       role="timer"
-      aria-label={t('ride.tracking.eta', { duration: formatDuration(position.etaS) })}
+      aria-label={t('ride.tracking.eta', { duration: formatDuration(etaS) })}
       style={styles.badge}
     >
       <AppText variant="sheetTitle" role="none" color="onAccent" style={styles.minutes}>
-        {Math.max(1, Math.round(position.etaS / 60))}
+        {Math.max(1, Math.round(etaS / 60))}
       </AppText>
       <AppText variant="pill" color="onAccent">
         {t('ride.tracking.minuteUnit')}
