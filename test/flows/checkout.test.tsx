@@ -101,6 +101,19 @@ describe('checkout', () => {
     expect(await listOrders()).toHaveLength(1);
   });
 
+  it('restores the cart on Try again after the restaurant rejects the order', async () => {
+    const { owner, listOrders } = await renderCustomer();
+    await openCheckout(['Flan']);
+    await pressButton('Place order · $88');
+    await screen.findByText('Order sent');
+    const [order] = await listOrders();
+    await owner.api.post(`/orders/${order?.id}/reject`, { reason: 'The oven is broken' });
+
+    await pressButton('Try again');
+
+    expect(await screen.findByRole('button', { name: 'Place order · $88' })).toBeEnabled();
+  });
+
   it('disables Place order while offline', async () => {
     const { app } = await renderCustomer();
     await openCheckout(['Flan']);

@@ -5,10 +5,10 @@ import { JobLoader } from '../../features/job/components/JobLoader';
 import { isAnonymized } from '../../features/job/jobStops';
 import { ReceiptSections } from '../../features/receipt/components/ReceiptSections';
 import { ReceiptSkeleton } from '../../features/receipt/components/ReceiptSkeleton';
+import { RepeatJobButton } from '../../features/receipt/components/RepeatJobButton';
 import { t } from '../../i18n';
 import type { Job } from '../../redux/api';
 import type { ScreenProps } from '../screenProps';
-import { RepeatJobButton } from './RepeatJobButton';
 
 function renderReceipt(job: Job): ReactElement {
   const canRepeat = job.viewerRole === 'customer' && !job.active && !isAnonymized(job);

@@ -16,15 +16,16 @@ import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { JobStopList } from '../../job/components/JobStopList';
 import { RecomputedFareNotice } from '../../job/components/RecomputedFareNotice';
+import { isUnfulfilled } from '../../job/jobAmounts';
 import { RatingCards } from '../../rating/components/RatingCards';
+import { RepeatJobButton } from '../../receipt/components/RepeatJobButton';
 import { OutcomeCharge } from './OutcomeCharge';
 import { OutcomeHeader } from './OutcomeHeader';
 
-type Props = { job: Job; retryButton?: ReactElement };
-
-export function EndedJobView({ job, retryButton }: Props): ReactElement {
+export function EndedJobView({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const canRetry = isUnfulfilled(job) && job.cancelCause !== 'customer';
 
   return (
     <KeyboardSafeView style={{ paddingTop: insets.top }}>
@@ -52,9 +53,9 @@ export function EndedJobView({ job, retryButton }: Props): ReactElement {
         ) : null}
       </ScrollContent>
       <FooterBar>
-        {retryButton}
+        {canRetry ? <RepeatJobButton job={job} label={t('ride.outcome.tryAgain')} /> : null}
         <Button
-          variant={retryButton ? 'neutral' : 'primary'}
+          variant={canRetry ? 'neutral' : 'primary'}
           label={t('common.done')}
           onPress={() => navigation.goBack()}
         />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { BookAgainButton } from '../../features/booking/components/BookAgainButton';
-import { OrderAgainButton } from '../../features/cart/components/OrderAgainButton';
-import { SendAgainButton } from '../../features/parcel/components/SendAgainButton';
-import type { Job } from '../../redux/api';
+import { BookAgainButton } from '../../booking/components/BookAgainButton';
+import { OrderAgainButton } from '../../cart/components/OrderAgainButton';
+import { SendAgainButton } from '../../parcel/components/SendAgainButton';
+import type { Job } from '../../../redux/api';
 
 const BUTTONS_BY_TYPE = { ride: BookAgainButton, parcel: SendAgainButton, food: OrderAgainButton };
 
