@@ -25,7 +25,6 @@ function getRowDetail({ viewerRole, type, driver, food }: Job): string {
 export function JobRow({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const title = getJobTitle(job);
-
   const subtitle = `${getRowDetail(job)} · ${formatTimeOfDay(getJobTimestamp(job))}`;
   const amount = formatMinorUnits(getViewerAmount(job));
 
@@ -38,10 +37,17 @@ export function JobRow({ job }: { job: Job }): ReactElement {
       >
         <Row>
           <JobThumbnail job={job} size={56} />
-          <TitleBlock title={title} subtitle={subtitle} numberOfLines={1} />
-          <Column gap="xs" align="flex-end">
-            <AppText variant="button">{amount}</AppText>
-            <JobStatusPill job={job} />
+          <Column flex gap="xs">
+            <Row gap="sm">
+              <TitleBlock title={title} numberOfLines={1} />
+              <AppText variant="button">{amount}</AppText>
+            </Row>
+            <Row gap="xs" justify="space-between" wrap>
+              <AppText variant="metadata" color="textMuted" numberOfLines={1}>
+                {subtitle}
+              </AppText>
+              <JobStatusPill job={job} />
+            </Row>
           </Column>
         </Row>
       </Surface>

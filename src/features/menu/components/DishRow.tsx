@@ -10,6 +10,8 @@ import { DISH_TEXT_LINE_COUNT } from '../menuLayout';
 import type { QuantityHandler } from '../useMenuCart';
 import { DishQuantity } from './DishQuantity';
 
+const STEPPER_WIDTH = 96;
+
 type Props = {
   item: MenuItem;
   height: number;
@@ -43,7 +45,13 @@ export const DishRow = memo(function DishRow({
             </AppText>
             {item.description && `\n${item.description}`}
           </AppText>
-          <AppText variant="button" color={textColor}>
+          <AppText
+            variant="button"
+            color={textColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.price}
+          >
             {price}
           </AppText>
         </View>
@@ -69,6 +77,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingBottom: spacing.xs,
   },
+  price: { marginRight: STEPPER_WIDTH },
   quantity: {
     position: 'absolute',
     right: spacing.sm,

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Row, Skeleton, SkeletonGroup, Surface } from '../../../components';
-import { radii } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { CUISINE_CIRCLE_SIZE } from './CuisineCircles';
 import { TILE_COVER_HEIGHT } from './RestaurantTile';
 
@@ -9,8 +10,8 @@ export function RestaurantsSkeleton({ hasCircles }: { hasCircles: boolean }): Re
   return (
     <SkeletonGroup>
       {hasCircles && (
-        <Row gap="none" justify="space-between">
-          {Array.from({ length: 4 }, (_, index) => (
+        <Row gap="sm" style={styles.circles}>
+          {Array.from({ length: 7 }, (_, index) => (
             <Skeleton
               key={index}
               width={CUISINE_CIRCLE_SIZE}
@@ -31,3 +32,7 @@ export function RestaurantsSkeleton({ hasCircles }: { hasCircles: boolean }): Re
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  circles: { marginRight: -spacing.lg, overflow: 'hidden' },
+});

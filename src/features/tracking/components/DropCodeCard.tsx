@@ -15,15 +15,21 @@ export function DropCodeCard({ code, type }: Props): ReactElement {
 
   return (
     <Surface variant="soft" padding="md">
-      <Row gap="sm" justify="space-between" wrap>
+      <Row gap="sm" wrap>
         <Column gap="none" style={styles.texts}>
           <AppText variant="row">{title}</AppText>
           <AppText variant="caption" color="textMuted">
             {t(`ride.tracking.dropCode.${type}`)}
           </AppText>
         </Column>
-        <Row gap="sm">
-          <Row gap="xs" accessible role="img" aria-label={`${title} ${digits.join(' ')}`}>
+        <Row gap="sm" style={styles.grow}>
+          <Row
+            gap="xs"
+            style={styles.grow}
+            accessible
+            role="img"
+            aria-label={`${title} ${digits.join(' ')}`}
+          >
             {digits.map((digit, index) => (
               <AppText
                 key={index}
@@ -50,8 +56,11 @@ export function DropCodeCard({ code, type }: Props): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  texts: { flexBasis: 120, flexGrow: 1 },
+  // The texts take the spare width, unless the code has wrapped to its own line.
+  texts: { flexBasis: 120, flexGrow: 100 },
+  grow: { flexGrow: 1 },
   digit: {
+    flexGrow: 1,
     minWidth: 30,
     paddingVertical: spacing.sm,
     borderRadius: radii.small,
