@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { buildFoodOrder, buildJob } from '../../../../test/buildJob';
 import { NETWORK_FAILURE } from '../../../../test/fakes/fakeHttp';
@@ -18,6 +18,19 @@ describe('RatingCards', () => {
 
     expect(screen.getByText(/^How was/)).toHaveTextContent('How was Horno del Sur?');
     expect(screen.getByText('You rated Martín')).toBeOnTheScreen();
+  });
+
+  it("sends one rating when the keyboard's Send key follows the button", async () => {
+    const { requests } = await renderWithProviders(
+      <RatingCards job={buildJob({ allowedActions: ['rate_driver'] })} />,
+      { responses: { 'POST /jobs/job-1/ratings': { target: 'driver', stars: 4 } } },
+    );
+    await pressControl('radio', '4 stars');
+    await pressButton('Send rating');
+
+    await userEvent.type(screen.getByLabelText('Comment (optional)'), '!', { submitEditing: true });
+
+    expect(requests.filter(({ route }) => route.endsWith('/ratings'))).toHaveLength(1);
   });
 
   it('keeps the stars and the comment after a failure', async () => {

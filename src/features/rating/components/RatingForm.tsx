@@ -18,12 +18,13 @@ export function RatingForm({ jobId, target, name, submitsOnExit }: Props): React
   const isSubmitted = isLoading || isSuccess;
 
   function submitRating(): void {
+    if (isSubmitted) return;
     const rating = { target, stars, comment: comment.trim() || undefined };
     void runAction(() => createRating({ id: jobId, rating }).unwrap());
   }
 
   const handleExit = useEffectEvent(() => {
-    if (submitsOnExit && stars > 0 && !isSubmitted) submitRating();
+    if (submitsOnExit && stars > 0) submitRating();
   });
   useEffect(() => navigation.addListener('beforeRemove', () => handleExit()), [navigation]);
 
