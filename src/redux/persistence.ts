@@ -9,8 +9,16 @@ import {
 
 import { pickOfflineCache } from './api/offlineCache';
 import type { RootState } from './rootReducer';
+import { pickParcelDrafts } from './slices/addressDraftsSlice';
 
-const PERSISTED_SLICES: (keyof RootState)[] = ['api', 'cart', 'parcelDraft', 'preferences', 'role'];
+const PERSISTED_SLICES: (keyof RootState)[] = [
+  'addressDrafts',
+  'api',
+  'cart',
+  'parcelDraft',
+  'preferences',
+  'role',
+];
 
 /** When a persisted slice changes shape, increment this and add a migration under the new value. */
 const STATE_VERSION = 1;
@@ -30,7 +38,10 @@ export function createPersistConfig(storage: Storage): PersistConfig<RootState> 
     version: STATE_VERSION,
     storage,
     whitelist: PERSISTED_SLICES,
-    transforms: [createTransform(pickOfflineCache, null, { whitelist: ['api'] })],
+    transforms: [
+      createTransform(pickOfflineCache, null, { whitelist: ['api'] }),
+      createTransform(pickParcelDrafts, null, { whitelist: ['addressDrafts'] }),
+    ],
     migrate: createStateMigrator(MIGRATIONS),
     // The default of 5 s starts with empty state after a slow read, then overwrites the saved state.
     timeout: 0,

@@ -112,6 +112,16 @@ describe('ride booking', () => {
     expect(screen.getByRole('button', { name: 'Request' })).toBeDisabled();
   });
 
+  it('discards the destination when the customer leaves', async () => {
+    await renderHome();
+    await pressButton('Ride to Work');
+
+    await pressButton('Back');
+    await pressButton('Ride');
+
+    expect(await screen.findByLabelText('Drop-off: Where to?')).toBeOnTheScreen();
+  });
+
   it('disables Request when the destination is within 100 m', async () => {
     await renderHome(60);
 

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { JobList } from '../../src/redux/api';
-import { addressDraftSet } from '../../src/redux/slices/addressDraftsSlice';
+import { addressDraftSet, selectAddressDraft } from '../../src/redux/slices/addressDraftsSlice';
 import { selectParcelDraft } from '../../src/redux/slices/parcelDraftSlice';
 import { createAccount } from '../api/accounts';
 import { requestParcel } from '../api/jobs';
@@ -78,6 +78,27 @@ describe('send item', () => {
     await pressButton('Send');
 
     expect(await screen.findByLabelText("Recipient's name")).toHaveDisplayValue('Ana Silva');
+  });
+
+  it('restores both chosen addresses after a restart', async () => {
+    const { app } = await renderSendItem();
+    await pressButton(/^Pickup:/);
+    await fillField('Search a street or place', 'teatro solis');
+    await pressButton(/^Teatro Solís,/);
+
+    await app.restart();
+    await pressButton('Send');
+
+    expect(await screen.findByLabelText('Pickup: Teatro Solís')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Drop-off: Rosedal del Prado')).toBeOnTheScreen();
+  });
+
+  it("does not store the device's address, which may be outdated next time", async () => {
+    const { app } = await renderSendItem();
+
+    await screen.findByText('Request · $90');
+
+    expect(selectAddressDraft(app.store.getState(), 'parcelPickup')).toBeUndefined();
   });
 
   it('fills the form from a past delivery', async () => {

@@ -1,9 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useGetQuoteQuery, type Quote, type QuoteOption, type RideClass } from '../../redux/api';
+import { useAppDispatch } from '../../redux/hooks';
+import { tripDraftsCleared } from '../../redux/slices/addressDraftsSlice';
 import type { TripAddresses } from '../address/useTripAddresses';
-import { runAction } from '../connection/runAction';
 import { toRouteFields } from '../job/jobStops';
 import { useJobRequest } from '../job/useJobRequest';
 
@@ -17,7 +18,6 @@ export type RideBooking = {
   rideClass: RideClass;
   selectRideClass: (rideClass: RideClass) => void;
   option: QuoteOption | undefined;
-  /** True while `option` shows the new total for which the server refused a request. */
   hasPriceChanged: boolean;
   isRequesting: boolean;
   requestRide: () => void;
@@ -28,8 +28,9 @@ export function useRideBooking(
   initialRideClass: RideClass = 'economy',
 ): RideBooking {
   const [rideClass, selectRideClass] = useState(initialRideClass);
-  const [changedTotal, setChangedTotal] = useState<number>();
-  const { requestJob, isRequesting } = useJobRequest();
+  const dispatch = useAppDispatch();
+
+  useEffect(() => () => void dispatch(tripDraftsCleared('ride')), [dispatch]);
 
   const trip = pickup && drop && { type: 'ride' as const, ...toRouteFields(pickup, drop) };
   const {
@@ -38,12 +39,10 @@ export function useRideBooking(
     refetch,
   } = useGetQuoteQuery(trip ?? skipToken, { pollingInterval: QUOTE_POLLING_INTERVAL_MS });
   const option = quote?.options.find((candidate) => candidate.rideClass === rideClass);
+  const { requestJob, isRequesting, hasPriceChanged } = useJobRequest(option?.total);
 
   function requestRide(): void {
-    if (!trip || !option) return;
-    void runAction(() => requestJob({ ...trip, rideClass, expectedTotal: option.total }), {
-      total_changed: ({ details }) => setChangedTotal(details?.total),
-    });
+    if (trip) requestJob({ ...trip, rideClass });
   }
 
   return {
@@ -53,7 +52,7 @@ export function useRideBooking(
     rideClass,
     selectRideClass,
     option,
-    hasPriceChanged: option !== undefined && option.total === changedTotal,
+    hasPriceChanged,
     isRequesting,
     requestRide,
   };

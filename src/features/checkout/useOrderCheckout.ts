@@ -1,12 +1,10 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 
 import { isApiError, useGetQuoteQuery, type OrderLine, type Quote } from '../../redux/api';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import type { AddressDraft } from '../../redux/slices/addressDraftsSlice';
 import { cartCleared, selectCartLines, selectCartNote } from '../../redux/slices/cartSlice';
 import { findPriceChanges, type PriceChange } from '../job/orderLines';
-import { runAction } from '../connection/runAction';
 import { useJobRequest } from '../job/useJobRequest';
 
 export type OrderCheckout = {
@@ -19,9 +17,8 @@ export type OrderCheckout = {
   total: number | undefined;
   quoteError: unknown;
   refetchQuote: () => unknown;
-  /** True while `total` is the new total for which the server refused the order. */
-  hasTotalChanged: boolean;
-  isSubmitting: boolean;
+  hasPriceChanged: boolean;
+  isRequesting: boolean;
   submitOrder: () => void;
 };
 
@@ -32,8 +29,6 @@ export function useOrderCheckout(
   const dispatch = useAppDispatch();
   const lines = useAppSelector(selectCartLines);
   const note = useAppSelector(selectCartNote).trim() || undefined;
-  const { requestJob, isRequesting } = useJobRequest();
-  const [changedTotal, setChangedTotal] = useState<number>();
 
   const food = { restaurantId, lines: lines.map(({ menuItemId, qty }) => ({ menuItemId, qty })) };
   const request = address && {
@@ -47,11 +42,11 @@ export function useOrderCheckout(
   const quote = error ? undefined : data;
   const total = isFetching ? undefined : quote?.food?.total;
   const unavailableIds = (isApiError(error) && error.details?.menuItemIds) || [];
+  const { requestJob, isRequesting, hasPriceChanged } = useJobRequest(total);
 
-  async function createOrder(): Promise<void> {
+  function submitOrder(): void {
     if (!request) return;
-    await requestJob({ ...request, food: { ...food, note }, expectedTotal: total });
-    dispatch(cartCleared());
+    requestJob({ ...request, food: { ...food, note } }, () => dispatch(cartCleared()));
   }
 
   return {
@@ -62,14 +57,8 @@ export function useOrderCheckout(
     total,
     quoteError: error,
     refetchQuote: refetch,
-    hasTotalChanged: total !== undefined && total === changedTotal,
-    isSubmitting: isRequesting,
-    submitOrder: () =>
-      // A 409 invalidates the quote, and the new quote reports the cause on the screen.
-      void runAction(createOrder, {
-        total_changed: ({ details }) => setChangedTotal(details?.total),
-        items_unavailable: () => undefined,
-        restaurant_closed: () => undefined,
-      }),
+    hasPriceChanged,
+    isRequesting,
+    submitOrder,
   };
 }

@@ -1,13 +1,11 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 
 import { useGetQuoteQuery, type Quote } from '../../redux/api';
 import { useAppDispatch } from '../../redux/hooks';
-import { addressDraftCleared } from '../../redux/slices/addressDraftsSlice';
+import { tripDraftsCleared } from '../../redux/slices/addressDraftsSlice';
 import { parcelDraftCleared, type ParcelDraft } from '../../redux/slices/parcelDraftSlice';
 import type { TripAddresses } from '../address/useTripAddresses';
-import { runAction } from '../connection/runAction';
 import { toRouteFields } from '../job/jobStops';
 import { useJobRequest } from '../job/useJobRequest';
 import { toParcelInput } from './parcelDraft';
@@ -25,29 +23,25 @@ export type ParcelBooking = {
 };
 
 export function useParcelBooking(
-  { pickup, drop, dropField }: TripAddresses,
+  { pickup, drop }: TripAddresses,
   { control, handleSubmit }: UseFormReturn<ParcelDraft>,
 ): ParcelBooking {
   const dispatch = useAppDispatch();
-  const { requestJob, isRequesting } = useJobRequest();
-  const [changedTotal, setChangedTotal] = useState<number>();
   const size = useWatch({ control, name: 'size' });
   const route = pickup && drop && toRouteFields(pickup, drop);
   const query = useGetQuoteQuery(
     route ? { ...route, type: 'parcel', parcel: { size } } : skipToken,
   );
   const total = query.currentData?.options[0]?.total;
+  const { requestJob, isRequesting, hasPriceChanged } = useJobRequest(total);
 
-  async function submitParcel(draft: ParcelDraft): Promise<void> {
-    if (!route) return;
-    await requestJob({
-      ...route,
-      type: 'parcel',
-      parcel: toParcelInput(draft),
-      expectedTotal: total,
-    });
+  function clearDrafts(): void {
     dispatch(parcelDraftCleared());
-    dispatch(addressDraftCleared(dropField));
+    dispatch(tripDraftsCleared('parcel'));
+  }
+
+  function submitParcel(draft: ParcelDraft): void {
+    if (route) requestJob({ ...route, type: 'parcel', parcel: toParcelInput(draft) }, clearDrafts);
   }
 
   return {
@@ -55,11 +49,8 @@ export function useParcelBooking(
     total,
     quoteError: query.error,
     refetchQuote: query.refetch,
-    hasPriceChanged: total !== undefined && total === changedTotal,
+    hasPriceChanged,
     isRequesting,
-    requestParcel: () =>
-      void runAction(handleSubmit(submitParcel), {
-        total_changed: ({ details }) => setChangedTotal(details?.total),
-      }),
+    requestParcel: () => void handleSubmit(submitParcel)(),
   };
 }

@@ -1,17 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+export type TripType = 'ride' | 'parcel';
+
 export type AddressField =
-  | 'ridePickup'
-  | 'rideDrop'
-  | 'parcelPickup'
-  | 'parcelDrop'
-  | 'foodDrop'
-  | 'restaurant'
-  | 'savedAddress';
+  `${TripType}${'Pickup' | 'Drop'}` | 'foodDrop' | 'restaurant' | 'savedAddress';
 
 export type AddressDraft = { text: string; lat: number; lng: number };
 
-const initialState: Partial<Record<AddressField, AddressDraft>> = {};
+type AddressDrafts = Partial<Record<AddressField, AddressDraft>>;
+
+const initialState: AddressDrafts = {};
 
 /** Carries the address chosen on the search and pin screens to the form that opened them. */
 export const addressDraftsSlice = createSlice({
@@ -28,11 +26,21 @@ export const addressDraftsSlice = createSlice({
     addressDraftCleared(state, { payload: field }: PayloadAction<AddressField>): void {
       state[field] = undefined;
     },
+    tripDraftsCleared(state, { payload: type }: PayloadAction<TripType>): void {
+      state[`${type}Pickup`] = undefined;
+      state[`${type}Drop`] = undefined;
+    },
   },
   selectors: {
     selectAddressDraft: (state, field: AddressField): AddressDraft | undefined => state[field],
   },
 });
 
-export const { addressDraftSet, addressDraftCleared } = addressDraftsSlice.actions;
+export const { addressDraftSet, addressDraftCleared, tripDraftsCleared } =
+  addressDraftsSlice.actions;
 export const { selectAddressDraft } = addressDraftsSlice.selectors;
+
+/** Returns the drafts that are saved across restarts, with the rest of the Send item form. */
+export function pickParcelDrafts({ parcelPickup, parcelDrop }: AddressDrafts): AddressDrafts {
+  return { parcelPickup, parcelDrop };
+}

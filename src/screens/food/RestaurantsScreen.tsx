@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useDebounce } from 'use-debounce';
 
 import { EmptyView, OfflineBanner, ScrollContent } from '../../components';
-import { useDeviceAddress } from '../../features/address/useDeviceAddress';
+import { useDeliveryAddress } from '../../features/address/useDeliveryAddress';
 import { CartShortcut } from '../../features/cart/components/CartShortcut';
 import { NearbyRestaurants } from '../../features/restaurant/components/NearbyRestaurants';
 import { RestaurantsHeader } from '../../features/restaurant/components/RestaurantsHeader';
@@ -13,7 +13,7 @@ import type { ScreenProps } from '../screenProps';
 const SEARCH_DEBOUNCE_MS = 250;
 
 export function RestaurantsScreen({ navigation }: ScreenProps<'Restaurants'>): ReactElement {
-  const { address, isLocating } = useDeviceAddress('foodDrop');
+  const { address, isLocating } = useDeliveryAddress();
   const [searchText, setSearchText] = useState('');
   const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
 

@@ -9,7 +9,7 @@ type Props = { addresses: TripAddresses; variant?: 'muted' | 'outlined' };
 
 export function TripAddressCard({ addresses, variant }: Props): ReactElement {
   const navigation = useNavigation();
-  const { pickup, drop, isLocating, pickupField, dropField } = addresses;
+  const { type, pickup, drop, isLocating } = addresses;
   const pickupTitle = pickup?.text ?? t(isLocating ? 'address.locating' : 'address.choosePickup');
   const dropTitle = drop?.text ?? t('address.chooseDrop');
 
@@ -20,13 +20,13 @@ export function TripAddressCard({ addresses, variant }: Props): ReactElement {
         label: `${t('address.pickup')}: ${pickupTitle}`,
         title: pickupTitle,
         isPlaceholder: !pickup,
-        onPress: () => navigation.navigate('AddressSearch', { field: pickupField }),
+        onPress: () => navigation.navigate('AddressSearch', { field: `${type}Pickup` }),
       }}
       drop={{
         label: `${t('address.drop')}: ${dropTitle}`,
         title: dropTitle,
         isPlaceholder: !drop,
-        onPress: () => navigation.navigate('AddressSearch', { field: dropField }),
+        onPress: () => navigation.navigate('AddressSearch', { field: `${type}Drop` }),
       }}
     />
   );

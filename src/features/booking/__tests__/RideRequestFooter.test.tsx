@@ -11,8 +11,7 @@ const addresses: TripAddresses = {
   pickup: { text: 'Teatro Solís', lat: -34.9078, lng: -56.2011 },
   drop: { text: 'Tres Cruces', lat: -34.894, lng: -56.166 },
   isLocating: false,
-  pickupField: 'ridePickup',
-  dropField: 'rideDrop',
+  type: 'ride',
 };
 
 function buildQuote(total: number) {

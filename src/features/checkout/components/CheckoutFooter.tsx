@@ -33,7 +33,7 @@ export function CheckoutFooter({ checkout }: { checkout: OrderCheckout }): React
   return (
     <>
       {quoteError ? <QuoteErrorNotice error={quoteError} onRetry={checkout.refetchQuote} /> : null}
-      {checkout.hasTotalChanged && total !== undefined && <PriceChangeNotice total={total} />}
+      {checkout.hasPriceChanged && total !== undefined && <PriceChangeNotice total={total} />}
       <Button
         requiresConnection
         label={
@@ -42,7 +42,7 @@ export function CheckoutFooter({ checkout }: { checkout: OrderCheckout }): React
             : t('food.checkout.placeWithTotal', { total: formatMinorUnits(total) })
         }
         disabled={total === undefined}
-        busy={checkout.isSubmitting}
+        busy={checkout.isRequesting}
         onPress={checkout.submitOrder}
       />
     </>

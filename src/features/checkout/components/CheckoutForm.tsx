@@ -5,7 +5,7 @@ import { PressableField, ScrollContent, StackScaffold, TextField } from '../../.
 import { t } from '../../../i18n';
 import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { cartNoteSet, selectCartNote, type CartRestaurant } from '../../../redux/slices/cartSlice';
-import { useDeviceAddress } from '../../address/useDeviceAddress';
+import { useDeliveryAddress } from '../../address/useDeliveryAddress';
 import { useOrderCheckout } from '../useOrderCheckout';
 import { CartLinesCard } from './CartLinesCard';
 import { ChangedPricesNotice } from './ChangedPricesNotice';
@@ -16,7 +16,7 @@ export function CheckoutForm({ restaurant }: { restaurant: CartRestaurant }): Re
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const note = useAppSelector(selectCartNote);
-  const { address, isLocating } = useDeviceAddress('foodDrop');
+  const { address, isLocating } = useDeliveryAddress();
   const checkout = useOrderCheckout(restaurant.id, address);
   const needsAddress = !address && !isLocating;
 
