@@ -1,6 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDebounce } from 'use-debounce';
 
 import { ScrollContent, SearchField, StackScaffold } from '../../components';
 import { getFieldAccent } from '../../features/address/addressFieldAccent';
@@ -8,14 +7,13 @@ import { AddressCredit } from '../../features/address/components/AddressCredit';
 import { AddressResults } from '../../features/address/components/AddressResults';
 import { AddressSuggestions } from '../../features/address/components/AddressSuggestions';
 import { useDevicePosition } from '../../features/location/useDevicePosition';
+import { useSearchText } from '../../features/search/useSearchText';
 import { t } from '../../i18n';
 import type { Address } from '../../redux/api';
 import { useAppDispatch } from '../../redux/hooks';
 import { addressDraftSet } from '../../redux/slices/addressDraftsSlice';
 import { AccentProvider, spacing } from '../../theme';
 import type { ScreenProps } from '../screenProps';
-
-const SEARCH_DEBOUNCE_MS = 200;
 
 export function AddressSearchScreen({
   route,
@@ -24,8 +22,7 @@ export function AddressSearchScreen({
   const { field } = route.params;
   const dispatch = useAppDispatch();
   const { position } = useDevicePosition();
-  const [text, setText] = useState('');
-  const [searchText] = useDebounce(text.trim(), SEARCH_DEBOUNCE_MS);
+  const { text, setText, query } = useSearchText();
 
   function selectAddress(address: Address): void {
     // The device address arrives asynchronously, possibly after the user has left.
@@ -53,7 +50,7 @@ export function AddressSearchScreen({
         <ScrollContent>
           {text.trim() ? (
             <AddressResults
-              searchText={searchText}
+              query={query}
               origin={position}
               onSelect={selectAddress}
               onOpenMap={openMap}

@@ -1,5 +1,4 @@
-import { useState, type ReactElement } from 'react';
-import { useDebounce } from 'use-debounce';
+import type { ReactElement } from 'react';
 
 import { EmptyView, OfflineBanner, ScrollContent } from '../../components';
 import { useDeliveryAddress } from '../../features/address/useDeliveryAddress';
@@ -7,15 +6,13 @@ import { CartShortcut } from '../../features/cart/components/CartShortcut';
 import { NearbyRestaurants } from '../../features/restaurant/components/NearbyRestaurants';
 import { RestaurantsHeader } from '../../features/restaurant/components/RestaurantsHeader';
 import { RestaurantsSkeleton } from '../../features/restaurant/components/RestaurantsSkeleton';
+import { useSearchText } from '../../features/search/useSearchText';
 import { t } from '../../i18n';
 import type { ScreenProps } from '../screenProps';
 
-const SEARCH_DEBOUNCE_MS = 250;
-
 export function RestaurantsScreen({ navigation }: ScreenProps<'Restaurants'>): ReactElement {
   const { address, isLocating } = useDeliveryAddress();
-  const [searchText, setSearchText] = useState('');
-  const [query] = useDebounce(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  const { text, setText, query = '' } = useSearchText();
 
   function openAddressSearch(): void {
     navigation.navigate('AddressSearch', { field: 'foodDrop' });
@@ -25,17 +22,17 @@ export function RestaurantsScreen({ navigation }: ScreenProps<'Restaurants'>): R
     <>
       <RestaurantsHeader
         addressText={address?.text}
-        searchText={searchText}
+        searchText={text}
         action={<CartShortcut />}
         onAddressPress={openAddressSearch}
-        onSearchTextChange={setSearchText}
+        onSearchTextChange={setText}
       />
       <OfflineBanner />
       {address ? (
         <NearbyRestaurants
           position={address}
           query={query}
-          onQueryChange={setSearchText}
+          onQueryChange={setText}
           onAddressPress={openAddressSearch}
         />
       ) : (

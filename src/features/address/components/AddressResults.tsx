@@ -7,16 +7,16 @@ import { useSearchAddressesQuery, type Address, type Point } from '../../../redu
 import { AddressOption } from './AddressOption';
 
 type Props = {
-  /** Empty while the first keystrokes are being debounced. */
-  searchText: string;
+  /** Undefined while the first keystrokes are being debounced. */
+  query: string | undefined;
   origin: Point | undefined;
   onSelect: (address: Address) => void;
   onOpenMap: () => void;
 };
 
-export function AddressResults({ searchText, origin, onSelect, onOpenMap }: Props): ReactElement {
+export function AddressResults({ query, origin, onSelect, onOpenMap }: Props): ReactElement {
   const { data, isError, refetch } = useSearchAddressesQuery(
-    searchText ? { q: searchText, lat: origin?.lat, lng: origin?.lng } : skipToken,
+    query ? { q: query, lat: origin?.lat, lng: origin?.lng } : skipToken,
   );
 
   if (isError) return <ErrorView compact onRetry={refetch} />;
