@@ -47,7 +47,7 @@ test('a parcel', async ({ openApp, captureScreen }) => {
 test('a food order and its receipts', async ({ openApp, captureScreen }) => {
   const customer = await createResident();
   const owner = await createRestaurantOwner({
-    name: 'Horno del Sur',
+    name: 'Pizzería Sarandí',
     items: [
       { name: 'Margherita', price: 34000 },
       { name: 'Flan with dulce de leche', price: 18000 },
@@ -87,4 +87,16 @@ test('a food order and its receipts', async ({ openApp, captureScreen }) => {
   const restaurantPage = await openApp({ account: owner, role: 'restaurant', path });
   await expect(restaurantPage.getByText('Timeline')).toBeVisible();
   await captureScreen(restaurantPage, 'ride/receipt-restaurant');
+});
+
+test('a rejected order', async ({ openApp, captureScreen }) => {
+  const customer = await createResident();
+  const owner = await createRestaurantOwner();
+  const { id } = await placeOrder(customer, owner, DROP_FIELDS);
+  const page = await openApp({ account: customer, path: `/jobs/${id}` });
+  await expect(page.getByRole('heading', { name: 'Order sent' })).toBeVisible();
+
+  await owner.api.post(`/orders/${id}/reject`, { reason: 'Our oven broke down' });
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'ride/order-rejected');
 });

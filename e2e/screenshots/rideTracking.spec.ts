@@ -118,7 +118,9 @@ test('chat', async ({ openApp, captureScreen }) => {
     text: 'Buenos Aires is closed, so I will stop on the corner of Juncal',
   });
   await expect(page.getByRole('article')).toHaveCount(3);
-  await page.route(/\/messages$/, (route) => route.abort());
+  await page.route(/\/messages$/, (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
   await clickButton(page, "I'm coming out");
   await expect(page.getByText('Not sent. Tap to retry')).toBeVisible();
   await captureScreen(page, 'ride/chat', { small: true });
