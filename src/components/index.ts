@@ -52,6 +52,7 @@ export { Gradient } from './layout/Gradient';
 export { GradientCard } from './layout/GradientCard';
 export { Surface } from './layout/Surface';
 export { useIsNarrowLayout } from './layout/useIsNarrowLayout';
+export { useIsShortLayout } from './layout/useIsShortLayout';
 export { ListGroup } from './lists/ListGroup';
 export { ListRow } from './lists/ListRow';
 export { PagedList } from './lists/PagedList';

@@ -1,6 +1,6 @@
 import { formatDayHeading, formatDuration, formatMeters, t, toCalendarDate } from '../../i18n';
 import type { Job, JobParty, OrderLine, ParcelDetail } from '../../redux/api';
-import { isViewedByDriver } from './jobParties';
+import { isViewedByDriver, isViewedByDriverOrFleet } from './jobParties';
 import { countItems } from './orderLines';
 
 export function getAddressText(text: string): string {
@@ -81,8 +81,7 @@ export function getEndingText(job: Job): string {
 
 /** Returns the time that the viewer's job lists are sorted by. */
 export function getJobTimestamp(job: Job): string {
-  const isListedByCompletion = isViewedByDriver(job) || job.viewerRole === 'fleet';
-  return (isListedByCompletion && job.completedAt) || job.createdAt;
+  return (isViewedByDriverOrFleet(job) && job.completedAt) || job.createdAt;
 }
 
 export function getJobDayHeading(job: Job): string {

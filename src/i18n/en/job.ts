@@ -67,7 +67,7 @@ export const job = {
   },
   priceChanged: {
     title: 'The price changed',
-    message: 'It is now {{total}}. Nothing was booked: confirm again to continue.',
+    message: 'It is now {{total}}. Confirm again to book.',
   },
   amounts: {
     fare: 'Fare',

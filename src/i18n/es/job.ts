@@ -70,7 +70,7 @@ export const job: Translation<typeof source> = {
   },
   priceChanged: {
     title: 'Cambió el precio',
-    message: 'Ahora es {{total}}. No se pidió nada: confirmá de nuevo para seguir.',
+    message: 'Ahora es {{total}}. Confirmá de nuevo para pedir.',
   },
   amounts: {
     fare: 'Tarifa',

@@ -46,7 +46,7 @@ export const ride: Translation<typeof source> = {
       other: '{{count}} asientos',
     },
     pickupEta: 'A {{duration}}',
-    noDrivers: 'Sin conductores cerca',
+    noDrivers: 'Sin autos cerca',
     nearbyCar: 'Auto cercano',
     cash: 'En efectivo',
     request: 'Pedir',

@@ -30,8 +30,7 @@ export function AddressOption({ address, icon = 'clock', onSelect }: Props): Rea
       icon={icon}
       tone="neutral"
       title={address.text}
-      subtitle={address.detail}
-      value={distance}
+      subtitle={[distance, address.detail].filter(Boolean).join(' · ')}
       onPress={onPress}
     />
   );

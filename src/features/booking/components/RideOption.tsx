@@ -28,7 +28,7 @@ export function RideOption({ option, isSelected, onSelect }: Props): ReactElemen
       <Column style={styles.illustration}>
         <Illustration name={rideClass} size={54} />
       </Column>
-      <Column flex gap="none">
+      <Column flex gap="none" style={styles.texts}>
         <Row gap="xs" wrap>
           <AppText variant="row" style={styles.name}>
             {name}
@@ -60,5 +60,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSoft },
   // The cars are drawn in the lower part of their square images.
   illustration: { paddingBottom: spacing.sm },
+  texts: { paddingVertical: spacing.xs },
   name: { marginRight: spacing.xs },
 }));

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
   Gradient,
   Illustration,
   Touchable,
+  useIsShortLayout,
   type IllustrationName,
 } from '../../../components';
 import { t } from '../../../i18n';
@@ -20,12 +21,10 @@ const ILLUSTRATIONS: Record<Service, IllustrationName> = {
   activity: 'receipt',
 };
 
-const TALL_WINDOW_HEIGHT = 700;
-
 type Props = { service: Service; onPress: () => void };
 
 export function ServiceTile({ service, onPress }: Props): ReactElement {
-  const isTallWindow = useWindowDimensions().height >= TALL_WINDOW_HEIGHT;
+  const isShort = useIsShortLayout();
   const title = t(`ride.home.tiles.${service}.title`);
   const subtitle = t(`ride.home.tiles.${service}.subtitle`);
 
@@ -35,13 +34,13 @@ export function ServiceTile({ service, onPress }: Props): ReactElement {
         <AppText variant="section" color="onGradient" style={styles.title}>
           {title}
         </AppText>
-        {isTallWindow ? (
+        {isShort ? null : (
           <AppText variant="metadata" color="onGradient">
             {subtitle}
           </AppText>
-        ) : null}
+        )}
         <View style={styles.illustration}>
-          <Illustration name={ILLUSTRATIONS[service]} size={isTallWindow ? 94 : 48} />
+          <Illustration name={ILLUSTRATIONS[service]} size={isShort ? 48 : 94} />
         </View>
       </Gradient>
     </Touchable>

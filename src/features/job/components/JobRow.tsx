@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { AppText, Column, Row, Surface, TitleBlock } from '../../../components';
+import { AppText, Column, Row, Surface, TitleBlock, useIsNarrowLayout } from '../../../components';
 import { formatMinorUnits, formatTimeOfDay, t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { AccentProvider } from '../../../theme';
@@ -13,6 +13,7 @@ import {
   getPartyName,
   getStatusLabel,
 } from '../jobLabels';
+import { isViewedByDriverOrFleet } from '../jobParties';
 import { JobStatusPill } from './JobStatusPill';
 import { JobThumbnail } from './JobThumbnail';
 
@@ -24,9 +25,12 @@ function getRowDetail({ viewerRole, type, driver, food }: Job): string {
 
 export function JobRow({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
+  const thumbnailSize = useIsNarrowLayout() ? 44 : 56;
   const title = getJobTitle(job);
   const subtitle = `${getRowDetail(job)} · ${formatTimeOfDay(getJobTimestamp(job))}`;
   const amount = formatMinorUnits(getViewerAmount(job));
+  // Nearly every job in a driver's or a fleet's list is completed.
+  const hasStatus = !isViewedByDriverOrFleet(job) || job.status !== 'completed';
 
   return (
     <AccentProvider accent={job.type}>
@@ -36,7 +40,7 @@ export function JobRow({ job }: { job: Job }): ReactElement {
         onPress={() => navigation.navigate(job.active ? 'JobLink' : 'Receipt', { jobId: job.id })}
       >
         <Row>
-          <JobThumbnail job={job} size={56} />
+          <JobThumbnail job={job} size={thumbnailSize} />
           <Column flex gap="xs">
             <Row gap="sm">
               <TitleBlock title={title} numberOfLines={1} />
@@ -46,7 +50,7 @@ export function JobRow({ job }: { job: Job }): ReactElement {
               <AppText variant="metadata" color="textMuted" numberOfLines={1}>
                 {subtitle}
               </AppText>
-              <JobStatusPill job={job} />
+              {hasStatus ? <JobStatusPill job={job} /> : null}
             </Row>
           </Column>
         </Row>

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, Circle, Column, CompletionCheck, IllustrationHalo } from '../../../components';
+import {
+  AppText,
+  Circle,
+  Column,
+  CompletionCheck,
+  IllustrationHalo,
+  useIsShortLayout,
+} from '../../../components';
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
 import { spacing } from '../../../theme';
@@ -10,12 +17,13 @@ import { getEndingText } from '../../job/jobLabels';
 import { isAnonymized } from '../../job/jobStops';
 
 const CHECK_SIZE = 92;
-const MIN_WINDOW_HEIGHT_FOR_MAP = 700;
+const MAX_TITLE_WIDTH = 260;
 
 function OutcomeTexts({ title, message }: { title: string; message: string }): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <Column gap="xs" align="center" style={styles.texts}>
-      <AppText variant="title" align="center" style={styles.title}>
+      <AppText variant="title" align="center" style={{ maxWidth: MAX_TITLE_WIDTH * fontScale }}>
         {title}
       </AppText>
       <AppText color="textMuted" align="center">
@@ -26,7 +34,7 @@ function OutcomeTexts({ title, message }: { title: string; message: string }): R
 }
 
 function CompletedHeader({ job }: { job: Job }): ReactElement {
-  const hasMap = useWindowDimensions().height >= MIN_WINDOW_HEIGHT_FOR_MAP && !isAnonymized(job);
+  const hasMap = !useIsShortLayout() && !isAnonymized(job);
   return (
     <View>
       {hasMap ? <JobRouteMap job={job} bottomInset={spacing.xxl} /> : null}
@@ -64,7 +72,6 @@ export function OutcomeHeader({ job }: { job: Job }): ReactElement {
 
 const styles = StyleSheet.create({
   texts: { paddingVertical: spacing.sm },
-  title: { maxWidth: 260 },
   check: { alignSelf: 'center' },
   overlapping: { marginTop: -CHECK_SIZE / 2 },
   unfulfilled: { flexGrow: 1 },
