@@ -1,10 +1,11 @@
 import type { ExpoConfig } from 'expo/config';
+import path from 'node:path';
 
 const config: ExpoConfig = {
   name: 'Vaiven',
   slug: 'vaiven-preview',
   platforms: ['web'],
-  web: { favicon: '../../assets/brand/icon.png' },
+  web: { favicon: path.resolve(__dirname, '../../assets/brand/icon.png') },
   extra: { apiUrl: process.env.API_URL ?? 'http://localhost:8080' },
 };
 

@@ -17,7 +17,7 @@ export function SentCodeNotice({ identifier, onFill }: CodeSlotProps): ReactElem
     <Notice
       icon="tool"
       title={`Your code is ${data.code}`}
-      message="The development server sends no SMS or e-mail."
+      message="The dev server sends no real messages."
       action={{ label: 'Use this code', onPress: () => onFill(data.code) }}
     />
   );

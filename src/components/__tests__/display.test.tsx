@@ -22,7 +22,7 @@ describe('AppText', () => {
 describe('Avatar', () => {
   it.each([
     ['Lucía Pérez Silva', 'LP'],
-['María de los Ángeles', 'MÁ'],
+    ['María de los Ángeles', 'MÁ'],
     ['  ángel  ', 'Á'],
     ['𠮷田 太郎', '𠮷太'],
   ])('abbreviates %j to %s', (name, expectedInitials) => {

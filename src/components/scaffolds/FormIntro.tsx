@@ -11,7 +11,7 @@ type Props = { illustration: IllustrationName; title: string; message: string };
 
 export function FormIntro({ illustration, title, message }: Props): ReactElement {
   return (
-    <GradientCard >
+    <GradientCard>
       <Column flex gap="xs">
         <AppText variant="section" color="onGradient">
           {title}
@@ -26,4 +26,3 @@ export function FormIntro({ illustration, title, message }: Props): ReactElement
     </GradientCard>
   );
 }
-

@@ -123,7 +123,7 @@ export const account = {
     confirm: 'Join fleet',
     later: 'Not now',
     joined: 'You joined {{fleet}}.',
-closed: 'This invite is no longer open.',
+    closed: 'This invite is no longer open.',
   },
   credits: {
     title: 'Credits',

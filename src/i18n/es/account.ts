@@ -43,7 +43,7 @@ export const account: Translation<typeof source> = {
     erasedTitle: 'Borramos tus datos',
     erasedMessage: 'Nombre, teléfono, correo, direcciones, mensajes y fotos.',
     historyTitle: 'Tu historial queda anónimo',
-    historyMessage: 'Quedan los importes y las fechas, para no alterar las ganancias de otros.',
+    historyMessage: 'Quedan los importes y las fechas, para no alterar los ingresos de otros.',
     restaurantTitle: 'Tu restaurante cierra',
     restaurantMessage: 'Los clientes ya no pueden encontrarlo ni hacer pedidos.',
     fleetTitle: 'Tu flota se disuelve',
@@ -88,7 +88,7 @@ export const account: Translation<typeof source> = {
     driver: { name: 'Conductor', description: 'Aceptá viajes' },
     partner: { name: 'Repartidor', description: 'Entregá paquetes y comida' },
     restaurant: { name: 'Restaurante', description: 'Pedidos y menú' },
-    fleet: { name: 'Operador de flota', description: 'Vehículos, conductores y ganancias' },
+    fleet: { name: 'Operador de flota', description: 'Vehículos, conductores e ingresos' },
     add: {
       driverOrPartner: {
         title: 'Conducí o repartí',
@@ -132,7 +132,7 @@ export const account: Translation<typeof source> = {
     confirm: 'Unirme a la flota',
     later: 'Ahora no',
     joined: 'Te uniste a {{fleet}}.',
-closed: 'Esta invitación ya no está vigente.',
+    closed: 'Esta invitación ya no está vigente.',
   },
   credits: {
     title: 'Créditos',

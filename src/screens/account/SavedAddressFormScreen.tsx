@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import {
-  Column, DeleteButton, FilterChips,
+  Column,
+  DeleteButton,
+  FilterChips,
   FormIntro,
   FormScaffold,
   FormTextField,
@@ -63,7 +65,11 @@ export function SavedAddressFormScreen({
       title={t(savedAddress ? 'account.addresses.editTitle' : 'account.addresses.addTitle')}
       actions={
         savedAddress && (
-          <DeleteButton label={t('account.addresses.delete')} title={t('account.addresses.deleteTitle', { label: savedAddress.label })} message={t('account.addresses.deleteMessage')} busy={isDeleting}
+          <DeleteButton
+            label={t('account.addresses.delete')}
+            title={t('account.addresses.deleteTitle', { label: savedAddress.label })}
+            message={t('account.addresses.deleteMessage')}
+            busy={isDeleting}
             onConfirm={() => void runAction(() => removeAddress(savedAddress.id))}
           />
         )

@@ -25,13 +25,13 @@ export function InboxScreen(): ReactElement {
   const activeRole = useActiveRole();
   const openRoleHome = useOpenRoleHome();
 
-function openInvite(inviteId: string): void {
-  if (invitesQuery.data?.items.every(({ id }) => id !== inviteId)) {
-    showToast({ message: t('account.invite.closed'), tone: 'info' });
-  } else {
-    setOpenInviteId(inviteId);
+  function openInvite(inviteId: string): void {
+    if (invitesQuery.data?.items.every(({ id }) => id !== inviteId)) {
+      showToast({ message: t('account.invite.closed'), tone: 'info' });
+    } else {
+      setOpenInviteId(inviteId);
+    }
   }
-}
 
   return (
     <TabScaffold

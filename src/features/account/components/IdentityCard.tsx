@@ -9,7 +9,7 @@ export function IdentityCard({ onEdit }: { onEdit: () => void }): ReactElement {
   const { name, phone, email } = useProfile();
   const contactLines = [phone && formatPhone(phone), email].filter(Boolean);
   return (
-    <GradientCard >
+    <GradientCard>
       <Avatar name={name} size={56} variant="glass" />
       <Column flex gap="none">
         <AppText variant="section" color="onGradient" numberOfLines={2}>
@@ -30,4 +30,3 @@ export function IdentityCard({ onEdit }: { onEdit: () => void }): ReactElement {
     </GradientCard>
   );
 }
-
