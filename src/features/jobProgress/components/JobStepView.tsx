@@ -33,14 +33,13 @@ export function JobStepView({ job }: Props): ReactElement {
   const [panelHeight, setPanelHeight] = useState(0);
   const [isWithdrawalVisible, setIsWithdrawalVisible] = useState(false);
   const action = getStepAction(job);
+  const needsDropCode = action === 'completeDelivery';
   useScreenAwake(true);
 
   // The code is in the footer so that it stays visible above the keyboard.
   const footer = (
     <Column>
-      {action === 'completeDelivery' && (
-        <DropCodeEntry job={job} input={input} onChange={updateInput} />
-      )}
+      {needsDropCode && <DropCodeEntry job={job} input={input} onChange={updateInput} />}
       <Column gap="none">
         <Button
           label={t(`jobProgress.action.${action}`)}
@@ -72,7 +71,11 @@ export function JobStepView({ job }: Props): ReactElement {
           onPress={() => void openNavigation(getNextStop(job))}
         />
       </MapTopBar>
-      <MapPanel footer={footer} maxHeightRatio={0.78} onHeightChange={setPanelHeight}>
+      <MapPanel
+        footer={footer}
+        maxHeightRatio={needsDropCode ? 0.78 : 0.68}
+        onHeightChange={setPanelHeight}
+      >
         <Row>
           <TitleBlock
             variant="sheetTitle"
