@@ -24,11 +24,16 @@ export function NativeMarker({
   const markerRef = useRef<MapMarker>(null);
   // A new coordinate prop moves the marker at once, so it stays fixed while commands animate it.
   const [initialPosition] = useState(position);
+  const targetRef = useRef(position);
 
   useEffect(() => {
-    if (isMotionReduced || position === initialPosition) return;
+    // iOS drops a command while an animation runs, so an unchanged position must not start one.
+    const hasMoved =
+      position.lat !== targetRef.current.lat || position.lng !== targetRef.current.lng;
+    if (isMotionReduced || !hasMoved) return;
+    targetRef.current = position;
     markerRef.current?.animateMarkerToCoordinate(toLatLng(position), MARKER_ANIMATION_MS);
-  }, [position, initialPosition, isMotionReduced]);
+  }, [position, isMotionReduced]);
 
   // A tap opens the caption. Android's showCallout throws until the marker has been added to the
   // map, which no event reports, so only iOS also opens a stop's caption by itself.

@@ -43,6 +43,14 @@ describe('NativeMarker', () => {
     });
   });
 
+  it('does not animate when a refetch repeats the position', () => {
+    render(<NativeMarker {...carProps} />);
+
+    screen.rerender(<NativeMarker {...carProps} position={{ ...carProps.position }} />);
+
+    expect(mapCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();
+  });
+
   it('jumps to a new position when motion is reduced', () => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
     render(<NativeMarker {...carProps} />);
