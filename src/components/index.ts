@@ -9,6 +9,7 @@ export { SegmentedControl } from './controls/SegmentedControl';
 export { StarInput } from './controls/StarInput';
 export { Toggle } from './controls/Toggle';
 export { Touchable } from './controls/Touchable';
+export { useDoubleTapGuard } from './controls/useDoubleTapGuard';
 export { AmountRow } from './display/AmountRow';
 export { AppText } from './display/AppText';
 export { Avatar } from './display/Avatar';

@@ -31,7 +31,8 @@ describe('an offer', () => {
 
     await pressButton('Accept');
 
-    await waitFor(() => expect(ringer.stop).toHaveBeenCalledTimes(1));
+    await screen.findByRole('button', { name: 'Arrived' });
+    expect(ringer.stop).toHaveBeenCalledTimes(1);
   });
 
   it('returns to dispatch when declined', async () => {

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useDebounce } from 'use-debounce';
 
+import { useDoubleTapGuard } from '../../components';
 import { t } from '../../i18n';
 import {
   useCompleteJobMutation,
@@ -18,9 +18,6 @@ import { useLocateDevice } from '../location/useLocateDevice';
 import { getStepAction } from './jobStep';
 
 export const DROP_CODE_LENGTH = 4;
-
-/** All steps share one button, which is disabled this long so that a double tap skips no step. */
-const DOUBLE_TAP_INTERVAL_MS = 600;
 
 /** What a delivery step collects before it is submitted. */
 export type StepInput = {
@@ -51,7 +48,7 @@ export function useStepSubmission(job: Job): StepSubmission {
   const { id } = job;
   const { pickupPhotoUrl, dropCode } = input;
   const action = getStepAction(job);
-  const [settledAction] = useDebounce(action, DOUBLE_TAP_INTERVAL_MS);
+  const isTapBlocked = useDoubleTapGuard(action);
   const hasRequiredInput =
     action === 'completeDelivery'
       ? job.allowedActions.includes('complete') && dropCode?.length === DROP_CODE_LENGTH
@@ -93,7 +90,7 @@ export function useStepSubmission(job: Job): StepSubmission {
   return {
     input,
     updateInput,
-    canSubmit: hasRequiredInput && settledAction === action,
+    canSubmit: hasRequiredInput && !isTapBlocked,
     isSubmitting,
     submitStep,
   };

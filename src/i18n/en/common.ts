@@ -4,6 +4,7 @@ export const common = {
   cancel: 'Cancel',
   clear: 'Clear',
   close: 'Close',
+  contactSupport: 'Contact support',
   delete: 'Delete',
   done: 'Done',
   loading: 'Loading',

@@ -137,7 +137,7 @@ export const fleet = {
     driverFilter: 'Filter by driver',
     allDrivers: 'All drivers',
     byDriver: 'By driver',
-    emptyMessage: 'Trips appear here as your drivers complete them.',
+    emptyMessage: "Your drivers' completed trips appear here.",
     viewDrivers: 'View drivers',
   },
 } as const;

@@ -32,7 +32,6 @@ export const jobProgress = {
     blockedTitle: 'Too many wrong codes',
     blockedMessage:
       'Contact support at {{contact}} to complete this delivery. Quote #{{reference}}.',
-    contactSupport: 'Contact support',
   },
   withdraw: {
     open: "Can't complete?",

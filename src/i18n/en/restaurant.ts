@@ -29,7 +29,6 @@ export const restaurant = {
     buildMenu: 'Build the menu',
     suspendedTitle: 'Your restaurant is suspended',
     suspendedMessage: "It can't open or take orders for now.",
-    contactSupport: 'Contact support',
     newOrderBanner: { one: 'View new order', other: 'View {{count}} new orders' },
     hideBanner: 'Hide for now',
   },
@@ -61,7 +60,7 @@ export const restaurant = {
     todayTotal: '{{total}} sold today',
     deliveredCount: { one: '{{count}} order delivered', other: '{{count}} orders delivered' },
     emptyTitle: 'No past orders yet',
-    emptyMessage: 'Delivered and cancelled orders will show up here.',
+    emptyMessage: 'Delivered and cancelled orders appear here.',
     backToOrders: 'Back to orders',
   },
   details: {

@@ -7,6 +7,7 @@ export const common: Translation<typeof source> = {
   cancel: 'Cancelar',
   clear: 'Borrar',
   close: 'Cerrar',
+  contactSupport: 'Contactar a soporte',
   delete: 'Eliminar',
   done: 'Listo',
   loading: 'Cargando',

@@ -35,7 +35,6 @@ export const jobProgress: Translation<typeof source> = {
     blockedTitle: 'Demasiados códigos incorrectos',
     blockedMessage:
       'Contactá a soporte en {{contact}} para finalizar esta entrega. Mencioná #{{reference}}.',
-    contactSupport: 'Contactar a soporte',
   },
   withdraw: {
     open: '¿No podés completarlo?',

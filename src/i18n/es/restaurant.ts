@@ -32,7 +32,6 @@ export const restaurant: Translation<typeof source> = {
     buildMenu: 'Armar el menú',
     suspendedTitle: 'Tu restaurante está suspendido',
     suspendedMessage: 'Por ahora no puede abrir ni recibir pedidos.',
-    contactSupport: 'Contactar a soporte',
     newOrderBanner: { one: 'Ver pedido nuevo', other: 'Ver {{count}} pedidos nuevos' },
     hideBanner: 'Ocultar por ahora',
   },

@@ -24,7 +24,7 @@ export function DropCodeEntry({ job, input, onChange }: Props): ReactElement {
           reference: job.reference,
         })}
         action={{
-          label: t('jobProgress.dropCode.contactSupport'),
+          label: t('common.contactSupport'),
           onPress: () => void contactSupport(),
         }}
       />

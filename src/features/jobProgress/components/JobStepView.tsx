@@ -73,7 +73,7 @@ export function JobStepView({ job }: Props): ReactElement {
       </MapTopBar>
       <MapPanel
         footer={footer}
-        maxHeightRatio={needsDropCode ? 0.78 : 0.68}
+        maxHeightRatio={needsDropCode ? 0.78 : 0.72}
         onHeightChange={setPanelHeight}
       >
         <Row>

@@ -12,11 +12,11 @@ function renderNewOrder(receivedAtMs: number) {
   );
 }
 
+beforeEach(() => jest.useFakeTimers());
+
+afterEach(() => jest.useRealTimers());
+
 describe('accept countdown', () => {
-  beforeEach(() => jest.useFakeTimers());
-
-  afterEach(() => jest.useRealTimers());
-
   it('subtracts the time since the response arrived', async () => {
     await renderNewOrder(performance.now() - 48_000);
 
@@ -31,5 +31,18 @@ describe('accept countdown', () => {
     await act(() => jest.advanceTimersByTimeAsync(1000));
 
     expect([...renderedIds]).toEqual(['text 4:59 to accept']);
+  });
+});
+
+describe('Mark ready', () => {
+  it('is disabled for the second tap of a double tap on Accept', async () => {
+    await renderNewOrder(performance.now());
+    const order = buildJob({ status: 'requested', allowedActions: ['mark_ready'] });
+
+    await screen.rerenderAsync(
+      <ActiveOrderCard order={order} receivedAtMs={0} onDecline={jest.fn()} />,
+    );
+
+    expect(screen.getByRole('button', { name: 'Mark ready' })).toBeDisabled();
   });
 });

@@ -24,7 +24,7 @@ export function NoOrdersView({ restaurant }: { restaurant: Restaurant }): ReactE
         title={t('restaurant.orders.suspendedTitle')}
         message={t('restaurant.orders.suspendedMessage')}
         action={{
-          label: t('restaurant.orders.contactSupport'),
+          label: t('common.contactSupport'),
           onPress: () => void contactSupport(),
         }}
       />

@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button, Row } from '../../../components';
+import { Button, Row, useDoubleTapGuard } from '../../../components';
 import { t } from '../../../i18n';
 import { useAcceptOrderMutation, useMarkOrderReadyMutation, type Job } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
+import { getOrderStage } from '../orderStages';
 
 type Props = { order: Job; onDecline: () => void };
 
 export function OrderActions({ order, onDecline }: Props): ReactElement | null {
   const [acceptOrder, acceptance] = useAcceptOrderMutation();
   const [markOrderReady, readyUpdate] = useMarkOrderReadyMutation();
+  const isTapBlocked = useDoubleTapGuard(getOrderStage(order));
   const { id, allowedActions } = order;
   // A button stays busy after its request succeeds, until the refetched order replaces it.
   const isAccepting = acceptance.isLoading || acceptance.isSuccess;
@@ -49,6 +51,7 @@ export function OrderActions({ order, onDecline }: Props): ReactElement | null {
           requiresConnection
           variant="soft"
           label={t('restaurant.orders.markReady')}
+          disabled={isTapBlocked}
           busy={isMarkingReady}
           style={styles.mainButton}
           onPress={() => void runAction(() => markOrderReady(id).unwrap())}

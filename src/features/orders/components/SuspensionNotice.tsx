@@ -14,7 +14,7 @@ export function SuspensionNotice(): ReactElement {
       title={t('restaurant.orders.suspendedTitle')}
       message={t('restaurant.orders.suspendedMessage')}
       action={{
-        label: t('restaurant.orders.contactSupport'),
+        label: t('common.contactSupport'),
         onPress: () => void contactSupport(),
       }}
     />

@@ -13,7 +13,7 @@ export function OwnRestaurantCard({ restaurant }: { restaurant: Restaurant }): R
   const { cuisine, addressText, rating } = restaurant;
   return (
     <Surface padding="none" onPress={() => navigation.navigate('RestaurantForm')}>
-      <RestaurantCover restaurant={restaurant} height={112} />
+      <RestaurantCover restaurant={restaurant} height={120} />
       <Row gap="sm" style={styles.body}>
         <TitleBlock
           title={t('restaurant.details.editTitle')}
