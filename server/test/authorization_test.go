@@ -21,7 +21,7 @@ func TestOperationCases_CoverEveryOperation(t *testing.T) {
 	assert.ElementsMatch(t, slices.Collect(maps.Keys(contractOperations)), coveredIDs)
 }
 
-// This test shows that the refusals in the tests below are caused by the caller, not by the request.
+// This test shows that the rejections in the tests below are caused by the caller, not by the request.
 func TestEveryOperation_AcceptsAuthorizedCaller(t *testing.T) {
 	t.Parallel()
 	scenario := createOperationScenario(t)
@@ -55,7 +55,7 @@ func TestEveryOperation_HidesRecordsFromUnrelatedAccount(t *testing.T) {
 	scenario := createOperationScenario(t)
 	unrelatedAccount := scenario.server.createAccount("Sara Núñez")
 	scenario.callers["unrelatedAccount"] = unrelatedAccount
-	// With every role, a refusal can only come from the ownership check.
+	// With every role, a rejection can only come from the ownership check.
 	unrelatedAccount.registerDriver(api.DriverKindDriver, nil)
 	unrelatedAccount.registerDriver(api.DriverKindPartner, nil)
 	scenario.callOperation("createRestaurant", "unrelatedAccount", "/restaurants", restaurantBody)

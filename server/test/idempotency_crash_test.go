@@ -69,7 +69,7 @@ func TestIdempotency_DoesNotReplayWrongDropCodeAsSuccessAfterCrash(t *testing.T)
 	assert.Equal(t, 2, *requireError(t, retry, http.StatusBadRequest, "wrong_drop_code").Details.RemainingAttemptCount)
 }
 
-func TestIdempotency_ReportsUnstoredRefusalAsServerError(t *testing.T) {
+func TestIdempotency_ReportsUnstoredRejectionAsServerError(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
 	ride := server.createAcceptedRide()

@@ -62,7 +62,7 @@ func (h *Handler) serveClaim(w http.ResponseWriter, r *http.Request, next http.H
 	next.ServeHTTP(response, r.WithContext(idempotency.WithClaim(ctx, claim)))
 
 	if err := claim.Finish(ctx, idempotency.Response{Status: response.status, Body: response.body.String()}); err != nil {
-		// An unstored refusal is not final: another attempt with the same key can still succeed.
+		// An unstored rejection is not final: another attempt with the same key can still succeed.
 		if response.status >= http.StatusBadRequest {
 			h.writeError(w, r, err)
 			return

@@ -15,7 +15,7 @@ import (
 	"vaiven/internal/idempotency"
 )
 
-// committedError is a refusal that commitAndView returns after it has committed the transaction.
+// committedError is a rejection that commitAndView returns after it has committed the transaction.
 type committedError struct{ error }
 
 // updateJob locks the job and calls update with profileID as the party that has one of actorRoles.
@@ -40,11 +40,11 @@ func (s *Service) updateJob(
 // commitAndView calls run in a transaction and returns the job as the transaction left it.
 func (s *Service) commitAndView(ctx context.Context, jobID uuid.UUID, run func(tx *db.Tx) (Viewer, error)) (api.Job, error) {
 	var view api.Job
-	var refusal error
+	var rejection error
 	err := s.Store.WithTx(ctx, func(tx *db.Tx) error {
 		viewer, err := run(tx)
 		if committed, isCommitted := errors.AsType[committedError](err); isCommitted {
-			refusal = committed.error
+			rejection = committed.error
 			return nil
 		}
 		if err != nil {
@@ -55,7 +55,7 @@ func (s *Service) commitAndView(ctx context.Context, jobID uuid.UUID, run func(t
 		}
 		return idempotency.StoreResult(ctx, tx, view)
 	})
-	if err := cmp.Or(err, refusal); err != nil {
+	if err := cmp.Or(err, rejection); err != nil {
 		return api.Job{}, err
 	}
 	s.addETAs(ctx, view)

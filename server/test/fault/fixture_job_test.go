@@ -18,7 +18,7 @@ type receivedOffer struct {
 	driver *account
 }
 
-// jobRun sends the requests of every party of one job. Any refusal that its plan does not explain is an error.
+// jobRun sends the requests of every party of one job. Any rejection that its plan does not explain is an error.
 type jobRun struct {
 	plan       jobPlan
 	recorder   *recorder
@@ -133,7 +133,7 @@ func (r *jobRun) finishJob(ctx context.Context, driver *account) error {
 	return r.performSteps(ctx, step{r.customer, r.buildJobPath("/ratings"), api.Rating{Target: api.RatingTargetDriver, Stars: 5}, "rating"})
 }
 
-// enterWrongDropCode sends the one request whose refusal acknowledges a write.
+// enterWrongDropCode sends the one request whose rejection acknowledges a write.
 func (r *jobRun) enterWrongDropCode(ctx context.Context, partner *account) error {
 	wrongCode := "0000"
 	if *r.job.DropCode == wrongCode {

@@ -4,6 +4,8 @@ CREATE TABLE idempotency_records (
     request_path text NOT NULL,
     request_hash bytea NOT NULL,
     claimed_at timestamptz NOT NULL,
+    -- Names the process that runs the request; see db.Open.
+    claimed_by text NOT NULL DEFAULT current_setting('application_name'),
     -- NULL while the request is running.
     response_status integer,
     -- NULL while the request is running, and after an account deletion erased the response.
