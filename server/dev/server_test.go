@@ -3,6 +3,7 @@ package main
 import (
 	"testing"
 
+	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -23,7 +24,7 @@ func TestDevServer(t *testing.T) {
 	t.Run("simulated accounts prepare and deliver an order", server.testFoodOrder)
 	t.Run("a new partner gets a delivery and its drop-off code", server.testNewPartner)
 	t.Run("a new restaurant gets an order", server.testNewRestaurant)
-	t.Run("an invitable driver joins a new fleet", server.testFleetInvite)
+	t.Run("an invitable driver completes a trip for a new fleet", server.testFleetInvite)
 	t.Run("drivers and restaurants follow the centre", server.testMovedCenter)
 }
 
@@ -113,6 +114,15 @@ func (s seededServer) testFleetInvite(t *testing.T) {
 
 	s.runTicksUntil(t, 1, func() bool {
 		return must(operator.GetFleetDriverWithResponse(t.Context(), fleet.ID, invite.ID)).JSON200.Status == api.InviteStatusActive
+	})
+
+	vehicle := must(operator.CreateVehicleWithResponse(t.Context(), fleet.ID, api.VehicleInput{
+		Plate: "NUE 1000", Make: "Fiat", Model: "Cronos", Seats: 4, RideClass: api.RideClassEconomy,
+	})).JSON201
+	must(operator.UpdateFleetDriverWithResponse(t.Context(), fleet.ID, invite.ID, api.FleetInviteUpdate{VehicleID: nullable.NewNullableWithValue(vehicle.ID)}))
+
+	s.runTicksUntil(t, 45, func() bool {
+		return must(operator.GetFleetEarningsWithResponse(t.Context(), fleet.ID, nil)).JSON200.TripCount == 1
 	})
 }
 

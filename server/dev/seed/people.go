@@ -45,6 +45,8 @@ var Customers = []Person{
 	{"Andrés Cabrera", "+12025550133"},
 	{"Paula Giménez", "+12025550134"},
 	{"Tomás Vidal", "+12025550135"},
+	{"Carolina Bentos", "+12025550136"},
+	{"Ignacio Paz", "+12025550137"},
 }
 
 // InvitableDrivers accept an invite from any fleet, and work once they have a vehicle.

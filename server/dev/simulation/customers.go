@@ -17,18 +17,18 @@ type purpose int
 
 const (
 	purposeNone purpose = iota
-	// purposeOfferToUser gives a user who is online an offer.
-	purposeOfferToUser
-	// purposeOrderToUser gives a user's open restaurant an order.
-	purposeOrderToUser
+	// purposeOfferToDriver gives one online driver an offer; the other drivers decline it.
+	purposeOfferToDriver
+	// purposeOrderToRestaurant gives a user's open restaurant an order.
+	purposeOrderToRestaurant
 	// purposeBackground keeps a fleet driver on a job.
 	purposeBackground
 )
 
-// demand identifies one stream of simulated jobs. userID is zero for purposeBackground.
+// demand identifies one stream of simulated jobs. profileID is zero for purposeBackground.
 type demand struct {
-	purpose purpose
-	userID  uuid.UUID
+	purpose   purpose
+	profileID uuid.UUID
 }
 
 // customer is a simulated customer with at most one job.
@@ -67,13 +67,13 @@ func (p *customerPool) findDropCode(ctx context.Context, jobID uuid.UUID) *strin
 	return nil
 }
 
-func (p *customerPool) findPurpose(jobID uuid.UUID) purpose {
+func (p *customerPool) findDemand(jobID uuid.UUID) demand {
 	for _, candidate := range p.customers {
 		if candidate.jobID == jobID {
-			return candidate.demand.purpose
+			return candidate.demand
 		}
 	}
-	return purposeNone
+	return demand{}
 }
 
 func (p *customerPool) hasJob(target demand) bool {
@@ -100,7 +100,7 @@ func (p *customerPool) runStep(ctx context.Context, currentTick tick) error {
 	}
 	for _, candidate := range currentTick.users {
 		if candidate.isActive {
-			errs = append(errs, p.serveDriverUser(ctx, candidate), p.serveRestaurantUser(ctx, candidate))
+			errs = append(errs, p.serveDriver(ctx, candidate.Account), p.serveRestaurant(ctx, candidate.Account))
 		}
 	}
 	return errors.Join(append(errs, p.serveBackground(ctx, currentTick.GetCenter()))...)

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"vaiven/api"
+	"vaiven/dev/account"
 	"vaiven/internal/geo"
 )
 
@@ -32,14 +33,14 @@ func (p *customerPool) serveDemand(ctx context.Context, target demand, buildRequ
 	return requester.createJob(ctx, target, request)
 }
 
-// serveDriverUser requests jobs near a user who is online and idle.
-func (p *customerPool) serveDriverUser(ctx context.Context, driverUser *user) error {
-	profile, err := findDriverProfile(ctx, driverUser.Account)
+// serveDriver requests jobs near a driver who is online and idle.
+func (p *customerPool) serveDriver(ctx context.Context, driverAccount *account.Account) error {
+	profile, err := findDriverProfile(ctx, driverAccount)
 	if err != nil || profile == nil || !profile.Online || profile.ActiveJobID != nil || profile.LastLat == nil {
 		return err
 	}
 	position := geo.Point{Lat: *profile.LastLat, Lng: *profile.LastLng}
-	return p.serveDemand(ctx, demand{purposeOfferToUser, profile.ProfileID}, func(requester *customer) (api.JobRequest, error) {
+	return p.serveDemand(ctx, demand{purposeOfferToDriver, profile.ProfileID}, func(requester *customer) (api.JobRequest, error) {
 		switch {
 		case profile.Kind == api.DriverKindDriver && profile.Vehicle != nil:
 			return requester.buildRideRequest(ctx, position, profile.Vehicle.RideClass)
@@ -51,8 +52,8 @@ func (p *customerPool) serveDriverUser(ctx context.Context, driverUser *user) er
 	})
 }
 
-// serveRestaurantUser places orders at a user's open restaurant.
-func (p *customerPool) serveRestaurantUser(ctx context.Context, owner *user) error {
+// serveRestaurant places orders at a user's open restaurant.
+func (p *customerPool) serveRestaurant(ctx context.Context, owner *account.Account) error {
 	if owner.Profile.RestaurantID == nil {
 		return nil
 	}
@@ -60,11 +61,11 @@ func (p *customerPool) serveRestaurantUser(ctx context.Context, owner *user) err
 	if err != nil || !details.JSON200.IsOpen {
 		return err
 	}
-	lines, err := selectOrderLines(ctx, owner.Account, details.JSON200.ID)
+	lines, err := selectOrderLines(ctx, owner, details.JSON200.ID)
 	if err != nil || len(lines) == 0 {
 		return err
 	}
-	return p.serveDemand(ctx, demand{purposeOrderToUser, owner.Profile.ID}, func(requester *customer) (api.JobRequest, error) {
+	return p.serveDemand(ctx, demand{purposeOrderToRestaurant, owner.Profile.ID}, func(requester *customer) (api.JobRequest, error) {
 		return requester.buildFoodRequest(ctx, *details.JSON200, lines)
 	})
 }

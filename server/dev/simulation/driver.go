@@ -13,9 +13,11 @@ import (
 type driver struct {
 	*account.Account
 	// index selects the driver's waiting position.
-	index    int
-	position api.Position
-	leg      leg
+	index int
+	// isInvitable marks a driver who works for a user's fleet, and so gets requests of their own.
+	isInvitable bool
+	position    api.Position
+	leg         leg
 }
 
 func (d *driver) runStep(ctx context.Context, currentTick tick) error {
@@ -36,6 +38,11 @@ func (d *driver) runStep(ctx context.Context, currentTick tick) error {
 	}
 	if isOnJob {
 		return d.advanceJob(ctx, currentTick, *profile.ActiveJobID)
+	}
+	if d.isInvitable {
+		if err := currentTick.customers.serveDriver(ctx, d.Account); err != nil {
+			return err
+		}
 	}
 	return d.answerOffer(ctx, currentTick)
 }
@@ -87,14 +94,15 @@ func (d *driver) reportPosition(ctx context.Context, profile api.DriverProfile) 
 	return err
 }
 
-// answerOffer declines a job that was requested for a user to drive, so that dispatch reaches the user.
+// answerOffer declines a job that was requested for another driver, so that dispatch reaches that driver.
 func (d *driver) answerOffer(ctx context.Context, currentTick tick) error {
 	offers, err := d.ListOffersWithResponse(ctx)
 	if err != nil || len(offers.JSON200.Items) == 0 {
 		return err
 	}
 	offer := offers.JSON200.Items[0]
-	if currentTick.customers.findPurpose(offer.JobID) == purposeOfferToUser {
+	jobDemand := currentTick.customers.findDemand(offer.JobID)
+	if jobDemand.purpose == purposeOfferToDriver && jobDemand.profileID != d.Profile.ID {
 		_, err = d.DeclineOfferWithResponse(ctx, offer.ID)
 		return err
 	}

@@ -53,7 +53,7 @@ func (d *driver) startLeg(ctx context.Context, currentTick tick, job api.Job) er
 		d.leg.duration = boardingDuration
 		return nil
 	}
-	if currentTick.customers.findPurpose(job.ID) == purposeBackground {
+	if currentTick.customers.findDemand(job.ID).purpose == purposeBackground {
 		d.leg.duration = backgroundLegDuration
 	}
 	params := api.GetRouteParams{FromLat: d.position.Lat, FromLng: d.position.Lng, ToLat: job.DropLat, ToLng: job.DropLng}

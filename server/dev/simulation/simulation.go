@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"slices"
 	"sync/atomic"
 	"time"
 
@@ -116,7 +117,8 @@ func (s *Simulation) signInActors(ctx context.Context) error {
 
 	signedIn := &actors{customers: newCustomerPool()}
 	for index, person := range append(seed.ListSimulatedDrivers(), seed.InvitableDrivers...) {
-		signedIn.drivers = append(signedIn.drivers, &driver{Account: signIn(person), index: index})
+		isInvitable := slices.Contains(seed.InvitableDrivers, person)
+		signedIn.drivers = append(signedIn.drivers, &driver{Account: signIn(person), index: index, isInvitable: isInvitable})
 	}
 	for _, details := range seed.Restaurants {
 		signedIn.restaurants = append(signedIn.restaurants, &restaurant{Account: signIn(details.Owner), seededAddress: details.Address})
