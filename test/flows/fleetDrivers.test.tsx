@@ -62,7 +62,7 @@ describe('assigning', () => {
     expect((await getDriverProfile()).vehicle?.plate).toBe('SCA 1093');
   });
 
-  it('acceptance 10: refuses a vehicle with an expired document', async () => {
+  it('acceptance 10: rejects a vehicle with an expired document', async () => {
     const { getDriverProfile } = await renderDriverDetail({ vehicle: { docExpiry: '2020-01-31' } });
 
     await pressButton(/^Assign vehicle/);

@@ -97,7 +97,7 @@ describe('the vehicle form', () => {
     expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
   });
 
-  it('refuses to delete a vehicle with an active job', async () => {
+  it('rejects deleting a vehicle with an active job', async () => {
     const owner = await createFleetOwner();
     const member = await addOnlineFleetMember(owner, 'Camila Suárez', 'SCA 1093');
     await requestRide(await createAccount());

@@ -11,7 +11,7 @@ import { VehicleList } from './VehicleList';
 
 type Props = { driver: FleetInvite; onClose: () => void };
 
-/** Unavailable vehicles stay pressable, so that the server's refusal explains the next step. */
+/** Unavailable vehicles stay pressable, so that the server's rejection explains the next step. */
 export function VehiclePicker({ driver, onClose }: Props): ReactElement {
   const navigation = useNavigation();
   const listing = useVehicleListing();
