@@ -83,6 +83,20 @@ func TestListJobs_SeparatesActiveFromPast(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{unmatchedParcel.ID}, listJobIDs(past.Items))
 }
 
+func TestListJobs_OmitsJobThatEndsWhileActiveListLoads(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	ride := server.createAcceptedRide()
+	listing := server.blockRequest("LOCK TABLE drop_code_attempts", func() apiResponse {
+		return must(ride.customer.ListJobsWithResponse(t.Context(), &api.ListJobsParams{Status: new(api.JobFilterActive)}))
+	})
+
+	listing.executeSQL("UPDATE jobs SET status = 'cancelled', cancel_cause = 'host', deadline_at = NULL")
+
+	response := listing.commitAndGetResponse().(*api.ListJobsResponse)
+	assert.Empty(t, requireSuccess(t, response).JSON200.Items)
+}
+
 func TestListJobs_SelectsJobsOfRole(t *testing.T) {
 	t.Parallel()
 	ride := createTestServer(t).createAcceptedRide()

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 
@@ -28,7 +29,12 @@ func (s *Service) ListJobs(ctx context.Context, profileID uuid.UUID, params api.
 	if err != nil {
 		return api.JobList{}, err
 	}
-	return s.loadPage(ctx, viewer, page, keys)
+	list, err := s.loadPage(ctx, viewer, page, keys)
+	if params.Status != nil && *params.Status == api.JobFilterActive {
+		// A job can end between the query for keys and the query for views.
+		list.Items = slices.DeleteFunc(list.Items, func(view api.Job) bool { return !view.Active })
+	}
+	return list, err
 }
 
 // ListRecentAddresses returns the distinct drop-offs of the customer's latest jobs, newest first.
