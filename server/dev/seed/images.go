@@ -24,10 +24,11 @@ var dishBackground = color.RGBA{0xFF, 0xEE, 0xE3, 0xFF}
 
 func uploadCover(ctx context.Context, owner *account.Account, design cover) (string, error) {
 	canvas := drawGradient(image.Rect(0, 0, 960, 540), design.startColor, design.endColor)
+	// The side illustrations stay outside the central square, which thumbnails show.
 	err := errors.Join(
-		drawIllustration(canvas, design.left, image.Rect(90, 225, 280, 415)),
+		drawIllustration(canvas, design.left, image.Rect(45, 240, 215, 410)),
 		drawIllustration(canvas, design.center, image.Rect(335, 125, 625, 415)),
-		drawIllustration(canvas, design.right, image.Rect(690, 165, 870, 345)),
+		drawIllustration(canvas, design.right, image.Rect(745, 165, 915, 335)),
 	)
 	if err != nil {
 		return "", err

@@ -44,7 +44,7 @@ func (d *driver) runStep(ctx context.Context, currentTick tick) error {
 			return err
 		}
 	}
-	return d.answerOffer(ctx, currentTick)
+	return d.respondToOffer(ctx, currentTick)
 }
 
 // loadDriverProfile joins a fleet that has invited the account. It returns nil if the account is not a driver yet.
@@ -94,8 +94,8 @@ func (d *driver) reportPosition(ctx context.Context, profile api.DriverProfile) 
 	return err
 }
 
-// answerOffer declines a job that was requested for another driver, so that dispatch reaches that driver.
-func (d *driver) answerOffer(ctx context.Context, currentTick tick) error {
+// respondToOffer declines a job that was requested for another driver, so that dispatch reaches that driver.
+func (d *driver) respondToOffer(ctx context.Context, currentTick tick) error {
 	offers, err := d.ListOffersWithResponse(ctx)
 	if err != nil || len(offers.JSON200.Items) == 0 {
 		return err
