@@ -48,7 +48,7 @@ function startProcesses(): Promise<unknown> {
     {
       name: 'preview',
       command: `expo start dev/preview --port ${PREVIEW_PORT} --host localhost`,
-      env: { ...expoEnvironment, API_URL: localApiUrl },
+      env: { ...expoEnvironment, EXPO_PUBLIC_API_URL: localApiUrl },
     },
     ...(usesRoads ? [{ name: 'roads', command: 'node dev/roads/server.js' }] : []),
   ];

@@ -6,7 +6,6 @@ const config: ExpoConfig = {
   slug: 'vaiven-preview',
   platforms: ['web'],
   web: { favicon: path.resolve(__dirname, '../../assets/brand/icon.png') },
-  extra: { apiUrl: process.env.API_URL ?? 'http://localhost:8080' },
 };
 
 export default config;

@@ -9,7 +9,6 @@ import type {
   PhotosAdapter,
   SharingAdapter,
 } from '../../src/services/adapters';
-import { getBuildSettings } from '../../src/services/buildSettings';
 import type { LocationAdapter } from '../../src/services/locationAdapter';
 import { previewMapAdapter } from './map/previewMapAdapter';
 import { PreviewDatePicker } from './PreviewDatePicker';
@@ -77,10 +76,7 @@ const sharing: SharingAdapter = {
 };
 
 /** Both storages use `sessionStorage`, so each tab has its own sign-in. */
-export function createBrowserAdapters(
-  location: LocationAdapter,
-  apiUrl: string = getBuildSettings().apiUrl,
-): Adapters {
+export function createBrowserAdapters(location: LocationAdapter, apiUrl: string): Adapters {
   return {
     apiUrl,
     crashReporter: { setUserId: doNothing, reportError: console.error },
