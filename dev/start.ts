@@ -56,12 +56,12 @@ function startProcesses(): Promise<unknown> {
     .result;
 }
 
-async function waitForServer(): Promise<void> {
-  const response = await fetch(`${localApiUrl}/readyz`).catch(() => undefined);
+async function waitForUrl(url: string): Promise<void> {
+  const response = await fetch(url).catch(() => undefined);
   if (!response?.ok) {
-    // An unreferenced timer lets this process exit when the server fails to start.
+    // An unreferenced timer lets this process exit when a child process fails to start.
     await setTimeout(READINESS_POLL_INTERVAL_MS, undefined, { ref: false });
-    await waitForServer();
+    await waitForUrl(url);
   }
 }
 
@@ -81,4 +81,8 @@ Expo Go on an iPhone needs an Expo account: see docs/phone-builds.md.
 startProcesses().catch(() => {
   process.exitCode = 1;
 });
-void waitForServer().then(printAddresses);
+void Promise.all([
+  waitForUrl(`${localApiUrl}/readyz`),
+  waitForUrl(`http://localhost:${PHONE_PORT}/status`),
+  waitForUrl(`http://localhost:${PREVIEW_PORT}/status`),
+]).then(printAddresses);
