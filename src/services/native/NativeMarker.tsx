@@ -7,6 +7,7 @@ import { useTheme } from '../../theme';
 import { MARKER_ANIMATION_MS, MARKER_SIZE, type MapMarkerProps } from '../mapAdapter';
 import { toLatLng } from './mapCoordinates';
 import { getMarkerImage } from './markerImages';
+import { useMountOrder } from './useMountOrder';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
@@ -21,6 +22,7 @@ export function NativeMarker({
 }: MapMarkerProps): ReactElement {
   const image = getMarkerImage(kind, useTheme().hue);
   const isMotionReduced = useReducedMotion();
+  const mountOrder = useMountOrder();
   const markerRef = useRef<MapMarker>(null);
   // A new coordinate prop moves the marker at once, so it stays fixed while commands animate it.
   const [initialPosition] = useState(position);
@@ -45,7 +47,6 @@ export function NativeMarker({
   const sharedProps = {
     coordinate: toLatLng(isMotionReduced ? position : initialPosition),
     title: caption,
-    zIndex: isStop ? 1 : 2,
     opacity,
     accessibilityLabel,
     onPress,
@@ -59,11 +60,12 @@ export function NativeMarker({
       image={image}
       anchor={CENTER_ANCHOR}
       rotation={heading}
+      zIndex={mountOrder}
       tracksViewChanges={false}
       flat
     />
   ) : (
-    <Marker ref={markerRef} {...sharedProps}>
+    <Marker ref={markerRef} {...sharedProps} zIndex={isStop ? 1 : 2}>
       <Image source={image} style={[styles.image, { transform: [{ rotate: `${heading}deg` }] }]} />
     </Marker>
   );

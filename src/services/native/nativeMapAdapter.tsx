@@ -5,6 +5,7 @@ import type { MapAdapter, MapLineProps } from '../mapAdapter';
 import { toLatLng } from './mapCoordinates';
 import { NativeMapView } from './NativeMapView';
 import { NativeMarker } from './NativeMarker';
+import { useMountOrder } from './useMountOrder';
 
 function NativeLine({ points, color, width }: MapLineProps): ReactElement {
   return (
@@ -14,6 +15,7 @@ function NativeLine({ points, color, width }: MapLineProps): ReactElement {
       strokeWidth={width}
       lineCap="round"
       lineJoin="round"
+      zIndex={useMountOrder()}
     />
   );
 }

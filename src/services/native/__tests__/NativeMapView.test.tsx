@@ -1,5 +1,7 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
-import { useColorScheme } from 'react-native';
+import { cloneElement } from 'react';
+import { Platform, useColorScheme } from 'react-native';
+import { SafeAreaListener } from 'react-native-safe-area-context';
 
 import {
   fakeReactNativeMaps as mockMaps,
@@ -13,10 +15,14 @@ jest.mock('react-native-maps', () => mockMaps);
 
 const bounds = { south: -35, west: -57, north: -34, east: -56 };
 
+const point = { lat: 1, lng: 2 };
+const line = <map.Line key="line" points={[point]} color="blue" width={5} />;
+const marker = <map.Marker key="marker" kind="drop" position={point} accessibilityLabel="Drop" />;
+
 const getMap = () => screen.getByTestId('native-map');
 
-function renderMap(props: Partial<MapViewProps> = {}) {
-  render(
+function createMap(props: Partial<MapViewProps> = {}) {
+  return (
     <map.View
       initialBounds={bounds}
       bounds={bounds}
@@ -25,30 +31,53 @@ function renderMap(props: Partial<MapViewProps> = {}) {
       isInteractive
       onUserPan={jest.fn()}
       {...props}
-    />,
+    />
   );
 }
 
 function renderReadyMap(props?: Partial<MapViewProps>) {
-  renderMap(props);
+  render(createMap(props));
   fireEvent(getMap(), 'layout', { nativeEvent: { layout: { width: 400, height: 800 } } });
   fireEvent(getMap(), 'mapReady');
 }
 
 describe('NativeMapView', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
   it('neither pads nor fits a map that has no size yet', () => {
-    renderMap();
+    render(createMap());
 
     fireEvent(getMap(), 'mapReady');
+    jest.runOnlyPendingTimers();
 
     expect(getMap().props.mapPadding).toBeUndefined();
     expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
   });
 
-  it('fits the bounds between the insets', () => {
+  it('pads the map by the insets before it fits', () => {
     renderReadyMap();
 
     expect(getMap().props.mapPadding).toMatchObject({ top: 100, bottom: 300 });
+    expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
+  });
+
+  it('subtracts the safe area insets from the padding on iOS only', () => {
+    renderReadyMap();
+
+    for (const listener of screen.UNSAFE_queryAllByType(SafeAreaListener)) {
+      fireEvent(listener, 'change', { insets: { top: 59, bottom: 34 } });
+    }
+
+    expect(getMap().props.mapPadding).toMatchObject(
+      Platform.OS === 'ios' ? { top: 41, bottom: 266 } : { top: 100, bottom: 300 },
+    );
+  });
+
+  it('fits the bounds', () => {
+    renderReadyMap();
+    jest.runOnlyPendingTimers();
+
     expect(mapCommands.fitToCoordinates).toHaveBeenCalledWith(
       [
         { latitude: -35, longitude: -57 },
@@ -60,12 +89,14 @@ describe('NativeMapView', () => {
 
   it('leaves the camera alone without bounds', () => {
     renderReadyMap({ bounds: undefined });
+    jest.runOnlyPendingTimers();
 
     expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
   });
 
   it('fits with less padding above a tall sheet', () => {
     renderReadyMap({ bottomInset: 640 });
+    jest.runOnlyPendingTimers();
 
     expect(mapCommands.fitToCoordinates.mock.lastCall?.[1]).toMatchObject({
       edgePadding: { top: 14, bottom: 14 },
@@ -74,6 +105,7 @@ describe('NativeMapView', () => {
 
   it('does not fit when the insets leave no area', () => {
     renderReadyMap({ bottomInset: 700 });
+    jest.runOnlyPendingTimers();
 
     expect(mapCommands.fitToCoordinates).not.toHaveBeenCalled();
   });
@@ -100,17 +132,52 @@ describe('NativeMapView', () => {
   });
 
   it('draws a line through its points', () => {
-    renderReadyMap({ children: <map.Line points={[{ lat: 1, lng: 2 }]} color="blue" width={5} /> });
+    renderReadyMap({ children: line });
 
     expect(screen.getByTestId('native-line')).toHaveProp('coordinates', [
       { latitude: 1, longitude: 2 },
     ]);
   });
 
+  it('orders a new line after an existing marker', () => {
+    renderReadyMap({ children: [marker] });
+
+    screen.rerender(createMap({ children: [line, marker] }));
+
+    expect(screen.getByTestId('native-line').props.zIndex).toBeGreaterThan(
+      screen.getByTestId('native-marker').props.zIndex,
+    );
+  });
+
+  it('replaces a map that reports ready a second time', () => {
+    renderReadyMap();
+    const firstMap = getMap();
+
+    fireEvent(firstMap, 'mapReady');
+
+    expect(getMap()).not.toBe(firstMap);
+    expect(getMap().props.mapPadding).toBeUndefined();
+  });
+
+  it('shows a marker at its latest position on the replacement map', () => {
+    renderReadyMap({ children: marker });
+    screen.rerender(
+      createMap({ children: cloneElement(marker, { position: { lat: 3, lng: 4 } }) }),
+    );
+
+    fireEvent(getMap(), 'mapReady');
+    fireEvent(getMap(), 'mapReady');
+
+    expect(screen.getByTestId('native-marker')).toHaveProp('coordinate', {
+      latitude: 3,
+      longitude: 4,
+    });
+  });
+
   it('uses the dark style in dark mode', () => {
     jest.mocked(useColorScheme).mockReturnValueOnce('dark');
 
-    renderMap();
+    render(createMap());
 
     expect(getMap()).toHaveProp('userInterfaceStyle', 'dark');
     expect(getMap().props.customMapStyle).toContainEqual({
