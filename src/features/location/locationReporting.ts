@@ -10,6 +10,7 @@ import type { RootState } from '../../redux/rootReducer';
 import { selectLocationAccess } from '../../redux/slices/locationAccessSlice';
 import { selectSessionStatus } from '../../redux/slices/sessionSlice';
 import type { ServiceContext } from '../../redux/types';
+import type { DevicePosition } from '../../services/locationAdapter';
 import { checkLocationAccess } from './locationThunks';
 
 function selectHasDriverRole(state: RootState): boolean | undefined {
@@ -73,9 +74,23 @@ export function startLocationReporting({
     },
   });
 
+  const stateRestoration = new Promise<void>((resolve) => {
+    startListening({
+      predicate: (_action, state) => selectShouldReport(state) !== undefined,
+      effect: (_action, { unsubscribe }) => {
+        unsubscribe();
+        resolve();
+      },
+    });
+  });
+  let latestPosition: DevicePosition | undefined;
+
   location.setTrackingListener(async (body) => {
+    latestPosition = body;
     dispatch(trackingTicked());
-    if (selectShouldReport(getState())) {
+    // Android can start a headless runtime for each position, and destroys it after this call.
+    await stateRestoration;
+    if (body === latestPosition && selectShouldReport(getState())) {
       await dispatch(
         sendRequest({ url: '/me/location', method: 'POST', body, idempotencyKey: null }),
       );

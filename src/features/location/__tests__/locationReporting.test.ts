@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 
 import { CITY_CENTER } from '../../../../test/api/positions';
+import type { FakeAdapters } from '../../../../test/fakes/fakeAdapters';
 import { SAMPLE_ONLINE_DRIVER, SAMPLE_PROFILE } from '../../../../test/fakes/sampleAccount';
 import { setAppState } from '../../../../test/setAppState';
 import { startServices } from '../../../../test/startServices';
@@ -9,8 +10,12 @@ import { signOutRequested } from '../../../redux/appEvents';
 
 const OFFLINE_DRIVER = { ...SAMPLE_ONLINE_DRIVER, online: false };
 
-function startDriverServices(driver: Partial<DriverProfile> = {}) {
+function startDriverServices(
+  driver: Partial<DriverProfile> = {},
+  prepareFakes?: (fakes: FakeAdapters) => unknown,
+) {
   return startServices({
+    prepareFakes,
     responses: {
       'GET /me': { ...SAMPLE_PROFILE, roles: ['customer', 'driver'] },
       'GET /me/driver': { ...SAMPLE_ONLINE_DRIVER, ...driver },
@@ -85,4 +90,19 @@ it('reports from a background launch without starting the service again', async 
 
   expect(listRequests('POST /me/location')).toHaveLength(1);
   expect(fakes.location.startTracking).not.toHaveBeenCalled();
+});
+
+it('reports the latest position that arrived before the session was restored', async () => {
+  setAppState('background');
+
+  const { listRequests } = await startDriverServices({}, ({ location }) =>
+    location.setTrackingListener.mockImplementation((listener) => {
+      void listener({ lat: 1, lng: 2 });
+      void listener(CITY_CENTER);
+    }),
+  );
+
+  await waitFor(() =>
+    expect(listRequests('POST /me/location')).toMatchObject([{ body: CITY_CENTER }]),
+  );
 });
