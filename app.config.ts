@@ -53,11 +53,13 @@ function removePushEntitlement(config: ExpoConfig): ExpoConfig {
   });
 }
 
-/** expo-task-manager adds it for background fetch, which the app does not use. */
-function removeFetchBackgroundMode(config: ExpoConfig): ExpoConfig {
+/**
+ * `audio` lets an offer ring in the background; expo-audio's own option would also add an unused
+ * Android service. The list omits `fetch`, which expo-task-manager adds and the app does not use.
+ */
+function setBackgroundModes(config: ExpoConfig): ExpoConfig {
   return withInfoPlist(config, (modConfig) => {
-    const infoPlist = modConfig.modResults;
-    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    modConfig.modResults.UIBackgroundModes = ['location', 'audio'];
     return modConfig;
   });
 }
@@ -139,4 +141,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default removePushEntitlement(removeFetchBackgroundMode(config));
+export default removePushEntitlement(setBackgroundModes(config));

@@ -1,4 +1,5 @@
 import { startLocalNotifications } from './features/alerts/localNotifications';
+import { startOfferAlerts } from './features/alerts/offerAlerts';
 import { startForegroundEvents } from './features/connection/foregroundEvents';
 import { startPeriodicRefetch } from './features/connection/periodicRefetch';
 import { startReachabilityChecks } from './features/connection/reachability';
@@ -35,6 +36,7 @@ export function createServices(adapters: Adapters): Services {
   startSignOutHandler(context);
   startLocationReporting(context);
   startLocalNotifications(context);
+  startOfferAlerts(context);
   const stopFunctions = [
     startTokenRefresh(context),
     startReachabilityChecks(context),

@@ -87,8 +87,8 @@ describe('with every setting', () => {
     ]);
   });
 
-  it('enables only the location background mode on iOS', () => {
-    expect(config.ios.infoPlist.UIBackgroundModes).toEqual(['location']);
+  it('enables only the location and audio background modes on iOS', () => {
+    expect(config.ios.infoPlist.UIBackgroundModes).toEqual(['location', 'audio']);
   });
 
   it('has no iOS entitlement', () => {

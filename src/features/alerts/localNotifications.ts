@@ -23,7 +23,7 @@ function needsPermission(action: UnknownAction): boolean {
   );
 }
 
-/** Raises a notification for each event that arrives while the app is in the background. */
+/** Raises a notification for each inbox entry that arrives while the app is in the background. */
 export function startLocalNotifications({
   adapters,
   getState,
@@ -42,7 +42,7 @@ export function startLocalNotifications({
   });
 
   startListening({ predicate: needsPermission, effect: () => notifications.requestPermission() });
-  // The open app shows the same events, and an answered offer must not stay in the tray.
+  // The open app shows the same events.
   startListening({
     matcher: isAnyOf(appForegrounded, sessionEnded),
     effect: () => notifications.dismissAll(),
@@ -51,13 +51,11 @@ export function startLocalNotifications({
   startListening({
     actionCreator: socketEventReceived,
     effect: async ({ payload: event }) => {
-      if (event.type === 'offer:expired') {
-        await notifications.dismiss(event.data.id);
+      if (event.type !== 'notification:new' || AppState.currentState !== 'background') {
+        return;
       }
-      const notification = toLocalNotification(event);
-      const isSilenced =
-        notification?.channel === 'updates' && !selectProfile(getState())?.notificationsEnabled;
-      if (notification && !isSilenced && AppState.currentState === 'background') {
+      const notification = toLocalNotification(event.data);
+      if (notification.channel === 'orders' || selectProfile(getState())?.notificationsEnabled) {
         await notifications.show(notification);
       }
     },

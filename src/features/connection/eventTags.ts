@@ -7,7 +7,7 @@ const ASSIGNMENT_TAGS: CacheTag[] = ['Driver', 'Message'];
 /** What a status changes besides the job: these statuses assign or release a driver. */
 const STATUS_TAGS: Partial<Record<JobStatus, CacheTag[]>> = {
   requested: ASSIGNMENT_TAGS,
-  accepted: ASSIGNMENT_TAGS,
+  accepted: [...ASSIGNMENT_TAGS, 'Offer'],
   cancelled: ['Driver'],
   completed: ['Driver', 'Earnings'],
 };

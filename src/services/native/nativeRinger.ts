@@ -23,10 +23,13 @@ export function createNativeRinger(): RingerAdapter {
   let playerPromise: Promise<AudioPlayer> | undefined;
   let appStateSubscription: NativeEventSubscription | undefined;
 
+  // Android keeps repeating a vibration after it destroys the headless runtime that started it.
+  Vibration.cancel();
+
   function playSound(): void {
     playerPromise ??= createLoopingPlayer();
-    // On iOS, `play` throws when the system refuses the audio session, as it can during a call or
-    // in the background. The vibration or the notification still alerts the user.
+    // On iOS, `play` throws when the system rejects the audio session, as it can during a call.
+    // The vibration or the notification still alerts the user.
     playerPromise.then((player) => player.play()).catch(() => undefined);
   }
 

@@ -9,7 +9,7 @@ import { createHttpClient, type HttpRequest } from '../httpClient';
 const CREATE_RIDE = { method: 'POST', url: '/jobs', body: { type: 'ride' } };
 const CONFLICT = createErrorResponse(409, { code: 'total_changed', message: 'The price changed.' });
 
-/** Sends each request in order, answers it with its result, and returns what was exchanged. */
+/** Sends each request in order, responds with its result, and returns what was exchanged. */
 async function exchangeRequests(...exchanges: [request: HttpRequest, result: object][]) {
   const responses: Record<string, object> = {};
   const requests = installFakeHttp(responses);

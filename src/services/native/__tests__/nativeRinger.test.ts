@@ -15,7 +15,7 @@ async function startRinger() {
   return ringer;
 }
 
-function refuseNextAudioSession() {
+function rejectNextAudioSession() {
   player.play.mockImplementationOnce(() => {
     throw new Error('Session activation failed');
   });
@@ -25,6 +25,12 @@ it('leaves the audio mode unchanged until it first rings', () => {
   createNativeRinger();
 
   expect(setAudioModeAsync).not.toHaveBeenCalled();
+});
+
+it('cancels the vibration of a previous runtime', () => {
+  createNativeRinger();
+
+  expect(Vibration.cancel).toHaveBeenCalledTimes(1);
 });
 
 it('plays in silent mode', async () => {
@@ -44,6 +50,7 @@ it('repeats the sound and the vibration', async () => {
 
 it('stops the sound and the vibration, also before the player is ready', async () => {
   const ringer = createNativeRinger();
+  jest.mocked(Vibration.cancel).mockClear();
 
   ringer.start();
   ringer.stop();
@@ -55,16 +62,16 @@ it('stops the sound and the vibration, also before the player is ready', async (
   expect(Vibration.cancel).toHaveBeenCalled();
 });
 
-it('vibrates when the system refuses the audio session', async () => {
-  refuseNextAudioSession();
+it('vibrates when the system rejects the audio session', async () => {
+  rejectNextAudioSession();
 
   await startRinger();
 
   expect(Vibration.vibrate).toHaveBeenCalled();
 });
 
-it('retries a refused sound on a return to the foreground', async () => {
-  refuseNextAudioSession();
+it('retries a rejected sound on a return to the foreground', async () => {
+  rejectNextAudioSession();
   await startRinger();
 
   setAppState('active');
