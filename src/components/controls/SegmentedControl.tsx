@@ -26,7 +26,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+            {/* On Android, a flattened view loses its radius when it gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.segment, isSelected && styles.selectedSegment]}
+            >
               <AppText
                 variant="row"
                 color={isSelected ? 'text' : 'textMuted'}

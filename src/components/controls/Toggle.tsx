@@ -14,7 +14,7 @@ type Props = {
   disabled?: boolean;
 };
 
-/** Unlike the native `Switch`, it moves only when `value` changes, so a refused change never shows. */
+/** Unlike the native `Switch`, it moves only with `value`, so a rejected change never shows. */
 export function Toggle({ label, value, onChange, disabled }: Props): ReactElement {
   const styles = useStyles();
   const knobStyle = useAnimatedStyle(() => ({

@@ -65,7 +65,11 @@ function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): 
             onPress={selectTab}
             style={styles.tab}
           >
-            <View style={[styles.iconFrame, focused && styles.focusedIconFrame]}>
+            {/* On Android, a flattened view loses its radius when it gains a background. */}
+            <View
+              collapsable={false}
+              style={[styles.iconFrame, focused && styles.focusedIconFrame]}
+            >
               {tabBarIcon?.({ focused, color: colors[color], size: ICON_SIZE })}
               <CountBadge count={badgeCount} style={styles.badge} />
             </View>
