@@ -72,3 +72,21 @@ it('requests the next page at the end of the list', () => {
 
   expect(onLoadMore).toHaveBeenCalledTimes(1);
 });
+
+it('retries a failed next page on a press', async () => {
+  const onLoadMore = jest.fn();
+  renderList({ items: ['Ana'], isLoadMoreError: true, onLoadMore });
+
+  await userEvent.press(screen.getByRole('button', { name: 'Retry' }));
+
+  expect(onLoadMore).toHaveBeenCalledTimes(1);
+});
+
+it('does not retry a failed next page at the end of the list', () => {
+  const onLoadMore = jest.fn();
+  renderList({ items: ['Ana'], isLoadMoreError: true, onLoadMore });
+
+  fireEvent(screen.getByText('Ana'), 'endReached');
+
+  expect(onLoadMore).not.toHaveBeenCalled();
+});

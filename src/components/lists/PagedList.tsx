@@ -24,6 +24,7 @@ type Props<Item> = {
   footer?: ReactNode;
   onLoadMore?: () => unknown;
   isLoadingMore?: boolean;
+  isLoadMoreError?: boolean;
   /** Consecutive items with the same title form a section. */
   getSectionTitle?: (item: Item) => string;
   hasFloatingButton?: boolean;
@@ -41,12 +42,15 @@ export function PagedList<Item>({
   footer,
   onLoadMore,
   isLoadingMore = false,
+  isLoadMoreError = false,
   getSectionTitle,
   hasFloatingButton = false,
 }: Props<Item>): ReactElement {
   const { colors } = useTheme();
   const refreshControl = useRefreshControl(onRefresh);
   const paddingBottom = useBottomPadding() + (hasFloatingButton ? CONTROL_HEIGHT : 0);
+  // A change of the footer's height reaches the end again, which would retry a failure in a loop.
+  const canLoadMore = Boolean(items?.length) && !isLoadingMore && !isLoadMoreError;
   const placeholder = isError ? <ErrorView onRetry={onRefresh} /> : skeleton;
 
   function renderRow({ item, index }: ListRenderItemInfo<Item>): ReactElement {
@@ -73,10 +77,11 @@ export function PagedList<Item>({
           {isLoadingMore && (
             <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
           )}
+          {isLoadMoreError && <ErrorView compact onRetry={() => onLoadMore?.()} />}
           {footer}
         </Column>
       }
-      onEndReached={isLoadingMore || !items?.length ? undefined : () => onLoadMore?.()}
+      onEndReached={canLoadMore ? () => onLoadMore?.() : undefined}
       refreshControl={refreshControl}
       windowSize={7}
       keyboardDismissMode="on-drag"

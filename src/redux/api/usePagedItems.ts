@@ -6,6 +6,7 @@ type InfiniteQuery<Item> = {
   isError: boolean;
   isFetching: boolean;
   isFetchingNextPage: boolean;
+  isFetchNextPageError: boolean;
   hasNextPage: boolean;
   fetchNextPage: () => unknown;
   refetch: () => Promise<unknown>;
@@ -15,6 +16,7 @@ type PagedItems<Item> = {
   items: Item[] | undefined;
   isError: boolean;
   isLoadingMore: boolean;
+  isLoadMoreError: boolean;
   onLoadMore: () => void;
   onRefresh: () => Promise<unknown>;
 };
@@ -32,6 +34,7 @@ export function usePagedItems<Item>(query: InfiniteQuery<Item>): PagedItems<Item
     items,
     isError: query.isError,
     isLoadingMore: query.isFetchingNextPage,
+    isLoadMoreError: query.isFetchNextPageError,
     onRefresh: query.refetch,
     onLoadMore: () => {
       if (query.hasNextPage && !query.isFetching) {
