@@ -18,6 +18,7 @@ type Props = {
   cancelLabel?: string;
   illustration?: IllustrationName;
   destructive?: boolean;
+  /** While true the sheet cannot be closed, since closing would not cancel the request. */
   busy?: boolean;
   confirmDisabled?: boolean;
   requiresConnection?: boolean;
@@ -36,12 +37,18 @@ export function ConfirmSheet({
   confirmDisabled,
   requiresConnection,
   onConfirm,
+  onClose,
   children,
   ...sheetProps
 }: Props): ReactElement {
+  function closeUnlessBusy(): void {
+    if (!busy) onClose();
+  }
+
   return (
     <ModalSheet
       {...sheetProps}
+      onClose={closeUnlessBusy}
       leading={
         illustration && (
           <IllustrationTile name={illustration} tone={destructive ? 'danger' : 'accent'} />
@@ -57,7 +64,7 @@ export function ConfirmSheet({
             requiresConnection={requiresConnection}
             onPress={onConfirm}
           />
-          <Button label={cancelLabel} variant="neutral" onPress={sheetProps.onClose} />
+          <Button label={cancelLabel} variant="neutral" disabled={busy} onPress={onClose} />
         </>
       }
     >
