@@ -25,21 +25,15 @@ const markers = {
       <Circle size={10} color="accent" />
     </Circle>
   ),
-  upcoming: <Circle size={MARKER_SIZE} color="control" />,
 };
 
-type TimelineEntry = {
-  title: string;
-  detail?: string;
-  time?: string;
-  state: keyof typeof markers;
-};
+type TimelineEntry = { title: string; time: string; state: keyof typeof markers };
 
 export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): ReactElement {
   const styles = useStyles();
   return (
     <View role="list">
-      {entries.map(({ title, detail, time, state }, index) => {
+      {entries.map(({ title, time, state }, index) => {
         const hasNext = index < entries.length - 1;
         return (
           <Row key={index} accessible role="listitem" align="stretch">
@@ -50,14 +44,7 @@ export function Timeline({ entries }: { entries: readonly TimelineEntry[] }): Re
               )}
             </Column>
             <Column flex gap="none" style={hasNext && styles.spacedTexts}>
-              <AppText variant="row" color={state === 'upcoming' ? 'textMuted' : 'text'}>
-                {title}
-              </AppText>
-              {detail ? (
-                <AppText variant="metadata" color="textMuted">
-                  {detail}
-                </AppText>
-              ) : null}
+              <AppText variant="row">{title}</AppText>
             </Column>
             <AppText color="textMuted">{time}</AppText>
           </Row>
