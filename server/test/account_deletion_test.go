@@ -36,7 +36,7 @@ func TestDeleteAccount_FreesPhoneForNewAccount(t *testing.T) {
 	assert.NotEqual(t, customer.ID, server.signIn(customer.Phone).ID)
 }
 
-func TestDeleteAccount_IsRefusedDuringActiveJobInAnyRole(t *testing.T) {
+func TestDeleteAccount_IsRejectedDuringActiveJobInAnyRole(t *testing.T) {
 	t.Parallel()
 	scenario := createOperationScenario(t)
 
@@ -45,7 +45,7 @@ func TestDeleteAccount_IsRefusedDuringActiveJobInAnyRole(t *testing.T) {
 	}
 }
 
-func TestDeleteAccount_LeavesDriverOnlineWhenRefused(t *testing.T) {
+func TestDeleteAccount_LeavesDriverOnlineWhenRejected(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
 	server.createOnlineDriver(0)

@@ -82,7 +82,7 @@ func withIdempotencyKey(key string) api.RequestEditorFn {
 	return withHeader("Idempotency-Key", key)
 }
 
-func withLanguage(language string) api.RequestEditorFn {
+func withAcceptLanguage(language string) api.RequestEditorFn {
 	return withHeader("Accept-Language", language)
 }
 

@@ -129,7 +129,7 @@ var operationCases = []operationCase{
 	{"getFleetEarnings", partiesOnly, "operator", "/fleets/$fleet/earnings", ""},
 	{"exportFleetEarnings", partiesOnly, "operator", "/fleets/$fleet/earnings.csv", ""},
 
-	{"removeFleetDriver", partiesOnly, "operator", "/fleets/$fleet/drivers/$unansweredInvite", ""},
+	{"removeFleetDriver", partiesOnly, "operator", "/fleets/$fleet/drivers/$pendingInvite", ""},
 	{"leaveFleet", driversOnly, "invitee", "/me/driver/fleet", ""},
 	{"deleteVehicle", partiesOnly, "operator", "/vehicles/$vehicle", ""},
 	{"deleteMenuItem", partiesOnly, "restaurantOwner", "/menu-items/$item", ""},

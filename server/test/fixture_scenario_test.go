@@ -89,7 +89,7 @@ func (s *operationScenario) createFleetRecords() {
 	s.variables["fleet"] = s.callOperation("createFleet", "operator", "/fleets", `{"name": "Taxis del Sur"}`).ID
 	fleetVehicleBody := strings.Replace(vehicleBody, "SBA 9876", "SFL 5555", 1)
 	s.variables["vehicle"] = s.callOperation("createVehicle", "operator", "/fleets/$fleet/vehicles", fleetVehicleBody).ID
-	for variable, phone := range map[string]string{"invite": s.callers["invitee"].Phone, "unansweredInvite": s.server.generatePhone()} {
+	for variable, phone := range map[string]string{"invite": s.callers["invitee"].Phone, "pendingInvite": s.server.generatePhone()} {
 		s.variables[variable] = s.callOperation("inviteFleetDriver", "operator", "/fleets/$fleet/drivers", `{"phone": "`+phone+`"}`).ID
 	}
 }

@@ -140,7 +140,7 @@ func TestExportFleetEarnings_TranslatesHeader(t *testing.T) {
 	t.Parallel()
 	operator := createTestServer(t).registerFleet()
 
-	lines := readCSVLines(t, must(operator.ExportFleetEarningsWithResponse(t.Context(), operator.fleetID, nil, withLanguage("es"))))
+	lines := readCSVLines(t, must(operator.ExportFleetEarningsWithResponse(t.Context(), operator.fleetID, nil, withAcceptLanguage("es"))))
 
 	assert.Equal(t, []string{"Fecha,Conductor,Viajes,Total,Moneda"}, lines)
 }

@@ -48,7 +48,7 @@ func TestInbox_RendersTextInRequestLanguage(t *testing.T) {
 	server.createNotification(customer.ID)
 
 	assert.Equal(t, "Account reinstated", customer.getInbox().Items[0].Title)
-	assert.Equal(t, "Cuenta reactivada", customer.getInbox(withLanguage("es")).Items[0].Title)
+	assert.Equal(t, "Cuenta reactivada", customer.getInbox(withAcceptLanguage("es")).Items[0].Title)
 }
 
 func TestMarkNotificationRead_MarksOnlyThatNotification(t *testing.T) {

@@ -90,7 +90,7 @@ func (s *operationScenario) listMalformedCases(validCase operationCase) []operat
 	return cases
 }
 
-func TestEveryOperation_AnswersMalformedValuesWithoutServerError(t *testing.T) {
+func TestEveryOperation_RespondsToMalformedValuesWithoutServerError(t *testing.T) {
 	t.Parallel()
 	scenario := createOperationScenario(t)
 
@@ -105,7 +105,7 @@ func TestEveryOperation_AnswersMalformedValuesWithoutServerError(t *testing.T) {
 	scenario.server.runScheduledTasks()
 }
 
-func TestUploadFile_AnswersMalformedMultipartWithClientError(t *testing.T) {
+func TestUploadFile_RespondsToMalformedMultipartWithClientError(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
 	token := server.createAccount("Ana").Token

@@ -43,7 +43,7 @@ func TestInvalidRequest_StatesLimitInRequestLanguage(t *testing.T) {
 	customer := createTestServer(t).createAccount("Ana")
 
 	update := api.ProfileUpdate{Name: new(strings.Repeat("a", 101))}
-	response := must(customer.UpdateProfileWithResponse(t.Context(), update, withLanguage("es")))
+	response := must(customer.UpdateProfileWithResponse(t.Context(), update, withAcceptLanguage("es")))
 
 	apiError := requireError(t, response, http.StatusBadRequest, "text_too_long")
 	assert.Equal(t, "“name” admite como máximo 100 caracteres.", apiError.Message)

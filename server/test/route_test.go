@@ -17,7 +17,7 @@ func (s *testServer) requestRoute(destination geo.Point) *api.GetRouteResponse {
 	return must(s.createAccount("Ana").GetRouteWithResponse(s.t.Context(), &params))
 }
 
-// withValhallaStub sets VALHALLA_URL to a server that answers every request with responseBody.
+// withValhallaStub sets VALHALLA_URL to a server that responds to every request with responseBody.
 func withValhallaStub(t *testing.T, responseBody string) serverOption {
 	t.Helper()
 	valhalla := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {

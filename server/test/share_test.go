@@ -86,7 +86,7 @@ func TestSharePage_FollowsReadersLanguage(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)
 
-	page := server.getSharePage(server.createAcceptedRide().createShareToken(), withLanguage("es-UY"))
+	page := server.getSharePage(server.createAcceptedRide().createShareToken(), withAcceptLanguage("es-UY"))
 
 	assert.Contains(t, string(page.Body), "Diego va hacia el origen")
 }

@@ -104,7 +104,7 @@ func TestRequestCode_WritesMessageInRequestLanguage(t *testing.T) {
 	server := createTestServer(t)
 
 	request := api.CodeRequest{Phone: new(signInPhone)}
-	requireSuccess(t, must(server.anonymous.RequestSignInCodeWithResponse(t.Context(), request, withLanguage("es-UY"))))
+	requireSuccess(t, must(server.anonymous.RequestSignInCodeWithResponse(t.Context(), request, withAcceptLanguage("es-UY"))))
 
 	assert.Contains(t, server.codeSender.getLatestText(signInPhone), "es tu código de Vaiven")
 }

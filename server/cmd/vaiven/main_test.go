@@ -72,7 +72,7 @@ func TestImportAddresses_NamesLineOfTruncatedFile(t *testing.T) {
 	assert.ErrorContains(t, importFeatures(t, casinoFeature+casinoFeature[:40]), "line 2")
 }
 
-func TestServe_RefusesToStartWithoutSecret(t *testing.T) {
+func TestServe_FailsWithoutSecret(t *testing.T) {
 	selectDatabase(t, testdb.CreateMigrated(t))
 	t.Setenv("JWT_SECRET", "")
 

@@ -25,7 +25,7 @@ var restrictionErrors = map[api.DriverRestriction]error{
 }
 
 // SetOnline sets the driver online, with sessionID as the reporting device, or offline. Going offline
-// declines a pending offer and is refused during an active job.
+// declines a pending offer and is rejected during an active job.
 func (s *Service) SetOnline(ctx context.Context, profileID, sessionID uuid.UUID, update api.OnlineUpdate) (api.DriverProfile, error) {
 	err := s.Store.WithTx(ctx, func(tx *db.Tx) error {
 		state, err := s.Jobs.LockDriver(ctx, tx, profileID)

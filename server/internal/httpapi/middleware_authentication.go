@@ -54,7 +54,7 @@ func (h *Handler) identifyCaller(r *http.Request, operation operation) (auth.Cal
 		return caller, err
 	}
 	isSuspended, err := h.Auth.CheckSession(r.Context(), caller)
-	if isSuspended && operation.isRefusedWhileSuspended() {
+	if isSuspended && operation.isRejectedWhileSuspended() {
 		return caller, apperror.ErrAccountSuspended
 	}
 	return caller, err

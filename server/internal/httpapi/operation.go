@@ -54,10 +54,10 @@ func (o operation) acceptsContentType(contentType string) bool {
 	return body != nil && body.Value.Content[contentType] != nil
 }
 
-// isRefusedWhileSuspended reports whether a host's suspension blocks the operation. A suspended account
+// isRejectedWhileSuspended reports whether a host's suspension blocks the operation. A suspended account
 // can still read, finish its active jobs, leave its fleet and delete itself. The job and driver
-// services refuse new jobs and going online inside their own transactions.
-func (o operation) isRefusedWhileSuspended() bool {
+// services reject new jobs and going online inside their own transactions.
+func (o operation) isRejectedWhileSuspended() bool {
 	managementTags := []string{"restaurant", "menu", "fleet", "vehicle", "fleetDriver", "rating"}
 	isManagement := slices.Contains(managementTags, o.route.Operation.Tags[0])
 	return (isManagement && o.changesState()) || o.ID == "registerDriver" || o.ID == "joinFleet"

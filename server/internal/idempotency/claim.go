@@ -30,14 +30,17 @@ type Response struct {
 	Body   string
 }
 
-// Claim is one request's right to run under its key.
+// Claim is one attempt to run a request under its key. Call Acquire before the handler and Finish after it.
 type Claim struct {
-	Store       *db.Store
-	ProfileID   uuid.UUID
-	Key         string
+	Store     *db.Store
+	ProfileID uuid.UUID
+	Key       string
+	// RequestPath is in lower case, because account deletion matches the job id in it.
 	RequestPath string
+	// RequestHash covers the method, the URI and the body.
 	RequestHash []byte
-	ClaimedAt   time.Time
+	// ClaimedAt distinguishes this attempt from others with the same key.
+	ClaimedAt time.Time
 	// SuccessStatus is the status that StoreResult stores.
 	SuccessStatus int
 

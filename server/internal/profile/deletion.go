@@ -15,7 +15,7 @@ import (
 // DeleteAccount erases the profile and everything that it supplied, in one transaction. Its past jobs
 // keep their amounts and dates. It returns job.ErrActiveJobExists during an active job in any role.
 func (s *Service) DeleteAccount(ctx context.Context, profileID uuid.UUID) error {
-	// This check precedes StopOffers, so that a refused deletion leaves the driver online.
+	// This check precedes StopOffers, so that a rejected deletion leaves the driver online.
 	if err := checkNoActiveJob(ctx, s.Store.Queries, profileID); err != nil {
 		return err
 	}

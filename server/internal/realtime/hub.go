@@ -48,7 +48,7 @@ type Hub struct {
 }
 
 // ServeSocket calls upgrade, then sends the subscriber's events in the background until the connection closes.
-// It returns an error only when it refuses the socket, before calling upgrade.
+// It returns an error only when it rejects the socket, before calling upgrade.
 func (h *Hub) ServeSocket(subscriber Subscriber, upgrade func() (*websocket.Conn, error)) error {
 	// Registration precedes the handshake, so a client that sees the socket open misses no later event.
 	client := newSocket(subscriber)

@@ -74,7 +74,7 @@ func TestDispatch_ResumesWithinFiveSecondsOfRestartAfterKillDuringOfferExpiry(t 
 	assert.WithinDuration(t, server.listening.Load().Time, offeredAt, 5*time.Second)
 }
 
-// SIGSTOP stands for a host that loses power: the replica's database connections stay open.
+// SIGSTOP simulates a host that loses power: the replica's database connections stay open.
 func TestDispatch_ResumesWhenReplicaFreezesInTransaction(t *testing.T) {
 	t.Parallel()
 	servers := startCluster(t, productionBinary, productionBinary)

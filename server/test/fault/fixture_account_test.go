@@ -3,7 +3,6 @@ package fault
 import (
 	"context"
 	"fmt"
-	"net/http"
 	"sync/atomic"
 	"testing"
 
@@ -61,23 +60,4 @@ func requireResponse[Result any](t *testing.T, sender *account, action request) 
 	var result Result
 	require.NoError(t, sender.sendRequest(t.Context(), action, &result))
 	return result
-}
-
-// restaurant is an open restaurant at pickupPoint with one menu item.
-type restaurant struct {
-	owner          *account
-	id, menuItemID uuid.UUID
-}
-
-func (c *cluster) createRestaurant(t *testing.T) restaurant {
-	t.Helper()
-	owner := c.createAccount(t)
-	input := api.RestaurantInput{Name: "La Rambla", Cuisine: "Parrilla", AddressText: "San José 1080", Lat: pickupPoint.Lat, Lng: pickupPoint.Lng}
-	id := requireResponse[api.Restaurant](t, owner, buildPost("/restaurants", input)).ID
-	path := "/restaurants/" + id.String()
-	category := requireResponse[api.MenuCategory](t, owner, buildPost(path+"/categories", api.MenuCategoryInput{Name: "Mains"}))
-	itemInput := api.MenuItemInput{Name: "Chivito", Price: 10000, Available: true}
-	item := requireResponse[api.MenuItem](t, owner, buildPost("/categories/"+category.ID.String()+"/items", itemInput))
-	requireResponse[api.Restaurant](t, owner, request{method: http.MethodPatch, path: path, body: api.RestaurantUpdate{IsOpen: new(true)}})
-	return restaurant{owner: owner, id: id, menuItemID: item.ID}
 }

@@ -17,7 +17,7 @@ import (
 	"vaiven/api"
 )
 
-// requestFault is what the network does to a request.
+// requestFault is a network fault that is injected into a request.
 type requestFault int
 
 const (
@@ -67,7 +67,7 @@ func ignoreErrorCode(err error, code string) error {
 	return err
 }
 
-// hasKnownOutcome is the app's rule for dropping an idempotency key.
+// hasKnownOutcome reports whether err is a final result, after which the app discards its idempotency key.
 func hasKnownOutcome(err error) bool {
 	response, isResponse := errors.AsType[responseError](err)
 	return err == nil || (isResponse && response.status < http.StatusInternalServerError && response.code != "request_in_progress")

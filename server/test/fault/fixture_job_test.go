@@ -45,8 +45,8 @@ func (r *jobRun) runToFinalStatus(ctx context.Context) error {
 	for isFinal := false; err == nil && !isFinal; {
 		select {
 		case offer := <-r.offers:
-			isFinal, err = r.answerOffer(ctx, offer)
-			// Any offer can expire while a fault delays the answer.
+			isFinal, err = r.respondToOffer(ctx, offer)
+			// Any offer can expire while a fault delays the driver's request.
 			err = ignoreErrorCode(err, "offer_expired")
 			r.plan.scenario = scenarioAccept
 		case <-time.After(pollInterval):
@@ -69,7 +69,7 @@ func (r *jobRun) createJob(ctx context.Context) error {
 	return r.performSteps(ctx, step{r.restaurant.owner, fmt.Sprintf("/orders/%s/accept", r.job.ID), emptyBody, "requested"})
 }
 
-func (r *jobRun) answerOffer(ctx context.Context, offer receivedOffer) (isFinal bool, err error) {
+func (r *jobRun) respondToOffer(ctx context.Context, offer receivedOffer) (isFinal bool, err error) {
 	acceptance := step{offer.driver, fmt.Sprintf("/offers/%s/accept", offer.ID), emptyBody, "accepted"}
 	switch r.plan.scenario {
 	case scenarioDecline:

@@ -81,11 +81,13 @@ func (w *workload) runJobs(ctx context.Context) error {
 	return group.Wait()
 }
 
-// scheduleWork spreads the faults evenly over the jobs, so that each meets running jobs at any machine speed.
+// scheduleWork spreads the faults evenly over the jobs, so that each occurs during active jobs at any machine speed.
 func (w *workload) scheduleWork(ctx context.Context, plans chan<- jobPlan, faultIndexes chan<- int) error {
 	defer close(plans)
 	defer close(faultIndexes)
-	faultCount, faultIndex := 2**killCount, 0
+	// Each kill is paired with one termination of database connections.
+	faultCount := *killCount * 2
+	faultIndex := 0
 	for planIndex, plan := range w.plans {
 		for ; faultIndex < planIndex*(faultCount+1)/len(w.plans); faultIndex++ {
 			if err := sendValue(ctx, faultIndexes, faultIndex); err != nil {

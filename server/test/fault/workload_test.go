@@ -13,11 +13,11 @@ import (
 func TestWorkload_KeepsInvariantsUnderFaults(t *testing.T) {
 	t.Parallel()
 	t.Logf("-seed %d -jobs %d -kills %d", *seed, *jobCount, *killCount)
-	jobs := createWorkload(t, startCluster(t, productionBinary, failingPushBinary))
+	workload := createWorkload(t, startCluster(t, productionBinary, failingPushBinary))
 
-	require.NoError(t, jobs.runJobs(t.Context()))
+	require.NoError(t, workload.runJobs(t.Context()))
 
-	result := jobs.loadHistory(t)
+	result := workload.loadHistory(t)
 	logSummary(t, result)
 	assert.Equal(t, *jobCount, len(result.jobs), "stored job count")
 	for invariant, findViolations := range checkersByInvariant {
