@@ -26,7 +26,7 @@ async function describePhoneAction(action: string): Promise<void> {
 const links: LinksAdapter = {
   openSettings: () => describePhoneAction('opens Settings'),
   openLocationSettings: () => describePhoneAction('opens the location settings'),
-  callPhone: (phone) => describePhoneAction(`calls ${phone}`),
+  dialPhoneNumber: (phone) => describePhoneAction(`calls ${phone}`),
   composeEmail: (email) => describePhoneAction(`writes to ${email}`),
   openNavigation: () => describePhoneAction('opens directions in your maps app'),
 };

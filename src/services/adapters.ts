@@ -71,7 +71,7 @@ export type SharingAdapter = {
 export type LinksAdapter = {
   openSettings: () => Promise<void>;
   openLocationSettings: () => Promise<void>;
-  callPhone: (phone: string) => Promise<void>;
+  dialPhoneNumber: (phone: string) => Promise<void>;
   composeEmail: (email: string) => Promise<void>;
   openNavigation: (destination: MapPoint) => Promise<void>;
 };

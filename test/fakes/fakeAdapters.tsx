@@ -75,7 +75,7 @@ export function createFakeAdapters(apiUrl: string, { position, locationAccess }:
     links: {
       openSettings: createAsyncMock(),
       openLocationSettings: createAsyncMock(),
-      callPhone: createAsyncMock(),
+      dialPhoneNumber: createAsyncMock(),
       composeEmail: createAsyncMock(),
       openNavigation: createAsyncMock(),
     },

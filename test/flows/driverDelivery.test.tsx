@@ -58,7 +58,7 @@ describe('a parcel', () => {
 
     await pressButton(/^Call Lucía/);
 
-    expect(fakes.links.callPhone).toHaveBeenCalledWith(job.parcel?.recipientPhone);
+    expect(fakes.links.dialPhoneNumber).toHaveBeenCalledWith(job.parcel?.recipientPhone);
   });
 
   it("is completed with the customer's code", async () => {

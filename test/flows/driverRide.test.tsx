@@ -55,7 +55,7 @@ describe('a ride in progress', () => {
 
     await pressButton(/^Call Lucía/);
 
-    expect(fakes.links.callPhone).toHaveBeenCalledWith(customer.phone);
+    expect(fakes.links.dialPhoneNumber).toHaveBeenCalledWith(customer.phone);
   });
 
   it('shows the recomputed fare when completed 10 km from the pickup', async () => {

@@ -79,7 +79,7 @@ describe('live tracking', () => {
 
     await pressButton('Call Diego Silva');
 
-    expect(fakes.links.callPhone).toHaveBeenCalledWith(driver.phone);
+    expect(fakes.links.dialPhoneNumber).toHaveBeenCalledWith(driver.phone);
   });
 
   it("shares a parcel's drop-off code", async () => {

@@ -5,7 +5,7 @@ import { useAdapters } from '../../services/AdaptersContext';
 import { useHostConfig } from '../session/useHostConfig';
 
 type DeviceActions = {
-  callPhone: (phone: string) => Promise<void>;
+  dialPhoneNumber: (phone: string) => Promise<void>;
   contactSupport: () => Promise<void>;
   openNavigation: (destination: Point) => Promise<void>;
   shareText: (text: string) => Promise<void>;
@@ -25,11 +25,11 @@ function toastOnFailure(action: Promise<void>, message: string): Promise<void> {
 export function useDeviceActions(): DeviceActions {
   const { links, sharing } = useAdapters();
   const { supportContact } = useHostConfig();
-  const openSupportContact = supportContact.includes('@') ? links.composeEmail : links.callPhone;
+  const openSupportContact = supportContact.includes('@') ? links.composeEmail : links.dialPhoneNumber;
 
   return {
-    callPhone: (phone) =>
-      toastOnFailure(links.callPhone(phone), t('system.device.callFailed', { phone })),
+    dialPhoneNumber: (phone) =>
+      toastOnFailure(links.dialPhoneNumber(phone), t('system.device.callFailed', { phone })),
     contactSupport: () =>
       toastOnFailure(
         openSupportContact(supportContact),

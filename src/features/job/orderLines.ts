@@ -10,10 +10,10 @@ export function calculateSubtotal(lines: OrderLine[]): number {
   return lines.reduce((subtotal, line) => subtotal + line.priceSnapshot * line.qty, 0);
 }
 
-/** Lists the lines whose unit price in `quotedLines` differs from the one in `cartLines`. */
-export function findPriceChanges(cartLines: OrderLine[], quotedLines: OrderLine[]): PriceChange[] {
+/** Lists the lines whose unit price in `quotedLines` differs from the one in `shownLines`. */
+export function findPriceChanges(shownLines: OrderLine[], quotedLines: OrderLine[]): PriceChange[] {
   return quotedLines.flatMap(({ menuItemId, nameSnapshot: name, priceSnapshot: newPrice }) => {
-    const oldPrice = cartLines.find((line) => line.menuItemId === menuItemId)?.priceSnapshot;
+    const oldPrice = shownLines.find((line) => line.menuItemId === menuItemId)?.priceSnapshot;
     return oldPrice === undefined || oldPrice === newPrice
       ? []
       : [{ menuItemId, name, oldPrice, newPrice }];

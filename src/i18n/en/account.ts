@@ -108,7 +108,7 @@ export const account = {
     eyebrow: 'Updates and invites',
     unreadCount: { one: '{{count}} unread update', other: '{{count}} unread updates' },
     unread: 'Unread',
-    markAllRead: 'Mark all read',
+    markInboxRead: 'Mark all read',
     emptyTitle: 'Nothing here yet',
     emptyMessage: 'Updates about your trips, orders and invites will show up here.',
     emptyAction: 'Get started',

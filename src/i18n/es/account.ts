@@ -117,7 +117,7 @@ export const account: Translation<typeof source> = {
     eyebrow: 'Novedades e invitaciones',
     unreadCount: { one: '{{count}} aviso sin leer', other: '{{count}} avisos sin leer' },
     unread: 'Sin leer',
-    markAllRead: 'Marcar leídos',
+    markInboxRead: 'Marcar leídos',
     emptyTitle: 'Todavía no hay avisos',
     emptyMessage: 'Acá vas a ver las novedades de tus viajes, pedidos e invitaciones.',
     emptyAction: 'Empezar',

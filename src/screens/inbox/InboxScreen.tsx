@@ -47,7 +47,7 @@ export function InboxScreen(): ReactElement {
             requiresConnection
             variant="soft"
             size="compact"
-            label={t('account.inbox.markAllRead')}
+            label={t('account.inbox.markInboxRead')}
             busy={isLoading}
             onPress={() => void runAction(() => markInboxRead().unwrap())}
           />

@@ -14,7 +14,7 @@ export const nativeLinks: LinksAdapter = {
     Platform.OS === 'android'
       ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
       : openSettings(),
-  callPhone: (phone) => openLink(`tel:${phone.replace(/[^+\d]/g, '')}`),
+  dialPhoneNumber: (phone) => openLink(`tel:${phone.replace(/[^+\d]/g, '')}`),
   composeEmail: (email) => openLink(`mailto:${email}`),
   openNavigation: ({ lat, lng }) =>
     openLink(

@@ -6,10 +6,10 @@ import { Button } from '../../../components';
 import { useDeviceActions } from '../useDeviceActions';
 
 function ActionButtons() {
-  const { callPhone, contactSupport, shareCsv } = useDeviceActions();
+  const { dialPhoneNumber, contactSupport, shareCsv } = useDeviceActions();
   return (
     <>
-      <Button label="Call" onPress={() => callPhone('+12025550102')} />
+      <Button label="Call" onPress={() => dialPhoneNumber('+12025550102')} />
       <Button label="Support" onPress={contactSupport} />
       <Button label="Export" onPress={() => shareCsv('trips.csv', 'Martín')} />
     </>
@@ -18,7 +18,7 @@ function ActionButtons() {
 
 it('shows the number on a device that cannot call', async () => {
   const { fakes } = await renderWithProviders(<ActionButtons />);
-  fakes.links.callPhone.mockRejectedValue(new Error('No activity found'));
+  fakes.links.dialPhoneNumber.mockRejectedValue(new Error('No activity found'));
 
   await pressButton('Call');
 

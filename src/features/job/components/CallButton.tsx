@@ -7,13 +7,13 @@ import { useDeviceActions } from '../../device/useDeviceActions';
 type Props = { name: string; phone?: string };
 
 export function CallButton({ name, phone }: Props): ReactElement | null {
-  const { callPhone } = useDeviceActions();
+  const { dialPhoneNumber } = useDeviceActions();
   if (!phone) return null;
   return (
     <CircleButton
       icon="phone"
       label={t('job.call', { name })}
-      onPress={() => void callPhone(phone)}
+      onPress={() => void dialPhoneNumber(phone)}
     />
   );
 }

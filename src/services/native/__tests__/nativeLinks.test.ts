@@ -17,7 +17,7 @@ it("navigates in Apple Maps or the user's Android maps app", async () => {
 });
 
 it('calls a number without its formatting', async () => {
-  await nativeLinks.callPhone('+1 (202) 555-0101');
+  await nativeLinks.dialPhoneNumber('+1 (202) 555-0101');
 
   expect(openURL).toHaveBeenCalledWith('tel:+12025550101');
 });
