@@ -73,6 +73,13 @@ test('orders', async ({ openApp, captureScreen }) => {
   await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
   await captureScreen(page, 'restaurant/orders-cancelled');
 
+  await page.getByRole('tab', { name: 'Menu' }).click();
+  await expect(page.getByRole('button', { name: /^Edit Margherita/ })).toBeVisible();
+  await captureScreen(page, 'restaurant/cancelled-order-banner', { small: true });
+  await clickButton(page, /was cancelled$/);
+  await clickButton(page, 'Dismiss');
+  await expect(page.getByText(/was cancelled$/)).toBeHidden();
+
   await captureLoadingStates(page, {
     name: 'restaurant/history',
     url: /status=past/,

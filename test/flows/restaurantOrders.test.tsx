@@ -138,6 +138,16 @@ describe('accepted order', () => {
     await pressButton('Dismiss');
     await waitFor(() => expect(screen.queryByText(message)).not.toBeOnTheScreen());
   });
+
+  it('opens its alert from a banner when the customer cancels while the menu is shown', async () => {
+    const { customer, order } = await renderAcceptedOrder();
+    await pressControl('tab', 'Menu');
+
+    await customer.api.post(`/jobs/${order.id}/cancel`, {});
+    await pressButton(`Order #${order.reference} was cancelled`);
+
+    expect(await screen.findByRole('button', { name: 'Dismiss' })).toBeVisible();
+  });
 });
 
 describe('open toggle', () => {

@@ -7,13 +7,7 @@ import { useDismissOrderAlertMutation, type Job } from '../../../redux/api';
 import { createThemedStyles, radii, spacing } from '../../../theme';
 import { runAction } from '../../connection/runAction';
 import { OrderLines } from '../../job/components/OrderLines';
-
-function getAlertMessage({ status, cancelCause }: Job): string {
-  if (status === 'no_driver') {
-    return t('restaurant.alert.noDriver');
-  }
-  return cancelCause === 'customer' ? t('restaurant.alert.customer') : t('restaurant.alert.other');
-}
+import { getAlertMessage } from '../alertMessage';
 
 export function CancelledOrderAlert({ order }: { order: Job }): ReactElement {
   const styles = useStyles();

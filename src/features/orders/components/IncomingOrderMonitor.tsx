@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 
+import { t } from '../../../i18n';
 import { useGetRestaurantQuery } from '../../../redux/api';
 import { AccentProvider } from '../../../theme';
 import { useScreenAwake } from '../../alerts/useScreenAwake';
 import { useProfile } from '../../session/useProfile';
 import { useActiveOrders } from '../useActiveOrders';
 import { useCurrentRouteName } from '../useCurrentRouteName';
-import { NewOrderBanner } from './NewOrderBanner';
+import { AcceptCountdown } from './AcceptCountdown';
+import { CancelledOrderBanner } from './CancelledOrderBanner';
 import { NewOrderRinger } from './NewOrderRinger';
+import { OrderBanner } from './OrderBanner';
 
-/** In every role, keeps an open restaurant's screen awake and announces its new orders. */
+/** In every role, keeps an open restaurant's screen awake and announces new and cancelled orders. */
 export function IncomingOrderMonitor(): ReactElement | null {
   const { restaurantId } = useProfile();
   return restaurantId === undefined ? null : <RestaurantMonitor id={restaurantId} />;
@@ -18,12 +21,14 @@ export function IncomingOrderMonitor(): ReactElement | null {
 function RestaurantMonitor({ id }: { id: string }): ReactElement | null {
   const { data: restaurant } = useGetRestaurantQuery({ id });
   const { newOrders, receivedAtMs } = useActiveOrders();
-  const routeName = useCurrentRouteName();
+  const needsBanner = useCurrentRouteName() !== 'Orders';
   useScreenAwake(restaurant?.isOpen === true);
 
   const newestOrder = newOrders[0];
   const oldestOrder = newOrders.at(-1);
-  if (!newestOrder || !oldestOrder) return null;
+  if (!newestOrder || !oldestOrder) {
+    return needsBanner ? <CancelledOrderBanner restaurantId={id} /> : null;
+  }
   return (
     <AccentProvider accent="restaurant">
       <NewOrderRinger
@@ -31,13 +36,18 @@ function RestaurantMonitor({ id }: { id: string }): ReactElement | null {
         receivedAtMs={receivedAtMs}
       />
       {/* The key shows a hidden banner again when another order arrives. */}
-      {routeName !== 'Orders' && (
-        <NewOrderBanner
+      {needsBanner && (
+        <OrderBanner
           key={newestOrder.id}
-          order={oldestOrder}
-          orderCount={newOrders.length}
-          receivedAtMs={receivedAtMs}
-        />
+          title={t('restaurant.orders.newOrderBanner', { count: newOrders.length })}
+          illustration="bell"
+          tone="accent"
+        >
+          <AcceptCountdown
+            remainingMs={oldestOrder.food?.acceptWithinMs ?? 0}
+            receivedAtMs={receivedAtMs}
+          />
+        </OrderBanner>
       )}
     </AccentProvider>
   );

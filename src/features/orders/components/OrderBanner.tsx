@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -9,41 +9,38 @@ import {
   IllustrationTile,
   Row,
   Touchable,
+  type IllustrationName,
 } from '../../../components';
 import { t } from '../../../i18n';
-import type { Job } from '../../../redux/api';
-import { createThemedStyles, radii, spacing } from '../../../theme';
+import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { useOpenRoleHome } from '../../session/useOpenRoleHome';
-import { AcceptCountdown } from './AcceptCountdown';
 
 type Props = {
-  /** The order that expires first. */
-  order: Job;
-  orderCount: number;
-  receivedAtMs: number;
+  title: string;
+  illustration: IllustrationName;
+  tone: 'accent' | 'danger';
+  children: ReactNode;
 };
 
-export function NewOrderBanner({ order, orderCount, receivedAtMs }: Props): ReactElement | null {
+/** Floats above any screen and opens the restaurant's orders. */
+export function OrderBanner({ title, illustration, tone, children }: Props): ReactElement | null {
   const styles = useStyles();
+  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const openRoleHome = useOpenRoleHome();
   const [isHidden, setIsHidden] = useState(false);
   if (isHidden) return null;
 
-  const title = t('restaurant.orders.newOrderBanner', { count: orderCount });
   return (
-    <Entrance style={[styles.banner, { top: insets.top + spacing.sm }]}>
+    <Entrance style={[styles.banner, { top: insets.top + spacing.sm, borderColor: colors[tone] }]}>
       <Row role="alert" gap="sm">
         <Touchable label={title} style={styles.link} onPress={() => openRoleHome('restaurant')}>
-          <IllustrationTile name="bell" />
+          <IllustrationTile name={illustration} tone={tone} />
           <Column flex gap="xs" align="flex-start">
-            <AppText variant="section" color="accent">
+            <AppText variant="section" color={tone}>
               {title}
             </AppText>
-            <AcceptCountdown
-              remainingMs={order.food?.acceptWithinMs ?? 0}
-              receivedAtMs={receivedAtMs}
-            />
+            {children}
           </Column>
         </Touchable>
         <CircleButton
@@ -65,7 +62,6 @@ const useStyles = createThemedStyles(({ colors, shadows }) => ({
     padding: spacing.md,
     borderRadius: radii.tile,
     borderWidth: 2,
-    borderColor: colors.accent,
     backgroundColor: colors.surface,
     boxShadow: shadows.floating,
   },
