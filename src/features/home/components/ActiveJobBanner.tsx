@@ -9,7 +9,7 @@ import { getJobIllustration } from '../../job/jobAppearance';
 import { getJobHeadline } from '../../job/jobHeadline';
 import { getFirstName } from '../../job/jobLabels';
 import { isUnderWay } from '../../job/jobStops';
-import { STALE_POSITION_MS } from '../../map/positionAge';
+import { getCurrentEtaS } from '../../map/positionAge';
 
 /** A rider who is waiting sees the ETA and the car to look for. */
 function getBannerTexts(job: Job): { title: string; subtitle: string } {
@@ -17,9 +17,7 @@ function getBannerTexts(job: Job): { title: string; subtitle: string } {
   const { driver, vehicle, driverPosition } = job;
   if (job.type !== 'ride' || !driver || !vehicle || isUnderWay(job)) return headline;
 
-  const isPositionCurrent =
-    driverPosition !== undefined && driverPosition.ageMs <= STALE_POSITION_MS;
-  const etaS = job.status === 'accepted' && isPositionCurrent ? driverPosition.etaS : undefined;
+  const etaS = job.status === 'accepted' ? getCurrentEtaS(driverPosition) : undefined;
   return {
     title:
       etaS === undefined

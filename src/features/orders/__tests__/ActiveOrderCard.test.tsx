@@ -46,3 +46,19 @@ describe('Mark ready', () => {
     expect(screen.getByRole('button', { name: 'Mark ready' })).toBeDisabled();
   });
 });
+
+describe('courier status', () => {
+  it.each([
+    ['Courier in 5 min', 5000],
+    ['Courier on the way', 61_000],
+  ])('is "%s" for a position that is %d ms old', async (expectedLabel, ageMs) => {
+    const driverPosition = { jobId: 'job-1', lat: -34.89, lng: -56.2, etaS: 300, ageMs };
+    const order = buildJob({ food: buildFoodOrder(), driverPosition });
+
+    await renderWithProviders(
+      <ActiveOrderCard order={order} receivedAtMs={0} onDecline={jest.fn()} />,
+    );
+
+    expect(screen.getByText(expectedLabel)).toBeOnTheScreen();
+  });
+});

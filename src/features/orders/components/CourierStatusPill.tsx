@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Pill } from '../../../components';
 import { formatDuration, t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
+import { getCurrentEtaS } from '../../map/positionAge';
 
 export function CourierStatusPill({ order }: { order: Job }): ReactElement {
   if (order.status === 'requested') {
@@ -11,7 +12,7 @@ export function CourierStatusPill({ order }: { order: Job }): ReactElement {
   if (order.status === 'picked_up') {
     return <Pill tone="success" icon="check" label={t('restaurant.orders.pickedUp')} />;
   }
-  const etaS = order.driverPosition?.etaS;
+  const etaS = getCurrentEtaS(order.driverPosition);
   const label =
     etaS === undefined
       ? t('restaurant.orders.courierOnTheWay')
