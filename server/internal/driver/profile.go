@@ -31,6 +31,16 @@ func (s *Service) QueryProfile(ctx context.Context, queries *db.Queries, profile
 	return profile, err
 }
 
+// PublishProfileUpdate sends driver:update to the driver's devices after tx commits.
+func (s *Service) PublishProfileUpdate(ctx context.Context, tx *db.Tx, profileID uuid.UUID) error {
+	state, err := s.getState(ctx, tx.Queries, profileID)
+	if err != nil {
+		return fmt.Errorf("get state of driver %s: %w", profileID, err)
+	}
+	s.Publisher.PublishAfterCommit(tx, "driver:update", api.DriverUpdate{Online: state.DriverProfile.Online}, profileID)
+	return nil
+}
+
 // RegisterRole adds the driver or the partner role, with an optional own vehicle.
 func (s *Service) RegisterRole(ctx context.Context, profileID, sessionID uuid.UUID, registration api.DriverRegistration) (api.DriverProfile, error) {
 	err := s.Store.WithTx(ctx, func(tx *db.Tx) error {

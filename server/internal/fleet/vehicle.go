@@ -2,6 +2,7 @@ package fleet
 
 import (
 	"context"
+	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -66,7 +67,7 @@ func (s *Service) UpdateVehicle(ctx context.Context, ownerID, vehicleID uuid.UUI
 			return replacePlateViolation(err)
 		}
 		if updated.RideClass == current.RideClass && vehicle.ToAPI(updated, s.getLocalTime()).Active {
-			return nil
+			return s.publishVehicleUpdate(ctx, tx, vehicleID)
 		}
 		return s.stopVehicleOffers(ctx, tx, vehicleID)
 	})
@@ -113,6 +114,15 @@ func (s *Service) stopVehicleOffers(ctx context.Context, tx *db.Tx, vehicleID uu
 	}
 	s.stopOffersAfterCommit(tx, driverIDs...)
 	return nil
+}
+
+// publishVehicleUpdate makes the vehicle's driver refetch the profile, which a renewed document unblocks.
+func (s *Service) publishVehicleUpdate(ctx context.Context, tx *db.Tx, vehicleID uuid.UUID) error {
+	driverIDs, err := tx.ListVehicleDriverIDs(ctx, vehicleID)
+	for _, driverID := range driverIDs {
+		err = errors.Join(err, s.Drivers.PublishProfileUpdate(ctx, tx, driverID))
+	}
+	return err
 }
 
 func buildVehicleUpdate(current db.Vehicle, update api.VehicleUpdate) db.UpdateVehicleParams {
