@@ -6,6 +6,7 @@ import { t } from '../../../i18n';
 import { useGetOwnEarningsQuery } from '../../../redux/api';
 import { createThemedStyles, radii, spacing, useTheme } from '../../../theme';
 import { getTotalsLabel } from '../../earnings/earningsLabels';
+import { getDateRange } from '../../earnings/period';
 import type { OnlineSwitch } from '../useOnlineSwitch';
 
 type Props = { isOnline: boolean; onlineSwitch: OnlineSwitch };
@@ -14,8 +15,8 @@ export function OnlineStatusCard({ isOnline, onlineSwitch }: Props): ReactElemen
   const styles = useStyles();
   const { colors } = useTheme();
   const isOffline = useIsOffline();
-  // The default range ends on the server's current day, so the phone's clock has no effect.
-  const today = useGetOwnEarningsQuery({}).data?.byDay.at(-1);
+  // The range changes at midnight, and the Earnings tab shares its cache entry.
+  const today = useGetOwnEarningsQuery(getDateRange('week')).currentData?.byDay.at(-1);
 
   return (
     <Row style={styles.card}>
