@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import type { DriverProfile } from '../../src/redux/api';
 import { createAccount, signIn, type Account } from '../api/accounts';
-import { addFleetMember } from '../api/fleets';
+import { addFleetMember, addFleetVehicle } from '../api/fleets';
 import { createDriver, createFleetOwner, createOnlineDriver } from '../api/roles';
 import { renderApp } from '../renderApp';
 import { fillField, pressButton, pressControl } from '../userActions';
@@ -105,6 +105,30 @@ describe('going online', () => {
     expect(await screen.findByRole('button', { name: 'Go online' })).toBeEnabled();
   });
 
+  it("becomes possible when the fleet renews the assigned vehicle's document", async () => {
+    const owner = await createFleetOwner();
+    const vehicle = await addFleetVehicle(owner);
+    const account = await addFleetMember(owner, { vehicleId: vehicle.id });
+    await renderApp({ account, role: 'driver' });
+    await screen.findByRole('button', { name: 'Go online' });
+    await owner.api.patch(`/vehicles/${vehicle.id}`, { docExpiry: '2020-01-31' });
+    await screen.findByText('Vehicle document expired');
+
+    await owner.api.patch(`/vehicles/${vehicle.id}`, { docExpiry: '2099-01-31' });
+
+    expect(await screen.findByRole('button', { name: 'Go online' })).toBeEnabled();
+  });
+
+  it('disables Use this phone while offline', async () => {
+    const account = await signIn((await createOnlineDriver()).phone);
+    const app = await renderApp({ account, role: 'driver' });
+    const button = await screen.findByRole('button', { name: 'Use this phone' });
+
+    await app.setOffline(true);
+
+    await waitFor(() => expect(button).toBeDisabled());
+  });
+
   it('moves position reports from another phone to this one', async () => {
     const account = await signIn((await createOnlineDriver()).phone);
     const { fakes } = await renderApp({ account, role: 'driver' });
@@ -132,4 +156,14 @@ describe('fleet membership', () => {
       expect(screen.queryByText('Your fleet suspended you')).not.toBeOnTheScreen(),
     );
   });
+});
+
+it('requests the earnings once across Home and Earnings', async () => {
+  const { network } = await renderApp({ account: await createDriver(), role: 'driver' });
+  await screen.findByText('Today $0 · 0 trips');
+
+  await pressControl('tab', 'Earnings');
+  await screen.findByText('0 trips');
+
+  expect(network.requestLines.filter((line) => line.includes('/earnings'))).toHaveLength(1);
 });

@@ -108,6 +108,16 @@ describe('live tracking', () => {
     );
   });
 
+  it('disables Share trip while offline', async () => {
+    const { customer, job } = await createAcceptedRide();
+    const app = await renderJob(customer, job);
+    await findHeading('Diego is on the way');
+
+    await app.setOffline(true);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Share trip' })).toBeDisabled());
+  });
+
   it('asks for a rating when the ride ends, and stores it', async () => {
     const { customer, driver, job } = await createAcceptedRide();
     await renderJob(customer, job);

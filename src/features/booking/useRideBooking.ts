@@ -37,7 +37,10 @@ export function useRideBooking(
     currentData: quote,
     error,
     refetch,
-  } = useGetQuoteQuery(trip ?? skipToken, { pollingInterval: QUOTE_POLLING_INTERVAL_MS });
+  } = useGetQuoteQuery(trip ?? skipToken, {
+    pollingInterval: QUOTE_POLLING_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
   const option = quote?.options.find((candidate) => candidate.rideClass === rideClass);
   const { requestJob, isRequesting, hasPriceChanged } = useJobRequest(option?.total);
 

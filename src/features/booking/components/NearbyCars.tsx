@@ -9,7 +9,7 @@ const POLLING_INTERVAL_MS = 10_000;
 export function NearbyCars({ center: { lat, lng } }: { center: Point }): ReactElement {
   const { data } = useListNearbyDriversQuery(
     { lat, lng },
-    { pollingInterval: POLLING_INTERVAL_MS },
+    { pollingInterval: POLLING_INTERVAL_MS, skipPollingIfUnfocused: true },
   );
   // The cars have no identity, so a marker must not animate from one car's position to another's.
   const markers = data?.items.map((position, index) => (

@@ -50,6 +50,7 @@ export function OnlineBlockerNotice({ blocker, onlineSwitch, onOpenFleet }: Prop
       </Row>
       <Button
         label={t(`driver.blocker.${blocker}.action`)}
+        requiresConnection={onResolve === goOnline}
         disabled={onlineSwitch.isSwitching}
         onPress={onResolve}
       />

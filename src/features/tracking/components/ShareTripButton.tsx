@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { CircleButton } from '../../../components';
+import { CircleButton, useIsOffline } from '../../../components';
 import { t } from '../../../i18n';
 import { useCreateShareLinkMutation } from '../../../redux/api';
 import { runAction } from '../../connection/runAction';
 import { useDeviceActions } from '../../device/useDeviceActions';
 
 export function ShareTripButton({ jobId }: { jobId: string }): ReactElement {
+  const isOffline = useIsOffline();
   const { shareText } = useDeviceActions();
   const [createShareLink, { isLoading }] = useCreateShareLinkMutation();
 
@@ -20,6 +21,7 @@ export function ShareTripButton({ jobId }: { jobId: string }): ReactElement {
       variant="floating"
       icon="share-2"
       label={t('ride.tracking.shareTrip')}
+      disabled={isOffline}
       busy={isLoading}
       onPress={() => void runAction(shareTrip)}
     />
