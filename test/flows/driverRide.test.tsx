@@ -81,6 +81,19 @@ describe('a ride in progress', () => {
     expect(await screen.findByText('You rated Lucía')).toBeOnTheScreen();
   });
 
+  it('sends the chosen stars when the driver accepts the next offer', async () => {
+    const { getJob } = await renderRide({ actions: ['arrive', 'start'] });
+    await pressButton('Complete ride');
+    await pressControl('radio', '4 stars');
+
+    await requestRide(await createAccount());
+    await pressButton('Accept');
+
+    await waitFor(async () =>
+      expect((await getJob()).customer?.rating).toEqual({ average: 4, count: 1 }),
+    );
+  });
+
   it('tells the driver that the customer cancelled', async () => {
     const { customer, job } = await renderRide();
 

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 
 import { AppText, Button, Column, StarInput, Surface, TextField } from '../../../components';
@@ -11,7 +10,6 @@ const MAX_COMMENT_LENGTH = 500;
 type Props = { jobId: string; target: RatingTarget; name: string; submitsOnExit: boolean };
 
 export function RatingForm({ jobId, target, name, submitsOnExit }: Props): ReactElement {
-  const navigation = useNavigation();
   const [stars, setStars] = useState(0);
   const [comment, setComment] = useState('');
   const [createRating, { isLoading, isSuccess }] = useCreateRatingMutation();
@@ -26,7 +24,8 @@ export function RatingForm({ jobId, target, name, submitsOnExit }: Props): React
   const handleExit = useEffectEvent(() => {
     if (submitsOnExit && stars > 0) submitRating();
   });
-  useEffect(() => navigation.addListener('beforeRemove', () => handleExit()), [navigation]);
+  // An accepted offer unmounts the form without removing its screen.
+  useEffect(() => () => handleExit(), []);
 
   return (
     <Surface gap="md">
