@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { IllustrationTile } from '../../../components';
 import type { Job } from '../../../redux/api';
@@ -8,13 +8,17 @@ import { getJobIllustration } from '../jobAppearance';
 
 type Props = { job: Job; size: number };
 
-/** Shows the restaurant's photo to everyone but that restaurant, and otherwise an illustration. */
+/** Shows the restaurant's photo to everyone but that restaurant, or an illustration if none loads. */
 export function JobThumbnail({ job, size }: Props): ReactElement {
+  const [failedUrl, setFailedUrl] = useState<string>();
   const imageUrl = job.viewerRole === 'restaurant' ? undefined : job.food?.restaurantImageUrl;
-  if (!imageUrl) return <IllustrationTile name={getJobIllustration(job)} size={size} />;
+  if (!imageUrl || imageUrl === failedUrl) {
+    return <IllustrationTile name={getJobIllustration(job)} size={size} />;
+  }
   return (
     <UploadedImage
       url={imageUrl}
+      onError={() => setFailedUrl(imageUrl)}
       style={{ width: size, height: size, borderRadius: radii.control }}
     />
   );

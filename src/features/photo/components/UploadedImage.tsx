@@ -28,6 +28,7 @@ export function UploadedImage({ url, isPrivate = false, ...imageProps }: Props):
       source={source}
       recyclingKey={url}
       cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+      accessibilityIgnoresInvertColors
       accessibilityLabel={imageProps.alt ?? ''}
       {...imageProps}
     />
