@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import {
   AppText,
@@ -14,6 +15,7 @@ import {
 } from '../../../components';
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
+import { spacing } from '../../../theme';
 import { getPartyName } from '../jobLabels';
 import { getOtherParty, isViewedByDriver } from '../jobParties';
 import { CallButton } from './CallButton';
@@ -36,11 +38,11 @@ export function PartyCard({ job }: { job: Job }): ReactElement | null {
               {name}
             </AppText>
             {party.name ? (
-              <Row gap="xs" wrap>
-                <RatingSummary {...party.rating} showCount={!party.tripCount} />
+              <Row wrap style={styles.reputation}>
+                <RatingSummary {...party.rating} />
                 {party.tripCount ? (
                   <AppText variant="metadata" color="textMuted">
-                    · {t('job.tripCount', { count: party.tripCount })}
+                    {t('job.tripCount', { count: party.tripCount })}
                   </AppText>
                 ) : null}
               </Row>
@@ -63,3 +65,7 @@ export function PartyCard({ job }: { job: Job }): ReactElement | null {
     </Surface>
   );
 }
+
+const styles = StyleSheet.create({
+  reputation: { rowGap: 0, columnGap: spacing.sm },
+});

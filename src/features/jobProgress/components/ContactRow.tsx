@@ -31,7 +31,7 @@ export function ContactRow({ job }: Props): ReactElement {
               {t('jobProgress.sentBy', { name: getFirstName(customerName) })}
             </AppText>
           ) : (
-            customer && <RatingSummary {...customer.rating} showCount />
+            customer && <RatingSummary {...customer.rating} />
           )}
         </Column>
         <Row gap="sm">

@@ -49,10 +49,10 @@ describe('OfferSheet', () => {
     expect(fakes.ringer.stop).toHaveBeenCalledTimes(1);
   });
 
-  it("shows the customer's rating", async () => {
+  it("shows the customer's average rating and rating count", async () => {
     await renderOffer();
 
-    expect(screen.getByLabelText('Rated 4.9 out of 5, 12 ratings')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Rated 4.9 out of 5, 12 ratings')).toHaveTextContent('4.9 (12)');
   });
 
   it('shows what to pay, collect and earn for a food order', async () => {

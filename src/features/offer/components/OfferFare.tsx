@@ -21,7 +21,7 @@ export function OfferFare({ offer }: Props): ReactElement {
         <AppText variant="metadata" color="textMuted">
           {t('offer.paymentAndCustomer')}
         </AppText>
-        <RatingSummary {...offer.customerRating} showCount={false} />
+        <RatingSummary {...offer.customerRating} />
       </Row>
     </Column>
   );
