@@ -112,4 +112,17 @@ describe('send item', () => {
     expect(await screen.findByRole('button', { name: 'Request · $110' })).toBeEnabled();
     expect(screen.getByLabelText("Recipient's name")).toHaveDisplayValue('Lucía Gómez');
   });
+
+  it('asks before a past delivery replaces a typed draft', async () => {
+    const { app, account } = await renderSendItem();
+    await fillField("Recipient's name", 'Ana Silva');
+    await pressButton('Back');
+    await app.openLink(`jobs/${(await requestParcel(account)).id}`);
+
+    await pressButton('Send again');
+    expect(selectParcelDraft(app.store.getState())?.recipientName).toBe('Ana Silva');
+    await pressButton('Replace');
+
+    expect(await screen.findByLabelText("Recipient's name")).toHaveDisplayValue('Lucía Gómez');
+  });
 });

@@ -13,6 +13,10 @@ export function createParcelDraft(parcel?: ParcelDetail): ParcelDraft {
   };
 }
 
+export function hasTypedText({ recipientName, recipientPhone, note }: ParcelDraft): boolean {
+  return [recipientName, recipientPhone.text, note].some((text) => text.trim() !== '');
+}
+
 export function toParcelInput(draft: ParcelDraft): ParcelInput {
   return {
     itemType: draft.itemType,

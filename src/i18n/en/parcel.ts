@@ -18,5 +18,10 @@ export const parcel = {
   noRoute: 'Set both addresses for a price',
   request: 'Request',
   sendAgain: 'Send again',
+  replaceDraft: {
+    title: 'Replace your unsent delivery?',
+    message: 'You lose the recipient, the addresses and the note that you entered.',
+    confirm: 'Replace',
+  },
   requestWithPrice: 'Request · {{price}}',
 } as const;

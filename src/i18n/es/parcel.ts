@@ -21,5 +21,10 @@ export const parcel: Translation<typeof source> = {
   noRoute: 'Indicá el retiro y la entrega',
   request: 'Solicitar',
   sendAgain: 'Enviar de nuevo',
+  replaceDraft: {
+    title: '¿Reemplazar tu envío sin terminar?',
+    message: 'Vas a perder el destinatario, las direcciones y la nota que ingresaste.',
+    confirm: 'Reemplazar',
+  },
   requestWithPrice: 'Solicitar · {{price}}',
 };

@@ -1,27 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { Button } from '../../../components';
+import { Button, ConfirmSheet } from '../../../components';
 import { t } from '../../../i18n';
 import type { Job } from '../../../redux/api';
-import { useAppDispatch } from '../../../redux/hooks';
+import { useAppDispatch, useAppSelector } from '../../../redux/hooks';
 import { addressDraftSet } from '../../../redux/slices/addressDraftsSlice';
-import { parcelDraftSet } from '../../../redux/slices/parcelDraftSlice';
+import { parcelDraftSet, selectParcelDraft } from '../../../redux/slices/parcelDraftSlice';
 import { getDrop, getPickup } from '../../job/jobStops';
-import { createParcelDraft } from '../parcelDraft';
+import { createParcelDraft, hasTypedText } from '../parcelDraft';
 
 type Props = { job: Job; label?: string };
 
 export function SendAgainButton({ job, label = t('parcel.sendAgain') }: Props): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const draft = useAppSelector(selectParcelDraft);
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function openForm(): void {
+    setIsConfirming(false);
     dispatch(addressDraftSet({ field: 'parcelPickup', address: getPickup(job) }));
     dispatch(addressDraftSet({ field: 'parcelDrop', address: getDrop(job) }));
     dispatch(parcelDraftSet(createParcelDraft(job.parcel)));
     navigation.navigate('SendItem');
   }
 
-  return <Button icon="repeat" label={label} onPress={openForm} />;
+  return (
+    <>
+      <Button
+        icon="repeat"
+        label={label}
+        onPress={() => (draft && hasTypedText(draft) ? setIsConfirming(true) : openForm())}
+      />
+      <ConfirmSheet
+        visible={isConfirming}
+        illustration="package"
+        title={t('parcel.replaceDraft.title')}
+        message={t('parcel.replaceDraft.message')}
+        confirmLabel={t('parcel.replaceDraft.confirm')}
+        onConfirm={openForm}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
 }
