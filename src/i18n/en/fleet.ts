@@ -18,6 +18,7 @@ export const fleet = {
       introMessage: 'Your vehicles, drivers and trips stay as they are.',
       submit: 'Save name',
     },
+    renamed: 'Fleet renamed',
     name: 'Fleet name',
     namePlaceholder: 'e.g. Costa Cars',
     nameHint: 'Drivers see this name on their invite and their home screen.',

@@ -21,6 +21,7 @@ export const fleet: Translation<typeof source> = {
       introMessage: 'Tus vehículos, conductores y viajes no cambian.',
       submit: 'Guardar nombre',
     },
+    renamed: 'Flota renombrada',
     name: 'Nombre de la flota',
     namePlaceholder: 'Ej.: Autos de la Costa',
     nameHint: 'Los conductores lo ven en su invitación y en su inicio.',

@@ -8,6 +8,7 @@ import {
   FormScaffold,
   FormTextField,
   requireText,
+  showToast,
 } from '../../components';
 import { runAction } from '../../features/connection/runAction';
 import { ExplanationList } from '../../features/fleet/components/ExplanationList';
@@ -24,7 +25,7 @@ import type { ScreenProps } from '../screenProps';
 const MAX_NAME_LENGTH = 100;
 
 /** Registers a fleet, or renames the one in the `fleetId` parameter. */
-export function FleetFormScreen({ route }: ScreenProps<'FleetForm'>): ReactElement {
+export function FleetFormScreen({ route, navigation }: ScreenProps<'FleetForm'>): ReactElement {
   const fleetId = route.params?.fleetId;
   const mode = fleetId ? 'rename' : 'register';
   const openRoleHome = useOpenRoleHome();
@@ -38,8 +39,14 @@ export function FleetFormScreen({ route }: ScreenProps<'FleetForm'>): ReactEleme
 
   async function saveFleet({ name }: FleetInput): Promise<void> {
     const fleetInput = { name: name.trim() };
-    await (fleetId ? updateFleet({ id: fleetId, fleetInput }) : createFleet(fleetInput)).unwrap();
-    openRoleHome('fleet');
+    if (fleetId) {
+      await updateFleet({ id: fleetId, fleetInput }).unwrap();
+      showToast({ message: t('fleet.form.renamed'), tone: 'success' });
+      navigation.goBack();
+    } else {
+      await createFleet(fleetInput).unwrap();
+      openRoleHome('fleet');
+    }
   }
 
   const title = t(`fleet.form.${mode}.title`);
