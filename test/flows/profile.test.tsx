@@ -98,6 +98,18 @@ describe('roles', () => {
     expect(await screen.findByText('Add your first vehicle')).toBeOnTheScreen();
   });
 
+  it('stays in the customer role after the fleet is renamed', async () => {
+    const owner = await createFleetOwner();
+    await renderProfile(owner);
+
+    await pressButton('Rename fleet');
+    await fillField('Fleet name', 'Rambla Cars');
+    await pressButton('Save name');
+
+    expect(await screen.findByRole('tab', { name: 'Activity' })).toBeOnTheScreen();
+    expect(await owner.api.get(`/fleets/${owner.fleet.id}`)).toMatchObject({ name: 'Rambla Cars' });
+  });
+
   it('offers only the roles that the account lacks', async () => {
     await renderProfile(await createDriver());
 
@@ -132,6 +144,25 @@ describe('sign-out and deletion', () => {
     await signOut();
 
     await waitFor(() => expect(account.api.get('/me')).rejects.toThrow(/401/));
+  });
+
+  it("shows the next account none of the previous account's jobs", async () => {
+    const account = await createAccount();
+    const { dropText } = await requestRide(account);
+    const { phone } = await createAccount({ name: 'Lucía Pérez' });
+    await renderProfile(account);
+    await pressControl('tab', 'Activity');
+    await screen.findByText(dropText);
+    await pressControl('tab', 'Profile');
+
+    await signOut();
+    await fillField('Phone number', phone);
+    await pressButton('Send code');
+    await confirmIdentifier(phone);
+    await pressControl('tab', 'Activity');
+
+    expect(await screen.findByText('No trips yet')).toBeOnTheScreen();
+    expect(screen.queryByText(dropText, { includeHiddenElements: true })).not.toBeOnTheScreen();
   });
 
   it('signs out without a connection', async () => {

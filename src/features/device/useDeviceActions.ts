@@ -25,7 +25,9 @@ function toastOnFailure(action: Promise<void>, message: string): Promise<void> {
 export function useDeviceActions(): DeviceActions {
   const { links, sharing } = useAdapters();
   const { supportContact } = useHostConfig();
-  const openSupportContact = supportContact.includes('@') ? links.composeEmail : links.dialPhoneNumber;
+  const openSupportContact = supportContact.includes('@')
+    ? links.composeEmail
+    : links.dialPhoneNumber;
 
   return {
     dialPhoneNumber: (phone) =>
