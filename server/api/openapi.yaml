@@ -1470,7 +1470,7 @@ components:
     DriverRestriction:
       type: string
       enum: [suspended_by_host, suspended_by_fleet, no_vehicle, document_expired]
-      description: Why going online is refused. no_vehicle and document_expired apply to the kind "driver" only.
+      description: Why going online is rejected. no_vehicle and document_expired apply to the kind "driver" only.
     DriverRegistration:
       type: object
       required: [kind]

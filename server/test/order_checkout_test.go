@@ -63,6 +63,17 @@ func TestCheckout_RejectsClosedRestaurant(t *testing.T) {
 	requireError(t, response, http.StatusConflict, "restaurant_closed")
 }
 
+func TestCheckout_NamesDeletedRestaurantAsCause(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	restaurant := server.createOrderableRestaurant()
+	requireSuccess(t, must(restaurant.owner.DeleteAccountWithResponse(t.Context())))
+
+	response := server.createAccount("Ana Pereira").requestJob(restaurant.buildOrderRequest())
+
+	requireError(t, response, http.StatusNotFound, "restaurant_unlisted")
+}
+
 func TestCheckout_DeliversWithin10Km(t *testing.T) {
 	t.Parallel()
 	server := createTestServer(t)

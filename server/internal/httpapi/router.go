@@ -69,7 +69,8 @@ func (h *Handler) selectMiddleware(operation operation, limiters rateLimiters) [
 	case operation.ID == "openSocket":
 		return append(chain, exposeRequest)
 	case operation.storesIdempotencyKey():
-		return append(chain, h.enforceIdempotency(operation))
+		// Recovering inside the claim turns a handler's panic into a 500, which releases the key.
+		return append(chain, h.enforceIdempotency(operation), h.recoverPanic)
 	default:
 		return chain
 	}

@@ -13,6 +13,10 @@ var jobMessages = catalogue{
 		English: "This restaurant only delivers within 10 km.",
 		Spanish: "Este restaurante solo entrega hasta 10 km.",
 	},
+	"restaurant_unlisted": {
+		English: "This restaurant no longer takes orders. Choose another one.",
+		Spanish: "Este restaurante ya no recibe pedidos. Elegí otro.",
+	},
 	"restaurant_closed": {
 		English: "This restaurant is closed right now.",
 		Spanish: "Este restaurante está cerrado en este momento.",

@@ -6,6 +6,7 @@ import "vaiven/internal/apperror"
 var (
 	ErrPointsTooClose      = apperror.New(apperror.Invalid, "points_too_close")
 	ErrOutsideDeliveryArea = apperror.New(apperror.Invalid, "outside_delivery_area")
+	ErrRestaurantUnlisted  = apperror.New(apperror.NotFound, "restaurant_unlisted")
 	ErrRestaurantClosed    = apperror.New(apperror.Conflict, "restaurant_closed")
 	ErrItemsUnavailable    = apperror.New(apperror.Conflict, "items_unavailable")
 	ErrTotalChanged        = apperror.New(apperror.Conflict, "total_changed")

@@ -9,7 +9,6 @@ import (
 	"github.com/google/uuid"
 
 	"vaiven/api"
-	"vaiven/internal/apperror"
 	"vaiven/internal/db"
 	"vaiven/internal/geo"
 )
@@ -23,7 +22,7 @@ func (s *Service) priceOrder(ctx context.Context, order api.FoodInput, drop geo.
 	}
 	restaurant, err := s.Store.GetOrderRestaurant(ctx, order.RestaurantID)
 	if err != nil {
-		return pricedJob{}, fmt.Errorf("get restaurant %s: %w", order.RestaurantID, db.ReplaceNoRows(err, apperror.ErrNotFound))
+		return pricedJob{}, fmt.Errorf("get restaurant %s: %w", order.RestaurantID, db.ReplaceNoRows(err, ErrRestaurantUnlisted))
 	}
 	if !restaurant.IsOpen {
 		return pricedJob{}, ErrRestaurantClosed
