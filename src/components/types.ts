@@ -1,4 +1,9 @@
-export type LabeledAction = { label: string; onPress: () => void };
+export type LabeledAction = {
+  label: string;
+  onPress: () => void;
+  /** Disables the control while the device is offline. */
+  requiresConnection?: boolean;
+};
 
 export type ChoiceOption<Value> = { value: Value; label: string };
 

@@ -167,3 +167,9 @@ it('requests the earnings once across Home and Earnings', async () => {
 
   expect(network.requestLines.filter((line) => line.includes('/earnings'))).toHaveLength(1);
 });
+
+it('keeps the screen awake for an online driver who views another role', async () => {
+  const app = await renderApp({ account: await createOnlineDriver(), role: 'customer' });
+
+  await waitFor(() => expect(app.fakes.keepAwake.activate).toHaveBeenCalled());
+});

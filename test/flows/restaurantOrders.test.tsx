@@ -151,6 +151,16 @@ describe('accepted order', () => {
 });
 
 describe('open toggle', () => {
+  it('disables Open now while offline', async () => {
+    const { app } = await renderOwner();
+    await pressControl('switch', 'Open for orders');
+    await screen.findByText("You're closed");
+
+    await app.setOffline(true);
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Open now' })).toBeDisabled());
+  });
+
   it('keeps the screen awake only while the restaurant is open', async () => {
     const { app } = await renderOwner();
     await waitFor(() => expect(app.fakes.keepAwake.activate).toHaveBeenCalled());

@@ -3,16 +3,23 @@ import { StyleSheet } from 'react-native';
 
 import { MIN_TOUCH_SIZE, spacing, type ColorName } from '../../theme';
 import { AppText } from '../display/AppText';
+import { useIsOffline } from '../feedback/OfflineContext';
 import type { LabeledAction } from '../types';
 import { Touchable } from './Touchable';
 
 type Props = LabeledAction & { color?: ColorName };
 
 /** An inline action. Its touch target extends beyond the single line that it occupies. */
-export function TextLink({ label, onPress, color = 'accent' }: Props): ReactElement {
+export function TextLink({
+  label,
+  onPress,
+  requiresConnection = false,
+  color = 'accent',
+}: Props): ReactElement {
+  const isDisabled = useIsOffline() && requiresConnection;
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.link}>
-      <AppText variant="button" color={color} style={styles.label}>
+    <Touchable label={label} onPress={() => onPress()} disabled={isDisabled} style={styles.link}>
+      <AppText variant="button" color={isDisabled ? 'textMuted' : color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 
 import { Button, Column, ErrorView, MapPanel, MapTopBar, SkeletonRows } from '../../components';
-import { useScreenAwake } from '../../features/alerts/useScreenAwake';
 import { DriverOverview } from '../../features/driver/components/DriverOverview';
 import { OnlineStatusCard } from '../../features/driver/components/OnlineStatusCard';
 import { OwnPositionMap } from '../../features/driver/components/OwnPositionMap';
@@ -18,7 +17,6 @@ export function DriverHomeScreen(): ReactElement {
   const [panelHeight, setPanelHeight] = useState(0);
   const isOnline = driver?.online === true && driver.kind === kind;
   const canGoOnline = driver && !driver.online && !getOnlineBlocker(driver, kind);
-  useScreenAwake(isOnline);
 
   const footer = canGoOnline && (
     <Button

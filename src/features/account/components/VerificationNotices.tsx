@@ -32,7 +32,11 @@ export function VerificationNotices(): ReactElement[] {
         icon="shield"
         title={t(`account.verification.${method}.title`)}
         message={t(`account.verification.${method}.message`)}
-        action={{ label: t('auth.welcome.sendCode'), onPress: () => startVerification(identifier) }}
+        action={{
+          label: t('auth.welcome.sendCode'),
+          onPress: () => startVerification(identifier),
+          requiresConnection: true,
+        }}
       />
     );
   });

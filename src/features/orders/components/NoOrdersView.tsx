@@ -49,7 +49,11 @@ export function NoOrdersView({ restaurant }: { restaurant: Restaurant }): ReactE
         illustration="sleeping"
         title={t('restaurant.orders.closedTitle')}
         message={t('restaurant.orders.closedMessage')}
-        action={{ label: t('restaurant.orders.openNow'), onPress: () => setOpen(true) }}
+        action={{
+          label: t('restaurant.orders.openNow'),
+          onPress: () => setOpen(true),
+          requiresConnection: true,
+        }}
       />
     );
   }
