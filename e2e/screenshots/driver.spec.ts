@@ -33,7 +33,7 @@ test('driver home and earnings', async ({ openApp, captureScreen }) => {
 
   await captureLoadingStates(page, {
     name: 'driver/earnings',
-    url: /\/me\/driver\/earnings/,
+    url: /\/me\/driver\/trips/,
     openScreen: () => page.getByRole('tab', { name: 'Earnings' }).click(),
   });
   await expect(page.getByText('average')).toBeVisible();
