@@ -61,7 +61,7 @@ it('shows a ride as completed after the response to Complete is lost and the app
   await app.restart();
   await app.setOffline(false);
 
-  expect(await screen.findByText('$122')).toBeOnTheScreen();
+  expect(await screen.findByText('Today $122 · 1 trip')).toBeOnTheScreen();
   await waitFor(() =>
     expect(screen.queryByRole('button', { name: 'Continue job' })).not.toBeOnTheScreen(),
   );
