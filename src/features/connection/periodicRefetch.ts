@@ -16,7 +16,8 @@ function selectHasOpenRestaurant(state: RootState): boolean {
 
 /**
  * Covers lost socket events. Entries carry the `Live` tag only while they show an active job or an
- * online driver, so an idle account sends no request. Returns the function that stops the timer.
+ * online driver, or after a failed request, so an idle account sends no request. Returns the
+ * function that stops the timer.
  */
 export function startPeriodicRefetch({
   dispatch,

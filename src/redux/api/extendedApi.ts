@@ -40,7 +40,7 @@ export const api = taggedApi.injectEndpoints({
         url: '/jobs',
         params: { ...queryArg, cursor },
       }),
-      providesTags: (data, _error, filter) => getJobListTags(data?.pages[0], filter),
+      providesTags: (data, error, filter) => getJobListTags(data?.pages[0], error, filter),
     }),
     // The console groups orders by stage and rings for any new one, so it needs every page.
     listActiveOrders: build.query<JobList, void>({
@@ -56,7 +56,7 @@ export const api = taggedApi.injectEndpoints({
         } while (list.nextCursor);
         return { data: list };
       },
-      providesTags: (list) => getJobListTags(list, ACTIVE_ORDER_FILTER),
+      providesTags: (list, error) => getJobListTags(list, error, ACTIVE_ORDER_FILTER),
       forceRefetch: isRestoredEntry,
     }),
     listNotificationPages: build.infiniteQuery<

@@ -28,9 +28,9 @@ export const taggedApi = generatedApi.enhanceEndpoints({
     markNotificationRead: { invalidatesTags: ['Notification'] },
 
     getDriverProfile: {
-      providesTags: (driver) => [
+      providesTags: (driver, error) => [
         'Driver',
-        ...getLiveTags(driver?.online || driver?.activeJobId !== undefined),
+        ...getLiveTags(driver?.online || driver?.activeJobId !== undefined, error),
       ],
       forceRefetch: isRestoredEntry,
     },
@@ -52,11 +52,11 @@ export const taggedApi = generatedApi.enhanceEndpoints({
       keepUnusedDataFor: 0,
     },
     listJobs: {
-      providesTags: (list, _error, filter) => getJobListTags(list, filter),
+      providesTags: getJobListTags,
       forceRefetch: isRestoredEntry,
     },
     getJob: {
-      providesTags: (job, _error, id) => [{ type: 'Job', id }, ...getLiveTags(job?.active)],
+      providesTags: (job, error, id) => [{ type: 'Job', id }, ...getLiveTags(job?.active, error)],
       forceRefetch: isRestoredEntry,
     },
     createJob: {
