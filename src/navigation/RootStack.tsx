@@ -13,6 +13,7 @@ import { GlobalOverlays } from './GlobalOverlays';
 import { Stack } from './navigators';
 import { rideRoutes } from './rideRoutes';
 import { RoleHome } from './RoleHome';
+import { targetSourceRoute } from './targetSourceRoute';
 
 const ROUTES_BY_STAGE = {
   signIn: signInRoutes,
@@ -42,7 +43,7 @@ export function RootStack(): ReactElement {
 
   return (
     <>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} UNSTABLE_router={targetSourceRoute}>
         {ROUTES_BY_STAGE[stage]}
       </Stack.Navigator>
       {stage === 'main' && <GlobalOverlays />}
