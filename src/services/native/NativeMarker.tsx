@@ -11,6 +11,12 @@ import { useMountOrder } from './useMountOrder';
 
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
+/**
+ * The minimum time between animation commands, and between mounting and the first. iOS drops a
+ * command while an animation runs. Android has no marker to animate until the view is on the map.
+ */
+const COMMAND_INTERVAL_MS = MARKER_ANIMATION_MS + 100;
+
 export function NativeMarker({
   kind,
   position,
@@ -27,15 +33,23 @@ export function NativeMarker({
   // A new coordinate prop moves the marker at once, so it stays fixed while commands animate it.
   const [initialPosition] = useState(position);
   const targetRef = useRef(position);
+  const nextCommandAtMsRef = useRef<number>(undefined);
 
+  const { lat, lng } = position;
   useEffect(() => {
-    // iOS drops a command while an animation runs, so an unchanged position must not start one.
-    const hasMoved =
-      position.lat !== targetRef.current.lat || position.lng !== targetRef.current.lng;
+    nextCommandAtMsRef.current ??= performance.now() + COMMAND_INTERVAL_MS;
+    const hasMoved = lat !== targetRef.current.lat || lng !== targetRef.current.lng;
     if (isMotionReduced || !hasMoved) return;
-    targetRef.current = position;
-    markerRef.current?.animateMarkerToCoordinate(toLatLng(position), MARKER_ANIMATION_MS);
-  }, [position, isMotionReduced]);
+    const timer = setTimeout(
+      () => {
+        targetRef.current = { lat, lng };
+        nextCommandAtMsRef.current = performance.now() + COMMAND_INTERVAL_MS;
+        markerRef.current?.animateMarkerToCoordinate(toLatLng({ lat, lng }), MARKER_ANIMATION_MS);
+      },
+      Math.max(0, nextCommandAtMsRef.current - performance.now()),
+    );
+    return () => clearTimeout(timer);
+  }, [lat, lng, isMotionReduced]);
 
   // A tap opens the caption. Android's showCallout throws until the marker has been added to the
   // map, which no event reports, so only iOS also opens a stop's caption by itself.

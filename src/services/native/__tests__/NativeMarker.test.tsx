@@ -6,6 +6,7 @@ import {
   fakeReactNativeMaps as mockMaps,
   mapCommands,
 } from '../../../../test/fakes/fakeReactNativeMaps';
+import type { MapPoint } from '../../mapAdapter';
 import { NativeMarker } from '../NativeMarker';
 
 jest.mock('react-native-maps', () => mockMaps);
@@ -13,9 +14,19 @@ jest.mock('react-native-reanimated', () => ({ useReducedMotion: jest.fn() }));
 
 const carProps = { kind: 'car', position: { lat: 1, lng: 2 }, accessibilityLabel: 'Car' } as const;
 
+function moveMarker(position: MapPoint, elapsedMs: number) {
+  screen.rerender(<NativeMarker {...carProps} position={position} />);
+  jest.advanceTimersByTime(elapsedMs);
+}
+
 describe('NativeMarker', () => {
   beforeEach(() => {
     jest.mocked(useReducedMotion).mockReturnValue(false);
+    jest.useFakeTimers();
+  });
+
+  afterEach(() => {
+    jest.useRealTimers();
   });
 
   it('rotates an image marker on Android and a child image on iOS', () => {
@@ -32,7 +43,7 @@ describe('NativeMarker', () => {
   it('animates to a new position instead of jumping to it', () => {
     render(<NativeMarker {...carProps} />);
 
-    screen.rerender(<NativeMarker {...carProps} position={{ lat: 3, lng: 4 }} />);
+    moveMarker({ lat: 3, lng: 4 }, 5000);
 
     expect(mapCommands.animateMarkerToCoordinate.mock.calls).toEqual([
       [{ latitude: 3, longitude: 4 }, 1000],
@@ -43,10 +54,32 @@ describe('NativeMarker', () => {
     });
   });
 
+  it('sends no command directly after mounting', () => {
+    render(<NativeMarker {...carProps} />);
+
+    moveMarker({ lat: 3, lng: 4 }, 100);
+
+    expect(mapCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();
+  });
+
+  it('moves to the latest position once the running animation has ended', () => {
+    render(<NativeMarker {...carProps} />);
+    jest.advanceTimersByTime(5000);
+
+    moveMarker({ lat: 3, lng: 4 }, 500);
+    moveMarker({ lat: 5, lng: 6 }, 500);
+    moveMarker({ lat: 7, lng: 8 }, 500);
+
+    expect(mapCommands.animateMarkerToCoordinate.mock.calls).toEqual([
+      [{ latitude: 3, longitude: 4 }, 1000],
+      [{ latitude: 7, longitude: 8 }, 1000],
+    ]);
+  });
+
   it('does not animate when a refetch repeats the position', () => {
     render(<NativeMarker {...carProps} />);
 
-    screen.rerender(<NativeMarker {...carProps} position={{ ...carProps.position }} />);
+    moveMarker({ ...carProps.position }, 5000);
 
     expect(mapCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();
   });
@@ -55,7 +88,7 @@ describe('NativeMarker', () => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
     render(<NativeMarker {...carProps} />);
 
-    screen.rerender(<NativeMarker {...carProps} position={{ lat: 3, lng: 4 }} />);
+    moveMarker({ lat: 3, lng: 4 }, 5000);
 
     expect(mapCommands.animateMarkerToCoordinate).not.toHaveBeenCalled();
     expect(screen.getByTestId('native-marker')).toHaveProp('coordinate', {
