@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 
 import { t } from '../../../i18n';
 import type { Job, Point } from '../../../redux/api';
-import { RouteLine } from '../../map/components/RouteLine';
+import { RemainingRouteLine } from '../../map/components/RemainingRouteLine';
 import { VehicleMarker } from '../../map/components/VehicleMarker';
-import { getRemainingRoute } from '../../map/routeGeometry';
 import { isViewedByDriver } from '../jobParties';
 import { useDriverPosition } from '../useDriverPosition';
 
@@ -18,7 +17,7 @@ export function DriverMarker({ job, routePoints }: Props): ReactElement | null {
 
   return (
     <>
-      {routePoints ? <RouteLine points={getRemainingRoute(routePoints, position)} /> : null}
+      {routePoints ? <RemainingRouteLine points={routePoints} position={position} /> : null}
       <VehicleMarker
         kind={kind}
         position={position}

@@ -3,7 +3,8 @@ import { act, screen } from '@testing-library/react-native';
 import { buildJob } from '../../../../test/buildJob';
 import { profileRenders } from '../../../../test/profileRenders';
 import { renderWithProviders } from '../../../../test/renderWithProviders';
-import { livePositionReceived } from '../../../redux/slices/livePositionsSlice';
+import { livePositionReceived, type LivePosition } from '../../../redux/slices/livePositionsSlice';
+import { MARKER_ANIMATION_MS } from '../../../services/mapAdapter';
 import { JobLoader } from '../../job/components/JobLoader';
 import { ActiveJobView } from '../components/ActiveJobView';
 
@@ -23,8 +24,14 @@ async function renderTracking(ageMs = 0) {
     },
   );
   await screen.findAllByTestId('map-line');
-  return (etaS: number, receivedAtMs = performance.now() + 1) =>
-    act(async () => store.dispatch(livePositionReceived({ ...position, etaS, receivedAtMs })));
+  return (etaS: number, changes?: Partial<LivePosition>) => {
+    const event = { ...position, etaS, receivedAtMs: performance.now() + 1, ...changes };
+    return act(async () => store.dispatch(livePositionReceived(event)));
+  };
+}
+
+function getRouteStart() {
+  return screen.getAllByTestId('map-line')[0]?.props.points[0];
 }
 
 describe('live position', () => {
@@ -42,10 +49,21 @@ describe('live position', () => {
     expect([...renderedIds]).toEqual(['marker car', 'text 2', 'text min']);
   });
 
+  it('shortens the route only once the marker has reached the new position', async () => {
+    const emitPosition = await renderTracking();
+    jest.useFakeTimers({ doNotFake: ['performance'] });
+
+    await emitPosition(120, { lat: -34.9 });
+    expect(getRouteStart()).toMatchObject({ lat: position.lat });
+
+    await act(() => jest.advanceTimersByTimeAsync(MARKER_ANIMATION_MS));
+    expect(getRouteStart()).toMatchObject({ lat: -34.9 });
+  });
+
   it("ignores an event that is older than the job's own position", async () => {
     const emitPosition = await renderTracking();
 
-    await emitPosition(120, 0);
+    await emitPosition(120, { receivedAtMs: 0 });
 
     expect(screen.getByLabelText('Arrives in 5 min')).toBeOnTheScreen();
   });
