@@ -9,12 +9,16 @@ import {
 
 import { pickOfflineCache } from './api/offlineCache';
 import type { RootState } from './rootReducer';
-import { pickParcelDrafts } from './slices/addressDraftsSlice';
+import { addressDraftCleared, pickSavedDrafts } from './slices/addressDraftsSlice';
+import { selectCartRestaurant } from './slices/cartSlice';
+import { pickUnsentMessages } from './slices/outboxSlice';
+import type { AppThunk } from './types';
 
 const PERSISTED_SLICES: (keyof RootState)[] = [
   'addressDrafts',
   'api',
   'cart',
+  'outbox',
   'parcelDraft',
   'preferences',
   'role',
@@ -40,10 +44,20 @@ export function createPersistConfig(storage: Storage): PersistConfig<RootState> 
     whitelist: PERSISTED_SLICES,
     transforms: [
       createTransform(pickOfflineCache, null, { whitelist: ['api'] }),
-      createTransform(pickParcelDrafts, null, { whitelist: ['addressDrafts'] }),
+      createTransform(pickSavedDrafts, null, { whitelist: ['addressDrafts'] }),
+      createTransform(pickUnsentMessages, null, { whitelist: ['outbox'] }),
     ],
     migrate: createStateMigrator(MIGRATIONS),
     // The default of 5 s starts with empty state after a slow read, then overwrites the saved state.
     timeout: 0,
+  };
+}
+
+/** Without a cart, the delivery address after a restart is the device's current one. */
+export function discardUnusedDeliveryAddress(): AppThunk {
+  return (dispatch, getState) => {
+    if (!selectCartRestaurant(getState())) {
+      dispatch(addressDraftCleared('foodDrop'));
+    }
   };
 }

@@ -5,7 +5,7 @@ import type { Adapters } from '../services/adapters';
 import { createHttpClient } from '../services/http/httpClient';
 import { api } from './api';
 import { cacheMutationResults } from './api/mutationResults';
-import { createPersistConfig } from './persistence';
+import { createPersistConfig, discardUnusedDeliveryAddress } from './persistence';
 import { rootReducer, type RootState } from './rootReducer';
 import type { AppDispatch, AppThunkDispatch, StartListening, ThunkExtra } from './types';
 
@@ -41,7 +41,7 @@ export function createAppStore(adapters: Adapters): StoreSetup {
     enhancers: (getDefaultEnhancers) => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });
   cacheMutationResults(startListening);
-  const persistor = persistStore(store);
+  const persistor = persistStore(store, null, () => store.dispatch(discardUnusedDeliveryAddress()));
 
   async function stopStore(): Promise<void> {
     clearListeners();

@@ -4,14 +4,20 @@ import { SAVED_STATE_KEY, serializeSavedState } from '../../../test/savedState';
 import { startServices } from '../../../test/startServices';
 import { waitUntil } from '../../../test/waitUntil';
 import { createStateMigrator } from '../persistence';
+import { selectAddressDraft } from '../slices/addressDraftsSlice';
+import { outgoingMessageSet, selectOutbox } from '../slices/outboxSlice';
 import { selectSelectedRole } from '../slices/roleSlice';
 import { selectSessionToken } from '../slices/sessionSlice';
 
-async function loadSavedRole(savedState: string) {
+async function loadSavedState(savedState: string) {
   const { store } = await startServices({
     prepareFakes: (fakes) => fakes.stateStorage.setItem(SAVED_STATE_KEY, savedState),
   });
-  return selectSelectedRole(store.getState());
+  return store.getState();
+}
+
+async function loadSavedRole(savedState: string) {
+  return selectSelectedRole(await loadSavedState(savedState));
 }
 
 it('restores the state that version 1 saved', async () => {
@@ -59,4 +65,28 @@ it('saves the profile but not the token', async () => {
   });
 
   expect(savedState).not.toContain(selectSessionToken(store.getState()));
+});
+
+it('discards the saved delivery address of an empty cart', async () => {
+  const addressDrafts = { foodDrop: { text: 'Colonia 1234', lat: -34.9, lng: -56.19 } };
+
+  const state = await loadSavedState(serializeSavedState({ addressDrafts }));
+
+  expect(selectAddressDraft(state, 'foodDrop')).toBeUndefined();
+});
+
+it('restores a message that was being sent as failed, and omits a sent one', async () => {
+  const message = { jobId: 'job-1', driverId: 'driver-1', text: 'Blue door', hasFailed: false };
+  const { fakes, store } = await startServices();
+  store.dispatch(outgoingMessageSet({ ...message, idempotencyKey: 'key-1', messageId: '1' }));
+  store.dispatch(outgoingMessageSet({ ...message, idempotencyKey: 'key-2' }));
+
+  const savedState = await waitUntil('the outbox to be saved', async () => {
+    const value = await fakes.stateStorage.getItem(SAVED_STATE_KEY);
+    return value?.includes('key-2') && value;
+  });
+
+  expect(selectOutbox(await loadSavedState(savedState))).toEqual([
+    { ...message, idempotencyKey: 'key-2', hasFailed: true },
+  ]);
 });

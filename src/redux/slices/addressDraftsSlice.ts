@@ -40,7 +40,11 @@ export const { addressDraftSet, addressDraftCleared, tripDraftsCleared } =
   addressDraftsSlice.actions;
 export const { selectAddressDraft } = addressDraftsSlice.selectors;
 
-/** Returns the drafts that are saved across restarts, with the rest of the Send item form. */
-export function pickParcelDrafts({ parcelPickup, parcelDrop }: AddressDrafts): AddressDrafts {
-  return { parcelPickup, parcelDrop };
+/** Returns the drafts that are saved across restarts, with the Send item form and the cart. */
+export function pickSavedDrafts({
+  parcelPickup,
+  parcelDrop,
+  foodDrop,
+}: AddressDrafts): AddressDrafts {
+  return { parcelPickup, parcelDrop, foodDrop };
 }

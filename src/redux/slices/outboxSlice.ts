@@ -36,3 +36,10 @@ export const outboxSlice = createSlice({
 
 export const { outgoingMessageSet, outgoingMessageRemoved } = outboxSlice.actions;
 export const { selectOutbox } = outboxSlice.selectors;
+
+/** Returns the messages that are saved across restarts. A restart interrupts any pending attempt. */
+export function pickUnsentMessages(messages: OutgoingMessage[]): OutgoingMessage[] {
+  return messages
+    .filter(({ messageId }) => messageId === undefined)
+    .map((message) => ({ ...message, hasFailed: true }));
+}
