@@ -11,7 +11,7 @@ import {
 export type QuantityHandler = (item: MenuItem, qty: number) => void;
 
 type MenuCart = {
-  setQuantity: QuantityHandler;
+  changeDishQuantity: QuantityHandler;
   isClearPromptVisible: boolean;
   confirmClear: () => void;
   cancelClear: () => void;
@@ -23,7 +23,7 @@ export function useMenuCart({ id, name }: Restaurant): MenuCart {
   const hasOtherRestaurant = useAppSelector((state) => selectHasOtherRestaurant(state, id));
   const [pendingChange, setPendingChange] = useState<CartLineChange>();
 
-  const setQuantity = useCallback<QuantityHandler>(
+  const changeDishQuantity = useCallback<QuantityHandler>(
     (item, qty) => {
       const change = {
         restaurant: { id, name },
@@ -46,7 +46,7 @@ export function useMenuCart({ id, name }: Restaurant): MenuCart {
   }
 
   return {
-    setQuantity,
+    changeDishQuantity,
     isClearPromptVisible: pendingChange !== undefined,
     confirmClear,
     cancelClear: () => setPendingChange(undefined),

@@ -22,7 +22,7 @@ export function DeviceAddressOption({
     else showToast({ message: t('address.locateFailed') });
   }
 
-  async function handlePress(): Promise<void> {
+  async function startLocating(): Promise<void> {
     setIsLocating(true);
     await runAction(selectDeviceAddress);
     setIsLocating(false);
@@ -33,7 +33,7 @@ export function DeviceAddressOption({
       icon="navigation"
       title={t(isLocating ? 'address.locating' : 'address.currentLocation')}
       disabled={isLocating}
-      onPress={() => void handlePress()}
+      onPress={() => void startLocating()}
     />
   );
 }

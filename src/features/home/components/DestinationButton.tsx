@@ -10,13 +10,13 @@ export function DestinationButton(): ReactElement {
   const navigation = useNavigation();
 
   // Search returns to the screen below it, so the booking screen is pushed first.
-  function openSearch(): void {
+  function openDestinationSearch(): void {
     navigation.navigate('RideBooking');
     navigation.navigate('AddressSearch', { field: 'rideDrop' });
   }
 
   return (
-    <Touchable label={t('ride.home.search')} style={styles.button} onPress={openSearch}>
+    <Touchable label={t('ride.home.search')} style={styles.button} onPress={openDestinationSearch}>
       <Icon name="search" />
       <AppText variant="row" color="textMuted">
         {t('ride.home.search')}

@@ -22,7 +22,7 @@ export function MenuBrowser({ restaurant, menu, onRefresh }: Props): ReactElemen
   const cart = useMenuCart(restaurant);
   const [selectedItem, setSelectedItem] = useState<MenuItem>();
   const categories = useMemo(() => menu.categories.filter(({ items }) => items.length > 0), [menu]);
-  const onQuantityChange = getOrderRestriction(restaurant) ? undefined : cart.setQuantity;
+  const onQuantityChange = getOrderRestriction(restaurant) ? undefined : cart.changeDishQuantity;
   const clearCartSheet = (
     <ClearCartSheet
       visible={cart.isClearPromptVisible}

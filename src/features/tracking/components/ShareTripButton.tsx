@@ -11,7 +11,7 @@ export function ShareTripButton({ jobId }: { jobId: string }): ReactElement {
   const { shareText } = useDeviceActions();
   const [createShareLink, { isLoading }] = useCreateShareLinkMutation();
 
-  async function shareTrip(): Promise<void> {
+  async function shareTrackingLink(): Promise<void> {
     const { url } = await createShareLink(jobId).unwrap();
     await shareText(t('ride.tracking.shareMessage', { url }));
   }
@@ -23,7 +23,7 @@ export function ShareTripButton({ jobId }: { jobId: string }): ReactElement {
       label={t('ride.tracking.shareTrip')}
       disabled={isOffline}
       busy={isLoading}
-      onPress={() => void runAction(shareTrip)}
+      onPress={() => void runAction(shareTrackingLink)}
     />
   );
 }
