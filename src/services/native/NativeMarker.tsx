@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { Image, Platform, StyleSheet } from 'react-native';
+import { AppState, Image, Platform, StyleSheet } from 'react-native';
 import { Marker, type MapMarker } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -35,21 +35,21 @@ export function NativeMarker({
   const targetRef = useRef(position);
   const nextCommandAtMsRef = useRef<number>(undefined);
 
-  const { lat, lng } = position;
   useEffect(() => {
     nextCommandAtMsRef.current ??= performance.now() + COMMAND_INTERVAL_MS;
-    const hasMoved = lat !== targetRef.current.lat || lng !== targetRef.current.lng;
-    if (isMotionReduced || !hasMoved) return;
-    const timer = setTimeout(
-      () => {
-        targetRef.current = { lat, lng };
-        nextCommandAtMsRef.current = performance.now() + COMMAND_INTERVAL_MS;
-        markerRef.current?.animateMarkerToCoordinate(toLatLng({ lat, lng }), MARKER_ANIMATION_MS);
-      },
-      Math.max(0, nextCommandAtMsRef.current - performance.now()),
-    );
+    const hasMoved =
+      position.lat !== targetRef.current.lat || position.lng !== targetRef.current.lng;
+    // iOS draws no frames in the background, so an animation there would block all later ones.
+    if (isMotionReduced || !hasMoved || AppState.currentState === 'background') return;
+
+    const delayMs = Math.max(0, nextCommandAtMsRef.current - performance.now());
+    const timer = setTimeout(() => {
+      targetRef.current = position;
+      nextCommandAtMsRef.current = performance.now() + COMMAND_INTERVAL_MS;
+      markerRef.current?.animateMarkerToCoordinate(toLatLng(position), MARKER_ANIMATION_MS);
+    }, delayMs);
     return () => clearTimeout(timer);
-  }, [lat, lng, isMotionReduced]);
+  }, [position, isMotionReduced]);
 
   // A tap opens the caption. Android's showCallout throws until the marker has been added to the
   // map, which no event reports, so only iOS also opens a stop's caption by itself.

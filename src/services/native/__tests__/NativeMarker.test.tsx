@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import {
@@ -73,6 +73,20 @@ describe('NativeMarker', () => {
     expect(mapCommands.animateMarkerToCoordinate.mock.calls).toEqual([
       [{ latitude: 3, longitude: 4 }, 1000],
       [{ latitude: 7, longitude: 8 }, 1000],
+    ]);
+  });
+
+  it('moves to a position from the background when a refetch repeats it', () => {
+    render(<NativeMarker {...carProps} />);
+    AppState.currentState = 'background';
+    moveMarker({ lat: 3, lng: 4 }, 5000);
+    moveMarker({ lat: 5, lng: 6 }, 5000);
+
+    AppState.currentState = 'active';
+    moveMarker({ lat: 5, lng: 6 }, 5000);
+
+    expect(mapCommands.animateMarkerToCoordinate.mock.calls).toEqual([
+      [{ latitude: 5, longitude: 6 }, 1000],
     ]);
   });
 
