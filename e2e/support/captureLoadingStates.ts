@@ -26,7 +26,7 @@ export async function captureLoadingStates(page: Page, { name, url, openScreen }
 
   release();
   const retryButton = page.getByRole('button', { name: 'Retry' });
-  await expect(retryButton).toBeVisible();
+  await expect(retryButton).toBeInViewport({ ratio: 1 });
   await captureScreen(page, `${name}-error`);
 
   await page.unroute(url);

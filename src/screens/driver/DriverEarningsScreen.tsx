@@ -20,14 +20,16 @@ export function DriverEarningsScreen(): ReactElement {
   const range = getDateRange(period);
   const earningsQuery = useGetOwnEarningsQuery(range);
   const trips = usePagedItems(useListOwnTripPagesInfiniteQuery(range));
-  const earnings = earningsQuery.currentData;
+  const isError = earningsQuery.isError || trips.isError;
+  // Without trips, an error replaces the chart too, which keeps Retry on the screen.
+  const earnings = isError && !trips.items ? undefined : earningsQuery.currentData;
 
   return (
     <TabScaffold title={t('earnings.title')} eyebrow={t('driver.earnings.eyebrow')}>
       <PagedList
         {...trips}
         items={earnings && trips.items}
-        isError={earningsQuery.isError || trips.isError}
+        isError={isError}
         onRefresh={() => Promise.all([earningsQuery.refetch(), trips.onRefresh()])}
         keyExtractor={(trip) => trip.id}
         renderItem={(trip) => <JobRow job={trip} />}
@@ -35,7 +37,7 @@ export function DriverEarningsScreen(): ReactElement {
         header={
           <>
             <PeriodFilter period={period} onChange={setPeriod} />
-            <EarningsCard earnings={earnings} isError={earningsQuery.isError} />
+            <EarningsCard earnings={earnings} isError={isError} />
           </>
         }
         empty={
