@@ -73,6 +73,7 @@ const sharing: SharingAdapter = {
     link.download = fileName;
     link.click();
   },
+  deleteSharedFiles: doNothing,
 };
 
 /** Both storages use `sessionStorage`, so each tab has its own sign-in. */

@@ -66,6 +66,8 @@ export type PhotosAdapter = {
 export type SharingAdapter = {
   shareText: (text: string) => Promise<void>;
   shareCsv: (fileName: string, text: string) => Promise<void>;
+  /** Deletes the app's copies of the files that `shareCsv` shared. */
+  deleteSharedFiles: () => void;
 };
 
 export type LinksAdapter = {

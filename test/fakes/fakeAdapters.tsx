@@ -110,6 +110,7 @@ export function createFakeAdapters(apiUrl: string, { position, locationAccess }:
     sharing: {
       shareText: createAsyncMock<[string]>(),
       shareCsv: createAsyncMock<[string, string]>(),
+      deleteSharedFiles: jest.fn(),
     },
     stateStorage: {
       getItem: async (key: string) => storedValues.get(key) ?? null,

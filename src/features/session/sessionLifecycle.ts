@@ -67,6 +67,7 @@ export function startSessionLifecycle({
         showToast({ message: t('system.sessionExpired'), tone: 'info' });
       }
       await adapters.tokenStorage.deleteToken();
+      adapters.sharing.deleteSharedFiles();
     },
   });
 

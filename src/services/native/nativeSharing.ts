@@ -1,8 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 import type { SharingAdapter } from '../adapters';
+
+function getExportDirectory(): Directory {
+  return new Directory(Paths.cache, 'exports');
+}
 
 export const nativeSharing: SharingAdapter = {
   async shareText(message) {
@@ -10,9 +14,14 @@ export const nativeSharing: SharingAdapter = {
   },
 
   async shareCsv(fileName, text) {
-    const file = new File(Paths.cache, fileName);
-    file.create({ overwrite: true });
+    const file = new File(getExportDirectory(), fileName);
+    file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
+  },
+
+  deleteSharedFiles() {
+    const directory = getExportDirectory();
+    if (directory.exists) directory.delete();
   },
 };

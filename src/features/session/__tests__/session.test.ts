@@ -37,6 +37,14 @@ it('signs out and deletes the token on a 401', async () => {
   expect(await fakes.tokenStorage.readToken()).toBeNull();
 });
 
+it('deletes exported files at sign-out', async () => {
+  const { store, fakes } = await startServices();
+
+  store.dispatch(signOutRequested());
+
+  await waitFor(() => expect(fakes.sharing.deleteSharedFiles).toHaveBeenCalledTimes(1));
+});
+
 it("removes the account's saved data at sign-out", async () => {
   const { store, fakes } = await startServices();
   store.dispatch(cartNoteSet('No onions'));

@@ -23,3 +23,12 @@ it('shares a CSV file that replaces an earlier export of the same name', async (
   expect(await new File(uri).text()).toBe('date,fare');
   expect(options?.mimeType).toBe('text/csv');
 });
+
+it('deletes the shared files', async () => {
+  await nativeSharing.shareCsv('trips.csv', 'date,fare');
+
+  nativeSharing.deleteSharedFiles();
+
+  const [uri = ''] = jest.mocked(shareAsync).mock.lastCall ?? [];
+  expect(new File(uri).exists).toBe(false);
+});
