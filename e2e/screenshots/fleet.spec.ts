@@ -102,7 +102,7 @@ test('fleet drivers', async ({ openApp, captureScreen }) => {
   await expect(page.getByText('Manage')).toBeVisible();
   await captureScreen(page, 'fleet/driver', { small: true });
   await page.getByRole('button', { name: 'Change' }).click();
-  await expect(page.getByText('Already assigned').first()).toBeVisible();
+  await expect(page.getByRole('dialog').getByText('Available').first()).toBeVisible();
   await captureScreen(page, 'fleet/vehicle-picker');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('button', { name: 'Back' }).click();

@@ -7,10 +7,10 @@ import {
   type VehicleCounts,
   type VehicleFilter,
 } from '../../redux/api';
+import { useSearchText } from '../search/useSearchText';
 import { useActivityPolling } from './useActivityPolling';
 import { useFleetId } from './useFleetId';
 import { useRefetchOnReturn } from './useRefetchOnReturn';
-import { useSearchText } from '../search/useSearchText';
 
 export type VehicleListing = {
   search: ReturnType<typeof useSearchText>;
@@ -20,9 +20,9 @@ export type VehicleListing = {
   vehicles: ReturnType<typeof usePagedItems<Vehicle>>;
 };
 
-export function useVehicleListing(): VehicleListing {
+export function useVehicleListing(initialFilter: VehicleFilter = 'all'): VehicleListing {
   const search = useSearchText();
-  const [filter, setFilter] = useState<VehicleFilter>('all');
+  const [filter, setFilter] = useState(initialFilter);
   const vehiclesQuery = useListVehiclePagesInfiniteQuery(
     { id: useFleetId(), q: search.query, filter },
     useActivityPolling(),

@@ -14,7 +14,7 @@ type Props = { driver: FleetInvite; onClose: () => void };
 /** Unavailable vehicles stay pressable, so that the server's rejection explains the next step. */
 export function VehiclePicker({ driver, onClose }: Props): ReactElement {
   const navigation = useNavigation();
-  const listing = useVehicleListing();
+  const listing = useVehicleListing('unassigned');
   const { updateDriver, pendingUpdate } = useFleetDriverUpdate(driver);
 
   function openVehicleForm(): void {
