@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ErrorView, ScrollContent, Skeleton, SkeletonGroup, StackScaffold } from '../../components';
+import { ErrorView, ScrollContent, StackScaffold } from '../../components';
 import { FleetDriverDetails } from '../../features/fleet/components/FleetDriverDetails';
+import { FleetDriverSkeleton } from '../../features/fleet/components/FleetDriverSkeleton';
 import { MissingRecordView } from '../../features/fleet/components/MissingRecordView';
 import { getFleetDriverName } from '../../features/fleet/fleetLabels';
 import { useActivityPolling } from '../../features/fleet/useActivityPolling';
@@ -9,7 +10,6 @@ import { useFleetId } from '../../features/fleet/useFleetId';
 import { CallButton } from '../../features/job/components/CallButton';
 import { t } from '../../i18n';
 import { isApiError, useGetFleetDriverQuery } from '../../redux/api';
-import { radii } from '../../theme';
 import type { ScreenProps } from '../screenProps';
 
 export function FleetDriverScreen({ route }: ScreenProps<'FleetDriver'>): ReactElement {
@@ -18,15 +18,7 @@ export function FleetDriverScreen({ route }: ScreenProps<'FleetDriver'>): ReactE
   const { currentData: driver, error, refetch } = driverQuery;
   if (isApiError(error) && error.status === 404) return <MissingRecordView record="driver" />;
 
-  const placeholder = error ? (
-    <ErrorView onRetry={refetch} />
-  ) : (
-    <SkeletonGroup>
-      <Skeleton height={260} radius={radii.card} />
-      <Skeleton height={140} radius={radii.card} />
-      <Skeleton height={180} radius={radii.card} />
-    </SkeletonGroup>
-  );
+  const placeholder = error ? <ErrorView onRetry={refetch} /> : <FleetDriverSkeleton />;
 
   return (
     <StackScaffold
