@@ -20,7 +20,6 @@ type Props = {
   destructive?: boolean;
   /** While true the sheet cannot be closed, since closing would not cancel the request. */
   busy?: boolean;
-  confirmDisabled?: boolean;
   requiresConnection?: boolean;
   onConfirm: () => unknown;
   onClose: () => void;
@@ -34,7 +33,6 @@ export function ConfirmSheet({
   illustration,
   destructive = false,
   busy,
-  confirmDisabled,
   requiresConnection,
   onConfirm,
   onClose,
@@ -60,7 +58,6 @@ export function ConfirmSheet({
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
             busy={busy}
-            disabled={confirmDisabled}
             requiresConnection={requiresConnection}
             onPress={onConfirm}
           />
