@@ -24,11 +24,12 @@ var dishBackground = color.RGBA{0xFF, 0xEE, 0xE3, 0xFF}
 
 func uploadCover(ctx context.Context, owner *account.Account, design cover) (string, error) {
 	canvas := drawGradient(image.Rect(0, 0, 960, 540), design.startColor, design.endColor)
-	// The side illustrations stay outside the central square, which thumbnails show.
+	// The side illustrations stay outside the central square, which thumbnails show, and inside
+	// the crop of a 320 px wide menu header.
 	err := errors.Join(
-		drawIllustration(canvas, design.left, image.Rect(45, 240, 215, 410)),
+		drawIllustration(canvas, design.left, image.Rect(80, 275, 220, 415)),
 		drawIllustration(canvas, design.center, image.Rect(335, 125, 625, 415)),
-		drawIllustration(canvas, design.right, image.Rect(745, 165, 915, 335)),
+		drawIllustration(canvas, design.right, image.Rect(740, 185, 880, 325)),
 	)
 	if err != nil {
 		return "", err
@@ -37,8 +38,8 @@ func uploadCover(ctx context.Context, owner *account.Account, design cover) (str
 }
 
 func uploadIllustration(ctx context.Context, owner *account.Account, name string) (string, error) {
-	canvas := drawGradient(image.Rect(0, 0, 280, 280), dishBackground, dishBackground)
-	if err := drawIllustration(canvas, name, canvas.Bounds().Inset(44)); err != nil {
+	canvas := drawGradient(image.Rect(0, 0, 400, 400), dishBackground, dishBackground)
+	if err := drawIllustration(canvas, name, canvas.Bounds().Inset(72)); err != nil {
 		return "", err
 	}
 	return uploadImage(ctx, owner, canvas)
