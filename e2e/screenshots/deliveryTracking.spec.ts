@@ -1,7 +1,7 @@
-import { openAsBlob } from 'node:fs';
+import sharp from 'sharp';
 
 import type { UploadedFile } from '../../src/redux/api';
-import type { Account } from '../../test/api/accounts';
+import { advanceServerClock, type Account } from '../../test/api/accounts';
 import { acceptOffer, placeOrder, requestParcel } from '../../test/api/jobs';
 import { createOnlineDriver, createRestaurantOwner } from '../../test/api/roles';
 import { expect, test } from '../fixtures';
@@ -22,9 +22,19 @@ function createCourier() {
   });
 }
 
-async function pickUpWithPhoto({ api }: Account, jobPath: string) {
+async function createPhoto(illustration: string) {
+  const jpeg = await sharp({
+    create: { width: 520, height: 390, channels: 3, background: 'wheat' },
+  })
+    .composite([{ input: `assets/illustrations/${illustration}.webp` }])
+    .jpeg()
+    .toBuffer();
+  return new Blob([new Uint8Array(jpeg)]);
+}
+
+async function pickUpWithPhoto({ api }: Account, jobPath: string, illustration: string) {
   const photo = new FormData();
-  photo.append('file', await openAsBlob('assets/brand/icon.png'), 'photo.png');
+  photo.append('file', await createPhoto(illustration), 'photo.jpg');
   const { url } = await api.post<UploadedFile>('/files', photo);
   await api.post('/me/location', { lat: -34.9105, lng: -56.1845, heading: 100 });
   await api.post(`${jobPath}/pick-up`, { pickupPhotoUrl: url });
@@ -33,15 +43,52 @@ async function pickUpWithPhoto({ api }: Account, jobPath: string) {
 test('a parcel', async ({ openApp, captureScreen }) => {
   const customer = await createResident();
   const courier = await createCourier();
-  const path = `/jobs/${(await requestParcel(customer, TRIP_FIELDS)).id}`;
+  const { id, dropCode } = await requestParcel(customer, TRIP_FIELDS);
+  const path = `/jobs/${id}`;
   await acceptOffer(courier);
   const page = await openApp({ account: customer, path });
   await expect(page.getByRole('heading', { name: 'Nico is on the way' })).toBeVisible();
   await captureScreen(page, 'ride/parcel-accepted', { small: true });
 
-  await pickUpWithPhoto(courier, path);
+  await pickUpWithPhoto(courier, path, 'package');
   await page.getByRole('img', { name: 'Pickup photo' }).scrollIntoViewIfNeeded();
   await captureScreen(page, 'ride/parcel-picked-up');
+
+  await courier.api.post(`${path}/complete`, { dropCode });
+  await expect(page.getByRole('heading', { name: 'Parcel delivered' })).toBeVisible();
+  await captureScreen(page, 'ride/parcel-completed');
+
+  await clickButton(page, 'View receipt');
+  await expect(page.getByText('Timeline')).toBeVisible();
+  await captureScreen(page, 'ride/receipt-parcel');
+});
+
+test('a parcel that finds no courier', async ({ openApp, captureScreen }) => {
+  const customer = await createResident();
+  await createCourier();
+  const { id } = await requestParcel(customer, TRIP_FIELDS);
+  const page = await openApp({ account: customer, path: `/jobs/${id}` });
+  await expect(page.getByText('Drop-off code')).toBeVisible();
+  await captureScreen(page, 'ride/parcel-requested');
+
+  await advanceServerClock(20_000);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'ride/parcel-no-driver');
+});
+
+test('an order that finds no courier', async ({ openApp, captureScreen }) => {
+  const customer = await createResident();
+  const owner = await createRestaurantOwner();
+  await createCourier();
+  const { id } = await placeOrder(customer, owner, DROP_FIELDS);
+  await owner.api.post(`/orders/${id}/accept`);
+  const page = await openApp({ account: customer, path: `/jobs/${id}` });
+  await expect(page.getByText('Drop-off code')).toBeVisible();
+  await captureScreen(page, 'ride/order-requested');
+
+  await advanceServerClock(20_000);
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await captureScreen(page, 'ride/order-no-driver');
 });
 
 test('a food order and its receipts', async ({ openApp, captureScreen }) => {
@@ -69,7 +116,7 @@ test('a food order and its receipts', async ({ openApp, captureScreen }) => {
   await expect(spanishPage.getByText('Código de entrega')).toBeVisible();
   await captureScreen(spanishPage, 'ride/order-es', { small: true });
 
-  await pickUpWithPhoto(courier, path);
+  await pickUpWithPhoto(courier, path, 'takeout');
   await expect(page.getByRole('heading', { name: 'Your order is on its way' })).toBeVisible();
   await captureScreen(page, 'ride/order-picked-up');
 

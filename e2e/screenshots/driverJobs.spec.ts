@@ -67,6 +67,7 @@ test('ride steps', async ({ openApp, captureScreen }) => {
   await captureScreen(page, 'driver/home-current-job');
   await pressAndWait(page, 'Continue job', 'Arrived');
   await pressAndWait(page, 'Arrived', 'Start ride');
+  await expect(page.getByRole('button', { name: 'Start ride' })).toBeEnabled();
   await captureScreen(page, 'driver/ride-arrived');
   await pressAndWait(page, "Can't complete?", 'What went wrong?');
   await page.getByRole('radio', { name: 'Nobody answers' }).click();
