@@ -23,6 +23,7 @@ export const food = {
   },
   restaurants: {
     search: 'Search restaurants or dishes',
+    shortSearch: 'Restaurant or dish',
     cuisines: 'Cuisines',
     cart: 'Cart',
     nearest: 'Closest to you',

@@ -67,7 +67,7 @@ export const job = {
   },
   priceChanged: {
     title: 'The price changed',
-    message: 'It is now {{total}}. Confirm again to book.',
+    message: 'It is now {{total}}. Confirm again to continue.',
   },
   amounts: {
     fare: 'Fare',

@@ -26,6 +26,7 @@ export const food: Translation<typeof source> = {
   },
   restaurants: {
     search: 'Buscar restaurantes o platos',
+    shortSearch: 'Restaurante o plato',
     cuisines: 'Tipos de cocina',
     cart: 'Carrito',
     nearest: 'Los más cercanos',

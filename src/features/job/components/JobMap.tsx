@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { Job } from '../../../redux/api';
 import { MapCanvas } from '../../map/components/MapCanvas';
@@ -7,6 +8,9 @@ import { StopMarker } from '../../map/components/StopMarker';
 import { useRoutePoints } from '../../map/useRoutePoints';
 import { getDrop, getPickup, isUnderWay } from '../jobStops';
 import { DriverMarker } from './DriverMarker';
+
+/** In a shorter map, the panel would cover the caption below the next stop. */
+const MIN_CAPTIONED_MAP_HEIGHT = 200;
 
 type Props = { job: Job; bottomInset: number };
 
@@ -18,6 +22,8 @@ export function JobMap({ job, bottomInset }: Props): ReactElement {
   const origin = driverPosition ?? pickup;
   const nextStop = driverPosition && !isUnderWay(job) ? pickup : drop;
   const routePoints = useRoutePoints(job.status === 'arrived' ? undefined : origin, nextStop);
+  const hasCaption = useWindowDimensions().height - bottomInset >= MIN_CAPTIONED_MAP_HEIGHT;
+  const captionedStop = hasCaption ? nextStop : undefined;
 
   return (
     <MapCanvas
@@ -29,9 +35,13 @@ export function JobMap({ job, bottomInset }: Props): ReactElement {
       <StopMarker
         kind="pickup"
         position={pickup}
-        caption={nextStop === pickup ? (job.food?.restaurantName ?? pickup.text) : undefined}
+        caption={captionedStop === pickup ? (job.food?.restaurantName ?? pickup.text) : undefined}
       />
-      <StopMarker kind="drop" position={drop} caption={nextStop === drop ? drop.text : undefined} />
+      <StopMarker
+        kind="drop"
+        position={drop}
+        caption={captionedStop === drop ? drop.text : undefined}
+      />
       <DriverMarker job={job} routePoints={routePoints} />
     </MapCanvas>
   );

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   AppText,
   Avatar,
   Column,
   Divider,
+  Icon,
   Illustration,
   PlateBadge,
   RatingSummary,
@@ -38,12 +39,17 @@ export function PartyCard({ job }: { job: Job }): ReactElement | null {
               {name}
             </AppText>
             {party.name ? (
-              <Row wrap style={styles.reputation}>
-                <RatingSummary {...party.rating} />
+              <Row wrap gap="none">
+                <View style={styles.rating}>
+                  <RatingSummary {...party.rating} />
+                </View>
                 {party.tripCount ? (
-                  <AppText variant="metadata" color="textMuted">
-                    {t('job.tripCount', { count: party.tripCount })}
-                  </AppText>
+                  <Row gap="xs">
+                    <Icon name="navigation" size={12} color="textMuted" />
+                    <AppText variant="metadata" color="textMuted">
+                      {t('job.tripCount', { count: party.tripCount })}
+                    </AppText>
+                  </Row>
                 ) : null}
               </Row>
             ) : null}
@@ -67,5 +73,5 @@ export function PartyCard({ job }: { job: Job }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  reputation: { rowGap: 0, columnGap: spacing.sm },
+  rating: { marginRight: spacing.sm },
 });

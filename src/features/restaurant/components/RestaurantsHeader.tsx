@@ -11,6 +11,7 @@ import {
   Row,
   SearchField,
   Touchable,
+  useIsNarrowLayout,
 } from '../../../components';
 import { t } from '../../../i18n';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../theme';
@@ -31,6 +32,7 @@ export function RestaurantsHeader({
   onSearchTextChange,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowLayout();
   return (
     <Gradient style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <FocusedStatusBar style="light" />
@@ -60,6 +62,7 @@ export function RestaurantsHeader({
       </Row>
       <SearchField
         label={t('food.restaurants.search')}
+        placeholder={t(isNarrow ? 'food.restaurants.shortSearch' : 'food.restaurants.search')}
         value={searchText}
         onChangeText={onSearchTextChange}
       />

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { AppText, CircleButton, Column, Row } from '../../../components';
 import { getToday, t } from '../../../i18n';
+import { CONTROL_HEIGHT } from '../../../theme';
 import { DateField } from '../../date/components/DateField';
 import type { VehicleFormValues } from '../vehicleForm';
 
@@ -13,7 +15,7 @@ export function DocumentExpiryField({ control }: Props): ReactElement {
   const hasExpired = field.value !== null && field.value < getToday();
 
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row align="flex-end" gap="sm">
         <Column flex>
           <DateField
@@ -24,12 +26,14 @@ export function DocumentExpiryField({ control }: Props): ReactElement {
           />
         </Column>
         {field.value !== null && (
-          <CircleButton
-            icon="x"
-            variant="neutral"
-            label={t('vehicle.form.clearDocExpiry')}
-            onPress={() => field.onChange(null)}
-          />
+          <Column justify="center" style={styles.clearButton}>
+            <CircleButton
+              icon="x"
+              variant="neutral"
+              label={t('vehicle.form.clearDocExpiry')}
+              onPress={() => field.onChange(null)}
+            />
+          </Column>
         )}
       </Row>
       <AppText variant="metadata" color={hasExpired ? 'warning' : 'textMuted'}>
@@ -38,3 +42,7 @@ export function DocumentExpiryField({ control }: Props): ReactElement {
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  clearButton: { height: CONTROL_HEIGHT },
+});
