@@ -1,12 +1,15 @@
 package test
 
 import (
+	"context"
 	"net/http"
+	"sync"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 
 	"vaiven/api"
+	"vaiven/internal/geo"
 )
 
 var withRepeatedKey = withIdempotencyKey("repeated-key")
@@ -79,4 +82,23 @@ func TestIdempotency_RunsRequestAgainAfterServerError(t *testing.T) {
 	server.executeSQL("ALTER TABLE saved_addresses DROP CONSTRAINT always_fails")
 
 	requireSuccess(t, customer.createSavedAddress(withRepeatedKey))
+}
+
+// panickingGeocoder panics in its first route calculation.
+type panickingGeocoder struct {
+	fakeGeocoder
+	firstCall sync.Once
+}
+
+func (p *panickingGeocoder) CalculateRoute(ctx context.Context, from, to geo.Point) (geo.Route, error) {
+	p.firstCall.Do(func() { panic("injected routing panic") })
+	return p.fakeGeocoder.CalculateRoute(ctx, from, to)
+}
+
+func TestIdempotency_RunsRequestAgainAfterPanic(t *testing.T) {
+	t.Parallel()
+	customer := createTestServer(t, withGeocoder(&panickingGeocoder{})).createAccount("Ana")
+	requireError(t, customer.requestJob(buildRideRequest(), withRepeatedKey), http.StatusInternalServerError, "internal_error")
+
+	requireSuccess(t, customer.requestJob(buildRideRequest(), withRepeatedKey))
 }
