@@ -20,6 +20,7 @@ func TestDevServer(t *testing.T) {
 
 	t.Run("a second seed adds no duplicates", server.testRepeatedSeed)
 	t.Run("the test customer's e-mail address is verified", server.testVerifiedEmail)
+	t.Run("the test logins have read the notifications of the fleet's creation", server.testReadNotifications)
 	t.Run("a simulated driver completes a ride in about a minute", server.testRide)
 	t.Run("simulated accounts prepare and deliver an order", server.testFoodOrder)
 	t.Run("a new partner gets a delivery and its drop-off code", server.testNewPartner)
@@ -51,6 +52,16 @@ func (s seededServer) testRepeatedSeed(t *testing.T) {
 
 func (s seededServer) testVerifiedEmail(t *testing.T) {
 	assert.True(t, must(s.authenticator.SignIn(t.Context(), seed.TestLogins[0].Phone)).Profile.EmailVerified)
+}
+
+func (s seededServer) testReadNotifications(t *testing.T) {
+	for _, login := range seed.TestLogins {
+		user := must(s.authenticator.SignIn(t.Context(), login.Phone))
+		for _, notification := range must(user.ListNotificationsWithResponse(t.Context(), nil)).JSON200.Items {
+			isDocumentReminder := notification.Category == api.NotificationCategoryVehicle
+			assert.Equal(t, !isDocumentReminder, notification.Read, "%s: %s", login.Role, notification.Title)
+		}
+	}
 }
 
 func (s seededServer) testRide(t *testing.T) {

@@ -90,8 +90,27 @@ func createFleet(ctx context.Context, accounts accountsByPerson, now time.Time) 
 			return err
 		}
 	}
-	_, err = owner.InviteFleetDriverWithResponse(ctx, builder.fleetID, api.FleetInviteInput{Phone: unansweredInvitePhone})
-	return err
+	if _, err := owner.InviteFleetDriverWithResponse(ctx, builder.fleetID, api.FleetInviteInput{Phone: unansweredInvitePhone}); err != nil {
+		return err
+	}
+	return markMembershipNotificationsRead(ctx, owner)
+}
+
+// markMembershipNotificationsRead leaves document reminders unread, because they describe the present.
+func markMembershipNotificationsRead(ctx context.Context, reader *account.Account) error {
+	inbox, err := reader.ListNotificationsWithResponse(ctx, nil)
+	if err != nil {
+		return err
+	}
+	for _, notification := range inbox.JSON200.Items {
+		if notification.Category == api.NotificationCategoryVehicle {
+			continue
+		}
+		if _, err := reader.MarkNotificationReadWithResponse(ctx, notification.ID); err != nil {
+			return err
+		}
+	}
+	return nil
 }
 
 func (b fleetBuilder) addMember(ctx context.Context, driver *account.Account, member fleetMember) error {
@@ -113,8 +132,10 @@ func (b fleetBuilder) addMember(ctx context.Context, driver *account.Account, me
 	if member.isSuspended {
 		update.Status = new(api.InviteStatusSuspended)
 	}
-	_, err = b.owner.UpdateFleetDriverWithResponse(ctx, b.fleetID, invite.JSON201.ID, update)
-	return err
+	if _, err := b.owner.UpdateFleetDriverWithResponse(ctx, b.fleetID, invite.JSON201.ID, update); err != nil {
+		return err
+	}
+	return markMembershipNotificationsRead(ctx, driver)
 }
 
 func (b fleetBuilder) addVehicle(ctx context.Context, details vehicle) (*api.CreateVehicleResponse, error) {
