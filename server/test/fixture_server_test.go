@@ -139,6 +139,8 @@ func (s *testServer) advanceClock(duration time.Duration) {
 	s.runScheduledTasks()
 }
 
+// runScheduledTasks also waits for the runs in progress. A sweep that dispatches a job before the request
+// that created it can send its pushes and record its metrics after that request's response.
 func (s *testServer) runScheduledTasks() {
 	s.t.Helper()
 	require.NoError(s.t, s.app.RunScheduledTasks(s.t.Context()))

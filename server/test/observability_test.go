@@ -64,6 +64,7 @@ func TestMetrics_ReportRequestsDispatchSocketsAndQueueLag(t *testing.T) {
 	server := createTestServer(t, withSetting("METRICS_ADDR", "127.0.0.1:0"))
 	server.createAcceptedRide().customer.openSocket()
 	server.createAccount("Eva").createJob(buildRideRequest())
+	server.runScheduledTasks()
 	metricsAddress := regexp.MustCompile(`"server":"metrics","address":"(.+?)"`).FindStringSubmatch(server.logOutput.String())[1]
 
 	response, err := server.httpClient.Get("http://" + metricsAddress + "/metrics")

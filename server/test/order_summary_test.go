@@ -26,6 +26,7 @@ func TestRestaurantAlert_ReportsOrderWithoutCourier(t *testing.T) {
 	order := createTestServer(t).createPlacedOrder()
 
 	order.acceptOrder()
+	order.owner.server.runScheduledTasks()
 
 	assert.Equal(t, []uuid.UUID{order.ID}, listJobIDs(order.getSummary().Alerts))
 	assert.Contains(t, order.owner.listPushTitles(), "No courier for order "+order.Reference)
