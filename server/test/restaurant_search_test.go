@@ -77,6 +77,18 @@ func TestListRestaurants_SearchesNameCuisineAndDishWithoutCaseOrAccents(t *testi
 	}
 }
 
+func TestListRestaurants_FindsTwoLettersAnywhereInWord(t *testing.T) {
+	t.Parallel()
+	server := createTestServer(t)
+	server.registerRestaurant("La Otra", 0)
+	owner := server.registerRestaurant("El Fogón", 0)
+	owner.addDish("回転寿司")
+
+	for _, query := range []string{"FO", "gó", "on", "el fo", "g fo", "寿司"} {
+		assert.Equal(t, []string{"El Fogón"}, owner.searchRestaurantNames(query), query)
+	}
+}
+
 func TestListRestaurants_NamesMatchedDish(t *testing.T) {
 	t.Parallel()
 	owner := createTestServer(t).registerRestaurant("El Fogón", 0)

@@ -19,7 +19,7 @@ import (
 // CreateMessage stores input and notifies the other party. A repeated idempotencyKey returns the
 // first message, also after the job has ended.
 func (s *Service) CreateMessage(ctx context.Context, senderID, jobID uuid.UUID, idempotencyKey string, input api.MessageInput) (api.Message, error) {
-	if err := text.TrimRequired("text", &input.Text); err != nil {
+	if err := text.NormalizeRequired("text", &input.Text); err != nil {
 		return api.Message{}, err
 	}
 	var row db.JobMessage

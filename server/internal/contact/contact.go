@@ -9,6 +9,7 @@ import (
 	"github.com/nyaruka/phonenumbers"
 
 	"vaiven/internal/apperror"
+	"vaiven/internal/text"
 )
 
 // Errors of normalization. Use WithField when the request field has another name.
@@ -17,24 +18,24 @@ var (
 	ErrInvalidEmail = apperror.New(apperror.Invalid, "invalid_email").WithField("email")
 )
 
-// NormalizePhone returns text in E.164 format. Text without a country code is read as a number of region.
-func NormalizePhone(text, region string) (string, error) {
-	number, err := phonenumbers.Parse(text, region)
+// NormalizePhone returns input in E.164 format. Input without a country code is read as a number of region.
+func NormalizePhone(input, region string) (string, error) {
+	number, err := phonenumbers.Parse(text.NormalizeLine(input), region)
 	// Parse converts letters to keypad digits, which would turn a typo into another number.
-	if err != nil || strings.ContainsFunc(text, unicode.IsLetter) {
+	if err != nil || strings.ContainsFunc(input, unicode.IsLetter) {
 		return "", ErrInvalidPhone
 	}
 	// With a country code a possible length is enough: carriers open ranges before the library lists them.
-	isPossible := strings.Contains(text, "+") && phonenumbers.IsPossibleNumberWithReason(number) == phonenumbers.IS_POSSIBLE
+	isPossible := strings.Contains(input, "+") && phonenumbers.IsPossibleNumberWithReason(number) == phonenumbers.IS_POSSIBLE
 	if !isPossible && !phonenumbers.IsValidNumber(number) {
 		return "", ErrInvalidPhone
 	}
 	return phonenumbers.Format(number, phonenumbers.E164), nil
 }
 
-// NormalizeEmail returns text trimmed and in lower case. It accepts one bare address.
-func NormalizeEmail(text string) (string, error) {
-	normalized := strings.ToLower(strings.TrimSpace(text))
+// NormalizeEmail returns input normalized and in lower case. It accepts one bare address.
+func NormalizeEmail(input string) (string, error) {
+	normalized := strings.ToLower(text.Normalize(input))
 	parsed, err := mail.ParseAddress(normalized)
 	_, domain, _ := strings.Cut(normalized, "@")
 	if err != nil || parsed.Address != normalized || !strings.Contains(domain, ".") {

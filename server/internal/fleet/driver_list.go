@@ -36,7 +36,7 @@ func (s *Service) ListDrivers(ctx context.Context, ownerID, fleetID uuid.UUID, p
 	}
 	rows, err := s.Store.ListFleetDrivers(ctx, db.ListFleetDriversParams{
 		FleetID:    fleetID,
-		Query:      text.GetTrimmed(params.Q),
+		Query:      text.NormalizeQuery(params.Q),
 		SortLength: nameSortLength,
 		AfterName:  page.After.Name,
 		AfterID:    page.After.ID,

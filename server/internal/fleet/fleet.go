@@ -16,7 +16,7 @@ import (
 
 // CreateFleet registers a fleet, which gives ownerID the fleet role.
 func (s *Service) CreateFleet(ctx context.Context, ownerID uuid.UUID, input api.FleetInput) (api.Fleet, error) {
-	if err := text.TrimRequired("name", &input.Name); err != nil {
+	if err := text.NormalizeRequired("name", &input.Name); err != nil {
 		return api.Fleet{}, err
 	}
 	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.Fleet, error) {
@@ -36,7 +36,7 @@ func (s *Service) GetFleet(ctx context.Context, ownerID, fleetID uuid.UUID) (api
 
 // RenameFleet changes the fleet's name.
 func (s *Service) RenameFleet(ctx context.Context, ownerID, fleetID uuid.UUID, input api.FleetInput) (api.Fleet, error) {
-	if err := text.TrimRequired("name", &input.Name); err != nil {
+	if err := text.NormalizeRequired("name", &input.Name); err != nil {
 		return api.Fleet{}, err
 	}
 	row, err := s.Store.RenameFleet(ctx, db.RenameFleetParams{ID: fleetID, OwnerID: ownerID, Name: input.Name})

@@ -27,7 +27,7 @@ func (s *Service) ListVehicles(ctx context.Context, ownerID, fleetID uuid.UUID, 
 	}
 	rows, err := s.Store.ListFleetVehicles(ctx, db.ListFleetVehiclesParams{
 		FleetID:         fleetID,
-		Query:           text.GetTrimmed(params.Q),
+		Query:           text.NormalizeQuery(params.Q),
 		OnlyUnassigned:  params.Filter != nil && *params.Filter == api.VehicleFilterUnassigned,
 		OnlyExpiring:    params.Filter != nil && *params.Filter == api.VehicleFilterExpiring,
 		ExpiringThrough: s.getLastExpiringDate(),

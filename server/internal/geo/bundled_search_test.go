@@ -41,6 +41,7 @@ func TestBundledSearch_ReturnsExpectedAddressFirst(t *testing.T) {
 		"apartment and corner":   {"Durazno 1348 apto 302 esq. Ejido", "Durazno 1348"},
 		"alternate name":         {"hospital filtro", "Centro de Salud “Doctor Enrique Claveaux”"},
 		"corner":                 {"18 de julio y ejido", "Avenida 18 de Julio & Ejido"},
+		"no-break spaces":        {"18 de julio\u00a0y\u00a0ejido", "Avenida 18 de Julio & Ejido"},
 		"connector in real name": {"herrera y reissig 565", "Julio Herrera y Reissig 565"},
 	}
 	for name, testCase := range testCases {

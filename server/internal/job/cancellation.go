@@ -41,7 +41,7 @@ func (s *Service) CancelJob(ctx context.Context, profileID, jobID uuid.UUID, req
 		if request.ExpectedFee != nil && fee > *request.ExpectedFee {
 			return ErrFeeChanged.WithDetails(api.ErrorDetails{Fee: &fee})
 		}
-		job.CancellationFee, job.transitionReason = fee, text.TrimOptional(request.Reason)
+		job.CancellationFee, job.transitionReason = fee, text.NormalizeOptional(request.Reason)
 		return s.applyTransition(ctx, tx, job, actor, api.JobActionCancel)
 	})
 }
@@ -50,7 +50,7 @@ func (s *Service) CancelJob(ctx context.Context, profileID, jobID uuid.UUID, req
 // After pickup, or for a no-show, it cancels the job.
 func (s *Service) WithdrawFromJob(ctx context.Context, driverID, jobID uuid.UUID, request api.WithdrawalRequest) (api.Job, error) {
 	return s.updateJob(ctx, driverID, jobID, driverRoles, func(tx *db.Tx, job *record, actor Viewer) error {
-		job.transitionReason = text.TrimOptional(request.Reason)
+		job.transitionReason = text.NormalizeOptional(request.Reason)
 		if request.NoShow == nil || !*request.NoShow {
 			return s.applyTransition(ctx, tx, job, actor, api.JobActionWithdraw)
 		}
@@ -67,6 +67,6 @@ func (s *Service) CancelAsHost(ctx context.Context, tx *db.Tx, jobID uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	job.transitionReason = text.TrimOptional(&reason)
+	job.transitionReason = text.NormalizeOptional(&reason)
 	return s.applyTransition(ctx, tx, job, Viewer{Role: roleHost}, api.JobActionCancel)
 }

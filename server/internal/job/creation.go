@@ -140,10 +140,10 @@ func (s *Service) insertJob(ctx context.Context, tx *db.Tx, params db.InsertJobP
 			Size:           string(request.Parcel.Size),
 			RecipientName:  request.Parcel.RecipientName,
 			RecipientPhone: request.Parcel.RecipientPhone,
-			Note:           text.TrimOptional(request.Parcel.Note),
+			Note:           text.NormalizeOptional(request.Parcel.Note),
 		})
 	case api.JobTypeFood:
-		return job, s.placeOrder(ctx, tx, job, *food, text.TrimOptional(request.Food.Note))
+		return job, s.placeOrder(ctx, tx, job, *food, text.NormalizeOptional(request.Food.Note))
 	default:
 		return job, nil
 	}

@@ -29,7 +29,7 @@ func (s *Service) checkDropCode(ctx context.Context, tx *db.Tx, job *record, ide
 	if failedAttemptCount >= maxDropCodeAttemptCount {
 		return ErrDropCodeBlocked.WithParams(supportParams).WithDetails(api.ErrorDetails{RemainingAttemptCount: new(0)})
 	}
-	if text.TrimOptional(input) == nil {
+	if text.NormalizeOptional(input) == nil {
 		return apperror.NewFieldError("dropCode")
 	}
 	enteredCode := passcode.Normalize(*input)

@@ -56,7 +56,7 @@ func (s *Service) AcceptOrder(ctx context.Context, ownerID, jobID uuid.UUID) (ap
 // RejectOrder cancels a placed order.
 func (s *Service) RejectOrder(ctx context.Context, ownerID, jobID uuid.UUID, request api.RejectionRequest) (api.Job, error) {
 	return s.updateJob(ctx, ownerID, jobID, roles{api.RoleRestaurant}, func(tx *db.Tx, job *record, actor Viewer) error {
-		job.transitionReason = text.TrimOptional(request.Reason)
+		job.transitionReason = text.NormalizeOptional(request.Reason)
 		if err := s.applyTransition(ctx, tx, job, actor, api.JobActionRejectOrder); err != nil {
 			return err
 		}

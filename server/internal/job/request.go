@@ -1,18 +1,16 @@
 package job
 
 import (
-	"strings"
-
 	"vaiven/api"
 	"vaiven/internal/apperror"
 	"vaiven/internal/contact"
 	"vaiven/internal/text"
 )
 
-// normalizeRequest trims the texts of request and checks the fields that do not affect the price.
+// normalizeRequest normalizes the texts of request and checks the fields that do not affect the price.
 func normalizeRequest(request *api.JobRequest, phoneRegion string) error {
-	request.PickupText = text.TrimOptional(request.PickupText)
-	request.DropText = strings.TrimSpace(request.DropText)
+	request.PickupText = text.NormalizeOptional(request.PickupText)
+	request.DropText = text.Normalize(request.DropText)
 	switch {
 	case request.Type != api.JobTypeFood && request.PickupText == nil:
 		return apperror.NewFieldError("pickupText")
@@ -28,7 +26,7 @@ func normalizeRequest(request *api.JobRequest, phoneRegion string) error {
 }
 
 func normalizeRecipient(parcel *api.ParcelInput, phoneRegion string) error {
-	if err := text.TrimRequired("parcel.recipientName", &parcel.RecipientName); err != nil {
+	if err := text.NormalizeRequired("parcel.recipientName", &parcel.RecipientName); err != nil {
 		return err
 	}
 	phone, err := contact.NormalizePhone(parcel.RecipientPhone, phoneRegion)

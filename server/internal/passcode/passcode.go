@@ -7,6 +7,8 @@ import (
 	"math"
 	"math/big"
 	"strings"
+
+	"vaiven/internal/text"
 )
 
 // Generate returns digitCount digits from a cryptographic source.
@@ -18,7 +20,7 @@ func Generate(digitCount int) (string, error) {
 	return fmt.Sprintf("%0*d", digitCount, number), nil
 }
 
-// Normalize removes the white space from a typed or pasted code.
+// Normalize removes white space and invisible characters from a typed or pasted code.
 func Normalize(input string) string {
-	return strings.Join(strings.Fields(input), "")
+	return strings.ReplaceAll(text.NormalizeLine(input), " ", "")
 }

@@ -87,8 +87,8 @@ func (s *Service) DeleteSavedAddress(ctx context.Context, profileID, addressID u
 
 func normalizeSavedAddress(input *api.SavedAddressInput) error {
 	return cmp.Or(
-		text.TrimRequired("label", &input.Label),
-		text.TrimRequired("text", &input.Text),
+		text.NormalizeRequired("label", &input.Label),
+		text.NormalizeRequired("text", &input.Text),
 		geo.Point{Lat: input.Lat, Lng: input.Lng}.Validate(),
 	)
 }

@@ -95,7 +95,7 @@ func (s *Service) UpdateProfile(ctx context.Context, profileID uuid.UUID, update
 }
 
 func (s *Service) normalizeUpdate(update *api.ProfileUpdate) (err error) {
-	if err := text.TrimRequired("name", update.Name); err != nil {
+	if err := text.NormalizeRequired("name", update.Name); err != nil {
 		return err
 	}
 	if update.Phone != nil {
@@ -103,7 +103,7 @@ func (s *Service) normalizeUpdate(update *api.ProfileUpdate) (err error) {
 			return err
 		}
 	}
-	text.Trim(update.Email)
+	text.NormalizeInPlace(update.Email)
 	if update.Email != nil && *update.Email != "" {
 		*update.Email, err = contact.NormalizeEmail(*update.Email)
 	}

@@ -39,7 +39,7 @@ type Service struct {
 
 // CreateRating stores one rating per completed job and target.
 func (s *Service) CreateRating(ctx context.Context, authorID, jobID uuid.UUID, rating api.Rating) (api.Rating, error) {
-	rating.Comment = text.TrimOptional(rating.Comment)
+	rating.Comment = text.NormalizeOptional(rating.Comment)
 	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.Rating, error) {
 		view, err := s.Jobs.LockView(ctx, tx, authorID, jobID)
 		if err != nil {

@@ -34,7 +34,7 @@ func (s *Service) GetMenu(ctx context.Context, viewerID, restaurantID uuid.UUID)
 
 // CreateCategory appends an empty category to the menu.
 func (s *Service) CreateCategory(ctx context.Context, ownerID, restaurantID uuid.UUID, input api.MenuCategoryInput) (api.MenuCategory, error) {
-	if err := text.TrimRequired("name", &input.Name); err != nil {
+	if err := text.NormalizeRequired("name", &input.Name); err != nil {
 		return api.MenuCategory{}, err
 	}
 	var created db.MenuCategory
@@ -56,7 +56,7 @@ func (s *Service) CreateCategory(ctx context.Context, ownerID, restaurantID uuid
 
 // UpdateCategory renames a category or moves it to another index.
 func (s *Service) UpdateCategory(ctx context.Context, ownerID, categoryID uuid.UUID, update api.MenuCategoryUpdate) (api.MenuCategory, error) {
-	if err := text.TrimRequired("name", update.Name); err != nil {
+	if err := text.NormalizeRequired("name", update.Name); err != nil {
 		return api.MenuCategory{}, err
 	}
 	var updated db.MenuCategory

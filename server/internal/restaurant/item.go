@@ -119,13 +119,13 @@ func moveItem(ctx context.Context, tx *db.Tx, restaurantID uuid.UUID, item db.Me
 	return nil
 }
 
-// normalizeItemFields trims and validates the fields that are not nil.
+// normalizeItemFields normalizes and validates the fields that are not nil.
 func (s *Service) normalizeItemFields(name, description *string, price *int64) error {
 	if price != nil && *price < s.Currency.ToMinorUnits(1) {
 		return ErrPriceTooLow
 	}
-	text.Trim(description)
-	return text.TrimRequired("name", name)
+	text.NormalizeInPlace(description)
+	return text.NormalizeRequired("name", name)
 }
 
 func toAPIItem(row db.MenuItem) api.MenuItem {

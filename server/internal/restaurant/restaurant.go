@@ -21,7 +21,7 @@ import (
 // CreateRestaurant registers a closed restaurant, which gives ownerID the restaurant role.
 func (s *Service) CreateRestaurant(ctx context.Context, ownerID uuid.UUID, input api.RestaurantInput) (api.Restaurant, error) {
 	position := geo.Point{Lat: input.Lat, Lng: input.Lng}
-	if err := cmp.Or(trimDetails(&input.Name, &input.Cuisine, &input.AddressText), position.Validate()); err != nil {
+	if err := cmp.Or(normalizeDetails(&input.Name, &input.Cuisine, &input.AddressText), position.Validate()); err != nil {
 		return api.Restaurant{}, err
 	}
 
@@ -67,7 +67,7 @@ func (s *Service) GetRestaurant(ctx context.Context, viewerID, restaurantID uuid
 
 // UpdateRestaurant applies the fields present in update. A suspended restaurant cannot open.
 func (s *Service) UpdateRestaurant(ctx context.Context, ownerID, restaurantID uuid.UUID, update api.RestaurantUpdate) (api.Restaurant, error) {
-	if err := trimDetails(update.Name, update.Cuisine, update.AddressText); err != nil {
+	if err := normalizeDetails(update.Name, update.Cuisine, update.AddressText); err != nil {
 		return api.Restaurant{}, err
 	}
 
@@ -119,8 +119,8 @@ func (s *Service) describeDelivery(row db.Restaurant, destination geo.Point) api
 	return restaurant
 }
 
-func trimDetails(name, cuisine, addressText *string) error {
-	return cmp.Or(text.TrimRequired("name", name), text.TrimRequired("cuisine", cuisine), text.TrimRequired("addressText", addressText))
+func normalizeDetails(name, cuisine, addressText *string) error {
+	return cmp.Or(text.NormalizeRequired("name", name), text.NormalizeRequired("cuisine", cuisine), text.NormalizeRequired("addressText", addressText))
 }
 
 func toAPIRestaurant(row db.Restaurant) api.Restaurant {

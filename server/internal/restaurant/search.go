@@ -30,7 +30,7 @@ func (s *Service) ListRestaurants(ctx context.Context, params api.ListRestaurant
 	if err != nil {
 		return api.RestaurantList{}, err
 	}
-	query := text.GetTrimmed(params.Q)
+	query := text.NormalizeQuery(params.Q)
 
 	list := api.RestaurantList{Items: []api.Restaurant{}}
 	err = s.Store.WithTx(ctx, func(tx *db.Tx) error {

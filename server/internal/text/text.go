@@ -4,40 +4,66 @@ package text
 import (
 	"bytes"
 	"strings"
+	"unicode"
 	"unicode/utf8"
+
+	"golang.org/x/text/unicode/norm"
 
 	"vaiven/internal/apperror"
 )
 
-// Trim removes the surrounding white space of value, unless value is nil.
-func Trim(value *string) {
+// Normalize makes pasted text equal to the same text when typed: it removes invisible characters and
+// surrounding white space, and composes accents (NFC).
+func Normalize(value string) string {
+	return norm.NFC.String(strings.TrimSpace(strings.Map(removeInvisible, value)))
+}
+
+// removeInvisible removes directional marks, the soft hyphen and zero-width spaces. It keeps the other
+// format characters, such as the joiners that emoji and Persian need.
+func removeInvisible(character rune) rune {
+	if unicode.Is(unicode.Bidi_Control, character) || strings.ContainsRune("\u00ad\u200b\u2060\ufeff", character) {
+		return -1
+	}
+	return character
+}
+
+// NormalizeLine is Normalize, with one ASCII space for each run of white space.
+func NormalizeLine(value string) string {
+	return strings.Join(strings.Fields(Normalize(value)), " ")
+}
+
+// NormalizeQuery returns an optional search text as one line, or "" for nil.
+func NormalizeQuery(query *string) string {
+	if query == nil {
+		return ""
+	}
+	return NormalizeLine(*query)
+}
+
+// NormalizeInPlace normalizes value, unless it is nil.
+func NormalizeInPlace(value *string) {
 	if value != nil {
-		*value = strings.TrimSpace(*value)
+		*value = Normalize(*value)
 	}
 }
 
-// TrimRequired trims value and returns an error naming field if nothing remains.
+// NormalizeRequired normalizes value in place and returns an error naming field if nothing remains.
 // A nil value, which a partial update omits, is valid.
-func TrimRequired(field string, value *string) error {
-	Trim(value)
+func NormalizeRequired(field string, value *string) error {
+	NormalizeInPlace(value)
 	if value != nil && *value == "" {
 		return apperror.NewFieldError(field)
 	}
 	return nil
 }
 
-// GetTrimmed returns an optional value without its surrounding white space, or "" for nil.
-func GetTrimmed(value *string) string {
+// NormalizeOptional returns value normalized, or nil if nothing remains.
+func NormalizeOptional(value *string) *string {
 	if value == nil {
-		return ""
+		return nil
 	}
-	return strings.TrimSpace(*value)
-}
-
-// TrimOptional returns value without its surrounding white space, or nil if nothing remains.
-func TrimOptional(value *string) *string {
-	if trimmed := GetTrimmed(value); trimmed != "" {
-		return &trimmed
+	if normalized := Normalize(*value); normalized != "" {
+		return &normalized
 	}
 	return nil
 }

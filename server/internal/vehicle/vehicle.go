@@ -33,19 +33,21 @@ var (
 // platePattern requires two letters or digits, because plates are compared without separators.
 var platePattern = regexp.MustCompile(`^.*[\pL\pN].*[\pL\pN].*$`)
 
-// NormalizeInput returns input with its text fields trimmed and validated.
+// NormalizeInput returns input with its text fields normalized and validated.
 func NormalizeInput(input api.VehicleInput) (api.VehicleInput, error) {
 	err := NormalizeFields(&input.Plate, &input.Make, &input.Model)
 	return input, err
 }
 
-// NormalizeFields trims and validates the fields that are not nil.
+// NormalizeFields normalizes and validates the fields that are not nil.
 func NormalizeFields(plate, vehicleMake, model *string) error {
-	text.Trim(plate)
-	if plate != nil && (!platePattern.MatchString(*plate) || utf8.RuneCountInString(*plate) > maxPlateLength) {
-		return ErrInvalidPlate
+	if plate != nil {
+		*plate = text.NormalizeLine(*plate)
+		if !platePattern.MatchString(*plate) || utf8.RuneCountInString(*plate) > maxPlateLength {
+			return ErrInvalidPlate
+		}
 	}
-	return cmp.Or(text.TrimRequired("make", vehicleMake), text.TrimRequired("model", model))
+	return cmp.Or(text.NormalizeRequired("make", vehicleMake), text.NormalizeRequired("model", model))
 }
 
 // ToColumnDate converts an optional docExpiry to the type of its column.

@@ -25,7 +25,7 @@ SELECT * FROM fleet_drivers
 WHERE fleet_id = @fleet_id
     AND (fold_text(left(name, @sort_length::integer)), id) > (fold_text(@after_name::text), @after_id::uuid)
     AND (
-        strpos(phone, ltrim(translate(@query::text, ' -()', ''), '0')) > 0
+        strpos(phone, ltrim(regexp_replace(@query::text, '[ ().\u2010-\u2015-]', '', 'g'), '0')) > 0
         OR fold_text(name) LIKE ALL ((SELECT build_search_patterns(@query::text))::text[])
     )
 ORDER BY fold_text(left(name, @sort_length::integer)), id
