@@ -41,6 +41,10 @@ func TestBundledSearch_ReturnsExpectedAddressFirst(t *testing.T) {
 		"apartment and corner":   {"Durazno 1348 apto 302 esq. Ejido", "Durazno 1348"},
 		"alternate name":         {"hospital filtro", "Centro de Salud “Doctor Enrique Claveaux”"},
 		"corner":                 {"18 de julio y ejido", "Avenida 18 de Julio & Ejido"},
+		"corner without space":   {"18 de julio esq.Ejido", "Avenida 18 de Julio & Ejido"},
+		"thousands separator":    {"Bv. Artigas 1.825", "Bulevar General Artigas 1825"},
+		"name and full address":  {"Teatro Solís, Buenos Aires s/n, 11000 Montevideo", "Teatro Solís"},
+		"name above address":     {"Teatro Solís\nBuenos Aires s/n, 11000 Montevideo", "Teatro Solís"},
 		"no-break spaces":        {"18 de julio\u00a0y\u00a0ejido", "Avenida 18 de Julio & Ejido"},
 		"connector in real name": {"herrera y reissig 565", "Julio Herrera y Reissig 565"},
 	}

@@ -10,7 +10,7 @@ const (
 	maxConnectorCount    = 2
 )
 
-var connectorPattern = regexp.MustCompile(`(?i)[\s\pZ](and|e|esq\.?|esquina|et|y)[\s\pZ]|&`)
+var connectorPattern = regexp.MustCompile(`(?i)[\s\pZ](and|e|esq|esquina|et|y)[\s\pZ]|\besq\.|&`)
 
 // findCorners resolves a query such as "18 de julio y ejido".
 func (s *searchIndex) findCorners(query string, origin Point) []match {

@@ -2,6 +2,7 @@ package geo
 
 import (
 	"cmp"
+	"regexp"
 	"slices"
 	"strconv"
 	"strings"
@@ -19,6 +20,9 @@ const (
 // spellingVariants are the common spellings that differ by more than one typo.
 var spellingVariants = map[string]string{"avenue": "avenida", "blvd": "bulevar", "boulevard": "bulevar"}
 
+// groupedNumberPattern matches a house number with a thousands separator, such as 1.825.
+var groupedNumberPattern = regexp.MustCompile(`\b(\d)\.(\d{3})\b`)
+
 // term is one word of a query.
 type term struct {
 	text     string
@@ -30,12 +34,11 @@ type term struct {
 }
 
 func (s *searchIndex) searchAddresses(query string, origin Point) []Address {
-	matches := s.findMatches(query, origin)
-	if len(matches) == 0 {
-		matches = s.findMatches(s.correctSpacing(query), origin)
-	}
-	if !slices.ContainsFunc(matches, match.coversQuery) {
-		matches = append(s.findCorners(query, origin), matches...)
+	query = groupedNumberPattern.ReplaceAllString(query, "$1$2")
+	matches := s.findPlacesAndCorners(query, origin)
+	// In a pasted address, the postal code and the city can outweigh the name that precedes them.
+	if firstPartEnd := strings.IndexAny(query, ",\n"); len(matches) == 0 && firstPartEnd > 0 {
+		matches = s.findPlacesAndCorners(query[:firstPartEnd], origin)
 	}
 
 	var addresses []Address
@@ -43,6 +46,17 @@ func (s *searchIndex) searchAddresses(query string, origin Point) []Address {
 		addresses = append(addresses, s.describeMatch(result))
 	}
 	return addresses
+}
+
+func (s *searchIndex) findPlacesAndCorners(query string, origin Point) []match {
+	matches := s.findMatches(query, origin)
+	if len(matches) == 0 {
+		matches = s.findMatches(s.correctSpacing(query), origin)
+	}
+	if !slices.ContainsFunc(matches, match.coversQuery) {
+		matches = append(s.findCorners(query, origin), matches...)
+	}
+	return matches
 }
 
 // correctSpacing divides the letters of a query such as "mc donalds" or "teatrosolis" into one or
