@@ -45,7 +45,7 @@ func createMissingDatabase(ctx context.Context, connectionConfig *pgx.ConnConfig
 	if err == nil {
 		return connection.Close(ctx)
 	}
-	if serverError, isServerError := errors.AsType[*pgconn.PgError](err); !isServerError || serverError.Code != pgerrcode.InvalidCatalogName {
+	if !db.HasErrorCode(err, pgerrcode.InvalidCatalogName) {
 		return err
 	}
 

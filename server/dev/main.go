@@ -17,7 +17,7 @@ import (
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx)
+	err := runServer(ctx)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -25,7 +25,7 @@ func main() {
 	}
 }
 
-func run(ctx context.Context) error {
+func runServer(ctx context.Context) error {
 	serverConfig, options, err := loadSettings()
 	if err != nil {
 		return err

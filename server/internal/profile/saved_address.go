@@ -41,27 +41,22 @@ func (s *Service) CreateSavedAddress(ctx context.Context, profileID uuid.UUID, i
 	if err := normalizeSavedAddress(&input); err != nil {
 		return api.SavedAddress{}, err
 	}
-	var row db.SavedAddress
-	err := s.Store.WithTx(ctx, func(tx *db.Tx) error {
+	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.SavedAddress, error) {
 		if _, err := tx.LockProfile(ctx, profileID); err != nil {
-			return db.ReplaceNoRows(err, apperror.ErrUnauthenticated)
+			return api.SavedAddress{}, db.ReplaceNoRows(err, apperror.ErrUnauthenticated)
 		}
 		addressCount, err := tx.CountSavedAddresses(ctx, profileID)
 		if err != nil {
-			return fmt.Errorf("count saved addresses: %w", err)
+			return api.SavedAddress{}, fmt.Errorf("count saved addresses: %w", err)
 		}
 		if addressCount >= maxSavedAddressCount {
-			return ErrTooManySavedAddresses
+			return api.SavedAddress{}, ErrTooManySavedAddresses
 		}
-		row, err = tx.CreateSavedAddress(ctx, db.CreateSavedAddressParams{
+		row, err := tx.CreateSavedAddress(ctx, db.CreateSavedAddressParams{
 			ProfileID: profileID, Label: input.Label, Text: input.Text, Lat: input.Lat, Lng: input.Lng,
 		})
-		if err != nil {
-			return err
-		}
-		return idempotency.StoreResult(ctx, tx, toAPISavedAddress(row))
+		return toAPISavedAddress(row), err
 	})
-	return toAPISavedAddress(row), err
 }
 
 // UpdateSavedAddress replaces one of the profile's addresses.

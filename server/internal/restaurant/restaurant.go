@@ -25,12 +25,11 @@ func (s *Service) CreateRestaurant(ctx context.Context, ownerID uuid.UUID, input
 		return api.Restaurant{}, err
 	}
 
-	var created db.Restaurant
-	err := s.Store.WithTx(ctx, func(tx *db.Tx) (err error) {
+	return idempotency.CommitResult(ctx, s.Store, func(tx *db.Tx) (api.Restaurant, error) {
 		if err := s.claimImage(ctx, tx, ownerID, input.ImageURL); err != nil {
-			return err
+			return api.Restaurant{}, err
 		}
-		created, err = tx.CreateRestaurant(ctx, db.CreateRestaurantParams{
+		created, err := tx.CreateRestaurant(ctx, db.CreateRestaurantParams{
 			OwnerID:     ownerID,
 			Name:        input.Name,
 			Cuisine:     input.Cuisine,
@@ -39,18 +38,14 @@ func (s *Service) CreateRestaurant(ctx context.Context, ownerID uuid.UUID, input
 			Lat:         input.Lat,
 			Lng:         input.Lng,
 		})
+		if db.IsConstraintViolation(err, "restaurants_one_per_owner") {
+			return api.Restaurant{}, ErrRestaurantExists
+		}
 		if err != nil {
-			return fmt.Errorf("create restaurant: %w", err)
+			return api.Restaurant{}, fmt.Errorf("create restaurant: %w", err)
 		}
-		if err := tx.RefreshRestaurantSearchText(ctx, created.ID); err != nil {
-			return err
-		}
-		return idempotency.StoreResult(ctx, tx, toAPIRestaurant(created))
+		return toAPIRestaurant(created), tx.RefreshRestaurantSearchText(ctx, created.ID)
 	})
-	if db.IsConstraintViolation(err, "restaurants_one_per_owner") {
-		return api.Restaurant{}, ErrRestaurantExists
-	}
-	return toAPIRestaurant(created), err
 }
 
 // GetRestaurant returns a restaurant, with its distance and delivery fee if params has a position.
