@@ -2,6 +2,9 @@ import { defineConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
+import type { WorkerOptions } from './e2e/fixtures';
+import { getMiddayTimeZone } from './test/server/middayTimeZone';
+
 const BROWSER_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Undefined selects the browser of `playwright install`. */
@@ -12,7 +15,7 @@ function findChromium(): string | undefined {
     .find((file) => existsSync(file));
 }
 
-export default defineConfig({
+export default defineConfig<object, WorkerOptions>({
   globalSetup: './e2e/support/globalSetup.ts',
   forbidOnly: true,
   reporter: 'list',
@@ -24,7 +27,12 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'journeys', testDir: 'e2e', testIgnore: '**/screenshots/**' },
+    {
+      name: 'journeys',
+      testDir: 'e2e',
+      testIgnore: '**/screenshots/**',
+      use: { serverSettings: { TIME_ZONE: getMiddayTimeZone() } },
+    },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
 });

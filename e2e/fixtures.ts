@@ -1,6 +1,7 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
 import { runCleanups } from '../test/cleanups';
+import type { ServerSettings } from '../test/server/serverProcess';
 import { startTestServer } from '../test/server/testServer';
 import { captureScreen } from './support/captureScreen';
 import { openApp, type OpenAppOptions } from './support/openApp';
@@ -12,10 +13,17 @@ type TestFixtures = {
   captureScreen: typeof captureScreen;
 };
 
-export const test = baseTest.extend<TestFixtures, { server: void }>({
+export type WorkerOptions = {
+  /** Environment variables of the worker's server. */
+  serverSettings: ServerSettings;
+};
+
+export const test = baseTest.extend<TestFixtures, WorkerOptions & { server: void }>({
+  serverSettings: [{}, { scope: 'worker', option: true }],
+
   server: [
-    async ({}, provide) => {
-      const stopServer = await startTestServer();
+    async ({ serverSettings }, provide) => {
+      const stopServer = await startTestServer(serverSettings);
       await provide();
       await stopServer();
     },

@@ -1,5 +1,6 @@
 import axios, { type AxiosStatic } from 'axios';
 
+import { getMiddayTimeZone } from '../server/middayTimeZone';
 import { startTestServer } from '../server/testServer';
 
 // The preset resolves axios to its browser build and stubs the transports that this build uses.
@@ -10,7 +11,7 @@ axios.defaults.adapter = jest
 let stopServer: () => Promise<void>;
 
 beforeAll(async () => {
-  stopServer = await startTestServer();
+  stopServer = await startTestServer({ TIME_ZONE: getMiddayTimeZone() });
 });
 
 afterAll(() => stopServer());
