@@ -1,11 +1,12 @@
+import { addListener, isAnyOf } from '@reduxjs/toolkit';
 import { act, renderAsync, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../src/App';
 import { createServices } from '../src/createServices';
 import { setLanguagePreference } from '../src/i18n';
 import { RootStack } from '../src/navigation/RootStack';
-import type { Role } from '../src/redux/api';
-import { selectIsOffline } from '../src/redux/slices/connectionSlice';
+import { api, type Role } from '../src/redux/api';
+import { selectIsOffline, socketClosed, socketOpened } from '../src/redux/slices/connectionSlice';
 import { APP_LINK_PREFIX } from '../src/services/appLinks';
 import type { Account } from './api/accounts';
 import { registerCleanup } from './cleanups';
@@ -27,10 +28,25 @@ export async function renderApp({ account, role, ...fakeOptions }: Options = {})
   let services = createServices(fakes);
 
   async function mountApp() {
+    const socketAttempt = new Promise((effect) => {
+      services.store.dispatch(
+        addListener({ matcher: isAnyOf(socketOpened, socketClosed), effect }),
+      );
+    });
     await renderAsync(<App services={services} />);
     await waitFor(() => screen.UNSAFE_getByType(RootStack));
     // Flushes the navigator's effects, after which it accepts links.
     await act(async () => undefined);
+    // The server drops the events that a test causes before the socket is open.
+    if (await fakes.tokenStorage.readToken()) {
+      await socketAttempt;
+    }
+  }
+
+  function waitForQueries() {
+    return waitFor(() =>
+      expect(services.store.dispatch(api.util.getRunningQueriesThunk())).toHaveLength(0),
+    );
   }
 
   async function stopServices() {
@@ -49,7 +65,15 @@ export async function renderApp({ account, role, ...fakeOptions }: Options = {})
     get store() {
       return services.store;
     },
+    waitForQueries,
+    /** Waits for the running queries, then returns each request line that repeats an earlier one. */
+    async listRepeatedRequests() {
+      await waitForQueries();
+      return network.requestLines.filter((line, index, lines) => lines.indexOf(line) < index);
+    },
     async setOffline(isOffline: boolean) {
+      // The result of an earlier request would reverse the app's offline state.
+      await waitForQueries();
       network.setOffline(isOffline);
       fakes.emitNetworkChange();
       await waitFor(() => expect(selectIsOffline(services.store.getState())).toBe(isOffline));

@@ -6,6 +6,15 @@ import { renderApp } from '../renderApp';
 import { renderJob } from '../renderJob';
 import { pressButton, pressControl } from '../userActions';
 
+async function openReceiptFromActivity() {
+  const ride = await createAcceptedRide();
+  await completeRide(ride);
+  const app = await renderApp({ account: ride.customer });
+  await pressControl('tab', 'Activity');
+  await pressButton(/^Rosedal del Prado/);
+  return { app, ride };
+}
+
 describe('Activity', () => {
   it('moves a ride from Active to Past when it ends', async () => {
     const ride = await createAcceptedRide();
@@ -19,17 +28,18 @@ describe('Activity', () => {
     expect(screen.getByRole('tab', { name: 'Past' })).toBeSelected();
   });
 
-  it('opens a receipt and requests nothing twice', async () => {
-    const ride = await createAcceptedRide();
-    await completeRide(ride);
-    const { network } = await renderApp({ account: ride.customer });
+  it('opens the receipt of a past ride', async () => {
+    const { ride } = await openReceiptFromActivity();
 
-    await pressControl('tab', 'Activity');
-    await pressButton(/^Rosedal del Prado/);
+    expect(await screen.findByText(`#${ride.job.reference}`)).toBeOnTheScreen();
+  });
+
+  it('requests nothing twice on the way to a receipt', async () => {
+    const { app } = await openReceiptFromActivity();
+
     await screen.findAllByTestId('map-line');
 
-    expect(screen.getByText(`#${ride.job.reference}`)).toBeOnTheScreen();
-    expect(network.requestLines).toEqual([...new Set(network.requestLines)]);
+    expect(await app.listRepeatedRequests()).toEqual([]);
   });
 });
 

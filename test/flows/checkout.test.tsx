@@ -130,8 +130,8 @@ describe('checkout', () => {
 
     await openCheckout(['Flan']);
 
-    const requestLines = app.network.requestLines.filter((line) => /restaurants|quotes/.test(line));
-    expect(requestLines).toEqual([...new Set(requestLines)]);
+    const repeatedLines = await app.listRepeatedRequests();
+    expect(repeatedLines.filter((line) => /restaurants|quotes/.test(line))).toEqual([]);
   });
 });
 

@@ -26,9 +26,10 @@ it('keeps Request enabled when NetInfo reports unreachable while the API answers
 
 it('returns to sign-in when the token has been revoked', async () => {
   const account = await createAccount();
-  const { network } = await renderApp({ account });
+  const app = await renderApp({ account });
   await screen.findByText('Save an address');
-  network.setSocketBlocked(true);
+  await app.waitForQueries();
+  app.network.setSocketBlocked(true);
   await account.api.post('/auth/sign-out');
 
   await pressControl('tab', 'Activity');
@@ -49,9 +50,9 @@ it("shows a job's update in a toast on another screen", async () => {
 });
 
 it('requests nothing twice at launch', async () => {
-  const { network } = await renderApp({ account: await createAccount() });
+  const app = await renderApp({ account: await createAccount() });
 
   await screen.findByText('Save an address');
 
-  expect(network.requestLines).toEqual([...new Set(network.requestLines)]);
+  expect(await app.listRepeatedRequests()).toEqual([]);
 });

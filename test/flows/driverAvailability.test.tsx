@@ -56,15 +56,23 @@ describe('the role form', () => {
 });
 
 describe('going online', () => {
-  it('goes online and offline with the toggle', async () => {
+  it('goes online with the toggle', async () => {
     const account = await createDriver();
     await renderApp({ account, role: 'driver' });
 
     await pressControl('switch', 'Online');
+
     await screen.findByText("You're online");
     expect((await getDriverProfile(account)).online).toBe(true);
+  });
+
+  it('goes offline with the toggle', async () => {
+    const account = await createOnlineDriver();
+    await renderApp({ account, role: 'driver' });
+    await screen.findByText("You're online");
 
     await pressControl('switch', 'Online');
+
     await screen.findByText("You're offline");
     expect((await getDriverProfile(account)).online).toBe(false);
   });
@@ -159,13 +167,14 @@ describe('fleet membership', () => {
 });
 
 it('requests the earnings once across Home and Earnings', async () => {
-  const { network } = await renderApp({ account: await createDriver(), role: 'driver' });
+  const app = await renderApp({ account: await createDriver(), role: 'driver' });
   await screen.findByText('Today $0 · 0 trips');
 
   await pressControl('tab', 'Earnings');
   await screen.findByText('0 trips');
+  await app.waitForQueries();
 
-  expect(network.requestLines.filter((line) => line.includes('/earnings'))).toHaveLength(1);
+  expect(app.network.requestLines.filter((line) => line.includes('/earnings'))).toHaveLength(1);
 });
 
 it('keeps the screen awake for an online driver who views another role', async () => {

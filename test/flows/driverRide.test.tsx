@@ -112,7 +112,7 @@ describe("Can't complete", () => {
     await pressButton('Give up this job');
 
     expect(await screen.findByText('Looking for rides')).toBeOnTheScreen();
-    expect((await getJob()).status).toBe('no_driver');
+    await waitFor(async () => expect((await getJob()).status).toBe('no_driver'));
   });
 
   it('disables the no-show during the first five minutes', async () => {

@@ -83,15 +83,23 @@ describe('assigning', () => {
 });
 
 describe('managing a member', () => {
-  it('suspends and reinstates', async () => {
+  it('suspends the member after a confirmation', async () => {
     const { getDriverProfile } = await renderDriverDetail({ isAssigned: true });
 
     await pressButton('Suspend driver');
     await pressButton('Suspend');
+
     await screen.findByRole('button', { name: 'Reinstate driver' });
     expect((await getDriverProfile()).restriction).toBe('suspended_by_fleet');
+  });
+
+  it('reinstates a suspended member', async () => {
+    const { getDriverProfile } = await renderDriverDetail({ isAssigned: true });
+    await pressButton('Suspend driver');
+    await pressButton('Suspend');
 
     await pressButton('Reinstate driver');
+
     await screen.findByRole('button', { name: 'Suspend driver' });
     expect((await getDriverProfile()).restriction).toBeUndefined();
   });

@@ -56,9 +56,9 @@ async function renderInboxWithInvite() {
   const account = await createAccount();
   const { api, fleet } = await createFleetOwner();
   await api.post(`/fleets/${fleet.id}/drivers`, { phone: account.phone });
-  await renderApp({ account });
+  const app = await renderApp({ account });
   await pressControl('tab', 'Inbox, 1 unread');
-  return { account, fleet };
+  return { account, app, fleet };
 }
 
 it('opens an invite from its notification', async () => {
@@ -80,11 +80,12 @@ it('joins a fleet from its invite and opens the driver home', async () => {
 });
 
 it('explains the notification of an invite that has been accepted', async () => {
-  await renderInboxWithInvite();
+  const { app } = await renderInboxWithInvite();
   await pressButton('View invite');
   await pressButton('Join fleet');
   await screen.findByRole('switch', { name: 'Online' });
   await pressControl('tab', /^Inbox/);
+  await app.waitForQueries();
 
   await pressButton(/Taxis del Sur invited you/);
 

@@ -38,6 +38,7 @@ describe('dishes', () => {
     await fillField('Dish name', ' Chajá ');
     await fillField('Price', '120,50');
     await pressButton('Choose photo');
+    await screen.findByRole('button', { name: 'Remove photo' });
     await pressButton('Add to menu');
 
     expect(await screen.findByText('$120.50')).toBeVisible();

@@ -41,7 +41,9 @@ describe('an offer', () => {
     await pressButton('Decline');
 
     await waitFor(() => expect(screen.queryByText('New request')).not.toBeOnTheScreen());
-    expect((await customer.api.get<Job>(`/jobs/${job.id}`)).status).toBe('no_driver');
+    await waitFor(async () =>
+      expect((await customer.api.get<Job>(`/jobs/${job.id}`)).status).toBe('no_driver'),
+    );
   });
 
   it('closes with a message when the server expires it', async () => {

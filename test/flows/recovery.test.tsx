@@ -97,6 +97,6 @@ it.each([0, 10, -10])(
 
     await renderApp({ account: driver, role: 'driver' });
 
-    expect(await screen.findByLabelText(/^(\d|1[0-5]) seconds? left$/)).toBeOnTheScreen();
+    expect(await screen.findByRole('timer')).toHaveAccessibleName(/^(\d|1[0-5]) seconds? left$/);
   },
 );

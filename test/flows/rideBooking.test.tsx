@@ -132,7 +132,7 @@ describe('ride booking', () => {
   });
 
   it('requests nothing twice across Home, Activity, search and booking', async () => {
-    const { network } = await renderHome();
+    const app = await renderHome();
 
     await pressControl('tab', 'Activity');
     await pressButton('Book a ride');
@@ -140,6 +140,6 @@ describe('ride booking', () => {
     await pressButton('Work, Rincón 487');
     await screen.findByRole('radio', { name: /^Economy/ });
 
-    expect(network.requestLines).toEqual([...new Set(network.requestLines)]);
+    expect(await app.listRepeatedRequests()).toEqual([]);
   });
 });

@@ -12,6 +12,13 @@ import { pressButton, pressControl } from '../userActions';
 
 const findHeading = (name: string) => screen.findByRole('heading', { name });
 
+async function openTrackingFromHome() {
+  const { customer } = await createAcceptedRide();
+  const app = await renderApp({ account: customer });
+  await pressButton('Diego arrives in 5 min, Toyota Corolla · SBA 4821');
+  return app;
+}
+
 describe('live tracking', () => {
   it("acceptance 3: shows Accepted and the driver's marker once a driver 2 km away accepts", async () => {
     const { customer, driver, job } = await createRequestedRide();
@@ -26,14 +33,18 @@ describe('live tracking', () => {
     );
   });
 
-  it('opens from the banner on Home and requests nothing twice', async () => {
-    const { customer } = await createAcceptedRide();
-    const { network } = await renderApp({ account: customer });
+  it('opens from the banner on Home', async () => {
+    await openTrackingFromHome();
 
-    await pressButton('Diego arrives in 5 min, Toyota Corolla · SBA 4821');
+    expect(await findHeading('Diego is on the way')).toBeOnTheScreen();
+  });
+
+  it('requests nothing twice when opened from Home', async () => {
+    const app = await openTrackingFromHome();
+
     await screen.findAllByTestId('map-line');
 
-    expect(network.requestLines).toEqual([...new Set(network.requestLines)]);
+    expect(await app.listRepeatedRequests()).toEqual([]);
   });
 
   it('moves the marker and the ETA with each reported position', async () => {
