@@ -23,9 +23,20 @@ function createProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  // The default leaves one core idle, which on two cores means a single worker.
+  maxWorkers: '100%',
+  // A worker's heap otherwise grows past 1 GB, which takes longer to free than Jest allows at exit.
+  workerIdleMemoryLimit: '512MB',
   projects: [
     createProject('ios'),
-    createProject('android'),
+    {
+      ...createProject('android'),
+      // Only components and native adapters differ by platform.
+      testMatch: [
+        '**/__tests__/*.test.tsx',
+        '<rootDir>/{src/services/native,dev/phone}/__tests__/*.test.ts',
+      ],
+    },
     {
       ...createProject('ios'),
       displayName: 'config',

@@ -6,7 +6,10 @@ const mockSendEnvelope = jest.fn().mockResolvedValue({});
 
 // The real SDK with the app's options. Only its transport is replaced.
 jest.mock('@sentry/react-native', () => {
+  // Loading the SDK starts an interval, which would keep the Jest worker from exiting.
+  jest.useFakeTimers();
   const sentry = jest.requireActual('@sentry/react-native');
+  jest.useRealTimers();
   const transport = () => ({ send: mockSendEnvelope, flush: async () => true });
   return {
     ...sentry,
