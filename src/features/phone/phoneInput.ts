@@ -16,7 +16,8 @@ export function createPhoneInput(e164 = ''): PhoneInput {
 
 /** Returns the number in E.164 format, or null if it is not a valid number. */
 export function toE164({ country, text }: PhoneInput): string | null {
-  const phoneNumber = parsePhoneNumberFromString(text, country);
+  // The parser rejects the narrow no-break space of pasted numbers.
+  const phoneNumber = parsePhoneNumberFromString(text.replace(/\s/g, ' '), country);
   return phoneNumber?.isValid() ? phoneNumber.number : null;
 }
 

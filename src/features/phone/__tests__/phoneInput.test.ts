@@ -6,6 +6,7 @@ describe('toE164', () => {
     ['UY', ' 94-123-456 ', '+59894123456'],
     ['UY', '0033 6 12 34 56 78', '+33612345678'],
     ['FR', '06 12 34 56 78', '+33612345678'],
+    ['FR', '06\u202f12\u202f34\u202f56\u202f78', '+33612345678'],
     ['FR', '+1 (202) 555-0100', '+12025550100'],
   ] as const)('reads %s %j as %s', (country, text, expectedPhone) => {
     expect(toE164({ country, text })).toBe(expectedPhone);
