@@ -62,6 +62,14 @@ describe('assigning', () => {
     expect((await getDriverProfile()).vehicle?.plate).toBe('SCA 1093');
   });
 
+  it('opens the picker on the vehicles that have no driver', async () => {
+    await renderDriverDetail({ isAssigned: true });
+
+    await pressButton('Change');
+
+    expect(await screen.findByText('Every vehicle has a driver')).toBeOnTheScreen();
+  });
+
   it('acceptance 10: rejects a vehicle with an expired document', async () => {
     const { getDriverProfile } = await renderDriverDetail({ vehicle: { docExpiry: '2020-01-31' } });
 
