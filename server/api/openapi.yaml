@@ -1,7 +1,7 @@
 openapi: '3.0.3'
 info:
   title: Vaiven API
-  version: '1.0.0'
+  version: '1.0.1'
   description: |
     Every POST, PUT, PATCH and DELETE requires an `Idempotency-Key` header, except operations marked
     `x-idempotency: false`. A repeat returns the first response and has no second effect. The same key
@@ -1997,6 +1997,9 @@ components:
         id: { type: string, format: uuid }
         jobId: { type: string, format: uuid }
         senderId: { type: string, format: uuid }
+        idempotencyKey:
+          type: string
+          description: Only for the sender, who matches it to a request whose response was lost.
         text: { type: string }
         createdAt: { type: string, format: date-time }
     MessageList:

@@ -35,6 +35,18 @@ func TestListMessages_ReturnsBothPartiesNewestFirst(t *testing.T) {
 	assert.Equal(t, []string{"Two minutes", "At the door"}, ride.customer.listMessageTexts(ride.ID, nil))
 }
 
+func TestListMessages_ShowsIdempotencyKeyOnlyToSender(t *testing.T) {
+	t.Parallel()
+	ride := createTestServer(t).createAcceptedRide()
+	requireSuccess(t, ride.customer.sendChatMessage(ride.ID, "At the door", withIdempotencyKey("message-1")))
+
+	senderList := must(ride.customer.ListMessagesWithResponse(t.Context(), ride.ID, nil)).JSON200
+	recipientList := must(ride.driver.ListMessagesWithResponse(t.Context(), ride.ID, nil)).JSON200
+
+	assert.Equal(t, new("message-1"), senderList.Items[0].IdempotencyKey)
+	assert.Nil(t, recipientList.Items[0].IdempotencyKey)
+}
+
 func TestListMessages_ContinuesAfterCursor(t *testing.T) {
 	t.Parallel()
 	ride := createTestServer(t).createAcceptedRide()

@@ -72,9 +72,20 @@ describe('chat', () => {
     expect(await screen.findByRole('button', { name: 'Chat' })).toBeOnTheScreen();
   });
 
-  it('stores and shows a message once when it is retried after a lost response', async () => {
-    const { ride, app } = await openEmptyChat();
+  it('shows a message once, as sent, when only its response is lost', async () => {
+    const { app } = await openEmptyChat();
     app.network.loseNextResponse(/^POST .*\/messages$/);
+
+    await fillField('Message', 'Blue door');
+    await pressButton('Send message');
+
+    await screen.findByLabelText(/^You, .*\d: Blue door$/);
+    expect(screen.getAllByText('Blue door')).toHaveLength(1);
+  });
+
+  it('stores and shows a message once when it is retried after a lost request', async () => {
+    const { ride, app } = await openEmptyChat();
+    app.network.loseNextRequest(/^POST .*\/messages$/);
     await fillField('Message', 'Blue door');
     await pressButton('Send message');
 
@@ -87,7 +98,7 @@ describe('chat', () => {
 
   it('keeps a failed message when the chat is closed and reopened', async () => {
     const { app } = await openEmptyChat();
-    app.network.loseNextResponse(/^POST .*\/messages$/);
+    app.network.loseNextRequest(/^POST .*\/messages$/);
     await pressButton('Thanks!');
     await screen.findByText(/^Not sent/);
 

@@ -54,7 +54,7 @@ func (s *Service) CreateMessage(ctx context.Context, senderID, jobID uuid.UUID, 
 		}
 		return s.notifyRecipient(ctx, tx, view, row)
 	})
-	return toAPIMessage(row), err
+	return toAPIMessage(row, senderID), err
 }
 
 // notifyRecipient replaces the conversation's inbox row, so that a chat occupies one row.

@@ -50,7 +50,7 @@ func (s *Service) ListMessages(ctx context.Context, profileID, jobID uuid.UUID, 
 	}
 	rows, list.NextCursor = pagination.Cut(page, rows, func(row db.JobMessage) int64 { return row.SequenceNumber })
 	for _, row := range rows {
-		list.Items = append(list.Items, toAPIMessage(row))
+		list.Items = append(list.Items, toAPIMessage(row, profileID))
 	}
 	return list, nil
 }
@@ -85,6 +85,10 @@ func checkParticipant(view api.Job) error {
 	return nil
 }
 
-func toAPIMessage(row db.JobMessage) api.Message {
-	return api.Message{ID: row.ID, JobID: row.JobID, SenderID: row.SenderID, Text: row.Text, CreatedAt: row.CreatedAt}
+func toAPIMessage(row db.JobMessage, viewerID uuid.UUID) api.Message {
+	message := api.Message{ID: row.ID, JobID: row.JobID, SenderID: row.SenderID, Text: row.Text, CreatedAt: row.CreatedAt}
+	if row.SenderID == viewerID {
+		message.IdempotencyKey = &row.IdempotencyKey
+	}
+	return message
 }

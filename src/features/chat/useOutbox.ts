@@ -24,8 +24,10 @@ export function useOutbox({ id: jobId, driverId }: Job, storedMessages: Message[
   const messages = useAppSelector(selectOutbox).filter(
     (message) => message.jobId === jobId && message.driverId === driverId,
   );
-  const isStored = ({ messageId }: OutgoingMessage): boolean =>
-    storedMessages.some(({ id }) => id === messageId);
+  const isStored = ({ messageId, idempotencyKey }: OutgoingMessage): boolean =>
+    storedMessages.some(
+      (stored) => stored.id === messageId || stored.idempotencyKey === idempotencyKey,
+    );
   const storedKey = messages.find(isStored)?.idempotencyKey;
 
   useEffect(() => {

@@ -1494,6 +1494,8 @@ export type Message = {
   id: string;
   jobId: string;
   senderId: string;
+  /** Only for the sender, who matches it to a request whose response was lost. */
+  idempotencyKey?: string;
   text: string;
   createdAt: string;
 };
