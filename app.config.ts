@@ -74,7 +74,7 @@ const config: ExpoConfig = {
   name: 'Vaiven',
   slug: 'vaiven',
   scheme: 'vaiven',
-  version: '1.0.0',
+  version: '1.0.1',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
