@@ -1,4 +1,5 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { availableParallelism } = require('node:os');
 
 const ESM_PACKAGES = 'react-redux|@reduxjs/toolkit|immer|react-error-boundary';
 
@@ -23,8 +24,8 @@ function createProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
-  // The default leaves one core idle, which on two cores means a single worker.
-  maxWorkers: '100%',
+  // A flow spends a third of its time waiting, so one more worker than cores keeps them all busy.
+  maxWorkers: availableParallelism() + 1,
   // A worker's heap otherwise grows past 1 GB, which takes longer to free than Jest allows at exit.
   workerIdleMemoryLimit: '512MB',
   projects: [
