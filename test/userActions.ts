@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
@@ -16,4 +16,12 @@ export function pressButton(name: Name) {
 /** Replaces the text of the field with the accessible name `label`. */
 export async function fillField(label: Name, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/**
+ * Enters a one-time code in one event, as autofill does. Its last digit submits it, so the field
+ * can unmount before the remaining events of `userEvent.paste`.
+ */
+export async function fillCode(code: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code);
 }

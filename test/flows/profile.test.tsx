@@ -4,7 +4,7 @@ import { createAccount, generatePhone, getLatestCode, type Account } from '../ap
 import { requestRide } from '../api/jobs';
 import { createDriver, createFleetOwner, createOnlineDriver } from '../api/roles';
 import { renderApp } from '../renderApp';
-import { fillField, pressButton, pressControl } from '../userActions';
+import { fillCode, fillField, pressButton, pressControl } from '../userActions';
 
 async function renderProfile(existingAccount?: Account) {
   const account = existingAccount ?? (await createAccount());
@@ -21,7 +21,7 @@ async function saveField(label: string, text: string) {
 
 async function confirmIdentifier(identifier: string) {
   await screen.findByLabelText('6-digit code');
-  await fillField('6-digit code', await getLatestCode(identifier));
+  await fillCode(await getLatestCode(identifier));
 }
 
 describe('editing', () => {

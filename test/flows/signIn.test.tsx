@@ -5,7 +5,7 @@ import { advanceServerClock, createAccount, generatePhone, getLatestCode } from 
 import { registerCleanup } from '../cleanups';
 import { renderApp } from '../renderApp';
 import { startTestServer } from '../server/testServer';
-import { fillField, pressButton, pressControl } from '../userActions';
+import { fillCode, fillField, pressButton, pressControl } from '../userActions';
 
 const CODE_LIFETIME_MS = 600_000;
 
@@ -16,11 +16,11 @@ async function requestCode(label: string, text: string) {
 }
 
 async function enterLatestCode(identifier: string) {
-  await fillField('6-digit code', await getLatestCode(identifier));
+  await fillCode(await getLatestCode(identifier));
 }
 
 async function enterWrongCode(phone: string) {
-  await fillField('6-digit code', (await getLatestCode(phone)) === '000000' ? '111111' : '000000');
+  await fillCode((await getLatestCode(phone)) === '000000' ? '111111' : '000000');
 }
 
 async function renderCodeScreen() {
