@@ -3,7 +3,7 @@ import WebSocket from 'ws';
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
-  useReducedMotion: () => true,
+  useReducedMotion: jest.fn(() => true),
 }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

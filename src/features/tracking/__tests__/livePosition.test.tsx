@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { buildJob } from '../../../../test/buildJob';
 import { profileRenders } from '../../../../test/profileRenders';
@@ -35,6 +36,10 @@ function getRouteStart() {
 }
 
 describe('live position', () => {
+  beforeEach(() => {
+    jest.mocked(useReducedMotion).mockReturnValue(false);
+  });
+
   afterEach(() => {
     jest.useRealTimers();
   });
@@ -57,6 +62,15 @@ describe('live position', () => {
     expect(getRouteStart()).toMatchObject({ lat: position.lat });
 
     await act(() => jest.advanceTimersByTimeAsync(MARKER_ANIMATION_MS));
+    expect(getRouteStart()).toMatchObject({ lat: -34.9 });
+  });
+
+  it('shortens the route at once when motion is reduced', async () => {
+    jest.mocked(useReducedMotion).mockReturnValue(true);
+    const emitPosition = await renderTracking();
+
+    await emitPosition(120, { lat: -34.9 });
+
     expect(getRouteStart()).toMatchObject({ lat: -34.9 });
   });
 
