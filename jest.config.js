@@ -3,6 +3,9 @@ const { availableParallelism } = require('node:os');
 
 const ESM_PACKAGES = 'react-redux|@reduxjs/toolkit|immer|react-error-boundary';
 
+// Each flow's server has its own connection pool, and PostgreSQL allows 100 connections by default.
+const MAX_WORKER_COUNT = 5;
+
 function createProject(platform) {
   return {
     // Projects with the same id use the same cache directory.
@@ -25,7 +28,7 @@ function createProject(platform) {
 module.exports = {
   testTimeout: 120_000,
   // A flow spends a third of its time waiting, so one more worker than cores keeps them all busy.
-  maxWorkers: availableParallelism() + 1,
+  maxWorkers: Math.min(availableParallelism() + 1, MAX_WORKER_COUNT),
   // A worker's heap otherwise grows past 1 GB, which takes longer to free than Jest allows at exit.
   workerIdleMemoryLimit: '512MB',
   projects: [
