@@ -1,8 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import type { MapPoint } from '../../../src/services/mapAdapter';
 
-/** Returns a position that moves linearly to each new target over `durationMs`. */
+/** Returns a position that moves linearly to each new target over `durationMs`, or jumps with reduced motion. */
 export function useInterpolatedPosition({ lat, lng }: MapPoint, durationMs: number): MapPoint {
   const [position, setPosition] = useState({ lat, lng });
   const latestPosition = useRef(position);
@@ -24,5 +25,5 @@ export function useInterpolatedPosition({ lat, lng }: MapPoint, durationMs: numb
     return () => cancelAnimationFrame(frameId);
   }, [lat, lng, durationMs]);
 
-  return position;
+  return useReducedMotion() ? { lat, lng } : position;
 }
